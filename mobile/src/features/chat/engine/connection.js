@@ -21,11 +21,6 @@ export function createConnection({ socket, ackTimeoutMs }) {
     return hasChanged;
   }
 
-  /** Socket.IO reconnects after a transport failure, but not after the server refuses or closes. */
-  function reopenIfClosed() {
-    if (isOnline && !socket.active) socket.connect();
-  }
-
   /** Resolves to the handler's result; rejects with its error's `status`, `code` and `message`. */
   async function request(eventName, payload) {
     if (!isConnected()) throw new Error(`Cannot emit ${eventName}: the socket is disconnected`);
@@ -47,5 +42,5 @@ export function createConnection({ socket, ackTimeoutMs }) {
     if (isConnected()) socket.emit(eventName, payload);
   }
 
-  return { isConnected, setOnline, reopenIfClosed, request, notify };
+  return { isConnected, setOnline, request, notify };
 }

@@ -26,8 +26,8 @@ import { createTyping } from './typing';
  * @param {import('socket.io-client').Socket} dependencies.socket
  * @param {(conversationId: string, query: {before?: number, after?: number, limit?: number}) => Promise<object>} dependencies.fetchMessages
  *   `GET /conversations/{id}/messages`.
- * @param {(upload: {uri: string, name: string, mime: string, signal: AbortSignal, onProgress: (fraction: number) => void}) => Promise<{storageKey: string}>} dependencies.uploadFile
- * @param {{savePendingFile: Function, getPendingFileUri: Function, deletePendingFile: Function}} dependencies.fileStore
+ * @param {(file: {uri: string, name: string, mime: string}, options: {signal: AbortSignal, onProgress: (fraction: number) => void}) => Promise<{storageKey: string}>} dependencies.uploadFile
+ * @param {{saveFile: Function, getFileUri: Function, deleteFile: Function}} dependencies.fileStore
  * @param {() => string} dependencies.generateId Returns a UUID.
  * @param {() => void} [dependencies.onInboxChange] Called when the server's inbox or unread count
  *   may have changed: a stored message, a read by this user, a reconnection.
@@ -51,7 +51,12 @@ export function createChatEngine({
   const sender = createSender({ queue, connection, uploadFile, backoff });
   const drafts = createDrafts({ store, records, sendMessage: sender.sendMessage });
   const typing = createTyping({ store, connection, userId });
-  const cache = createHistoryCache({ store, records, isOpen: (id) => conversations.isOpen(id) });
+  const cache = createHistoryCache({
+    store,
+    records,
+    isOpen: (id) => conversations.isOpen(id),
+    isRunning: sender.isRunning,
+  });
   const readMarkers = createReadMarkers({ store, cache, connection, userId });
   const history = createHistory({
     store,
@@ -119,13 +124,6 @@ export function createChatEngine({
     typing.hideAllIndicators();
   }
 
-  async function clear() {
-    await stop();
-    queue.deleteAllFiles();
-    await records.clear();
-    store.setState(INITIAL_STATE);
-  }
-
   function setOnline(isOnline) {
     if (!connection.setOnline(isOnline)) return;
     if (isOnline) resume();
@@ -156,10 +154,8 @@ export function createChatEngine({
     store,
     /** Begins listening and sending. The caller connects and disconnects the socket. */
     start,
-    /** Stops all activity and keeps the stored data, as after a 401. `start` may follow. */
+    /** Stops all activity and keeps the stored data. `start` may follow. */
     stop,
-    /** Stops for good and deletes this user's queue, pending files, history and drafts. */
-    clear,
     /** Call when the app returns to the foreground. */
     resume,
     /** Call with the device's connectivity. Nothing is sent while it is false. */

@@ -6,7 +6,7 @@ export const MAX_CACHED_CONVERSATIONS = 30;
 export const CACHED_MESSAGE_LIMITS = { maxCount: 50, maxTextLength: 30_000 };
 
 /** Keeps recent history for offline reading, and bounds it in storage and in memory. */
-export function createHistoryCache({ store, records, isOpen }) {
+export function createHistoryCache({ store, records, isOpen, isRunning }) {
   const collection = records.getCollection('history');
   /** Ids of the cached conversations, least recently used first. */
   const conversationIds = new Set();
@@ -39,7 +39,9 @@ export function createHistoryCache({ store, records, isOpen }) {
     if (!isOpen(conversationId) && history.messages.length < current.messages.length) {
       updateHistory(store, conversationId, history);
     }
-    records.schedule(() => collection.write(conversationId, { savedAt: Date.now(), history }));
+    // Signing out stops the engine and erases its records; a late response must not restore one.
+    const record = { savedAt: Date.now(), history };
+    records.schedule(() => isRunning() && collection.write(conversationId, record));
 
     conversationIds.delete(conversationId);
     conversationIds.add(conversationId);

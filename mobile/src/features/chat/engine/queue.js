@@ -8,29 +8,28 @@ export function createQueue({ store, records, fileStore, userId, generateId }) {
   const findMessage = (clientId) => getMessages().find((message) => message.clientId === clientId);
   const getNextPosition = () => (getMessages().at(-1)?.position ?? 0) + 1;
 
-  function restoreMessage(record) {
-    const { attachment, status } = record;
+  async function restoreMessage({ attachment, status, ...record }) {
     return {
       ...record,
       // iOS moves the document directory when the app is updated, so the stored URI may be stale.
-      attachment: attachment && {
-        ...attachment,
-        uri: fileStore.getPendingFileUri(attachment.fileId),
-      },
+      attachment: attachment && { ...attachment, uri: await fileStore.getFileUri(attachment.path) },
       status: status === 'failed' ? 'failed' : 'queued',
+      errorMessage: status === 'failed' ? record.errorMessage : null,
       uploadProgress: null,
     };
   }
 
   async function load() {
-    const messages = Object.values(await collection.readAll()).map(restoreMessage);
+    const messages = await Promise.all(
+      Object.values(await collection.readAll()).map(restoreMessage),
+    );
     store.setState({ queue: messages.sort((first, second) => first.position - second.position) });
   }
 
   /** Pickers return files in the cache directory, which the OS may clear before the upload. */
   async function copyAttachment({ uri, kind, name, mime, bytes, width, height }) {
-    const fileId = await fileStore.savePendingFile(uri, name);
-    const copy = { fileId, uri: fileStore.getPendingFileUri(fileId), storageKey: null };
+    const path = await fileStore.saveFile(userId, uri);
+    const copy = { path, uri: await fileStore.getFileUri(path), storageKey: null };
     return { kind, name, mime, bytes, width, height, ...copy };
   }
 
@@ -89,7 +88,7 @@ export function createQueue({ store, records, fileStore, userId, generateId }) {
   }
 
   async function deleteFile({ attachment }) {
-    if (attachment) await fileStore.deletePendingFile(attachment.fileId);
+    if (attachment) await fileStore.deleteFile(attachment.path);
   }
 
   function removeMessage(message) {
@@ -109,10 +108,6 @@ export function createQueue({ store, records, fileStore, userId, generateId }) {
     );
   }
 
-  function deleteAllFiles() {
-    return records.schedule(() => Promise.all(getMessages().map(deleteFile)));
-  }
-
   return {
     load,
     getMessages,
@@ -123,6 +118,5 @@ export function createQueue({ store, records, fileStore, userId, generateId }) {
     saveMessage,
     requeueMessage,
     removeMessage,
-    deleteAllFiles,
   };
 }

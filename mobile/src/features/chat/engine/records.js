@@ -1,37 +1,34 @@
+import { getUserStorageKey } from '../../../lib/storageKeys';
+
 const RECORD_VERSION = 1;
 
 /**
- * One user's chat data in key-value storage, under `chat:USER_ID:COLLECTION:ID`.
+ * One user's chat data in key-value storage.
  *
  * Each record has its own key, so a write stays small and no value nears Android's 2 MB row limit.
  *
  * @param {{storage: import('@react-native-async-storage/async-storage').AsyncStorageStatic, userId: string}} dependencies
  */
 export function createRecords({ storage, userId }) {
-  const userPrefix = `chat:${userId}:`;
   let lastTask = Promise.resolve();
-  let isCleared = false;
-
-  async function listKeys(prefix) {
-    return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  }
 
   /**
    * Runs `task` after every earlier task, so that a killed app keeps a prefix of its writes. A
    * caller that ignores the result accepts that the write may fail.
    */
   function schedule(task) {
-    const result = lastTask.then(() => (isCleared ? undefined : task()));
+    const result = lastTask.then(task);
     lastTask = result.catch((error) => console.warn('Chat storage task failed:', error));
     return result;
   }
 
   function getCollection(name) {
-    const prefix = `${userPrefix}${name}:`;
+    const prefix = getUserStorageKey(userId, `chat/${name}/`);
     return {
       /** @returns {Promise<Record<string, any>>} The records by id. */
       async readAll() {
-        const entries = await storage.multiGet(await listKeys(prefix));
+        const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+        const entries = await storage.multiGet(keys);
         return Object.fromEntries(
           entries.map(([key, json]) => [key.slice(prefix.length), JSON.parse(json).data]),
         );
@@ -42,13 +39,5 @@ export function createRecords({ storage, userId }) {
     };
   }
 
-  /** Removes every record and ignores later tasks, such as those of a late HTTP response. */
-  function clear() {
-    return schedule(async () => {
-      isCleared = true;
-      await storage.multiRemove(await listKeys(userPrefix));
-    });
-  }
-
-  return { schedule, getCollection, clear };
+  return { schedule, getCollection };
 }

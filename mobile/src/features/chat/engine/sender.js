@@ -17,14 +17,7 @@ export function createSender({ queue, connection, uploadFile, backoff }) {
     }
 
     handleProgress(0);
-    const { uri, name, mime } = attachment;
-    const { storageKey } = await uploadFile({
-      uri,
-      name,
-      mime,
-      signal,
-      onProgress: handleProgress,
-    });
+    const { storageKey } = await uploadFile(attachment, { signal, onProgress: handleProgress });
     if (signal.aborted) throw new Error(`Upload of message ${clientId} was aborted`);
     queue.saveMessage(clientId, {
       attachment: { ...attachment, storageKey },
@@ -47,7 +40,6 @@ export function createSender({ queue, connection, uploadFile, backoff }) {
 
   async function attemptDelivery(clientId, signal) {
     if (!connection.isConnected()) {
-      connection.reopenIfClosed();
       throw new Error(`Cannot send message ${clientId}: the socket is disconnected`);
     }
     const message = queue.findMessage(clientId);
@@ -163,6 +155,7 @@ export function createSender({ queue, connection, uploadFile, backoff }) {
   }
 
   return {
+    isRunning: () => isRunning,
     start,
     stop,
     flushQueue,

@@ -25,7 +25,7 @@
  * @property {number} bytes
  * @property {number} [width]
  * @property {number} [height]
- * @property {string} fileId The copy in the document directory.
+ * @property {string} path The copy in the document directory.
  * @property {string} uri Local URI of that copy.
  * @property {string | null} storageKey Set once the upload has succeeded.
  */
