@@ -1,0 +1,1 @@
+"""Configuration, database, errors and other infrastructure that every feature uses."""

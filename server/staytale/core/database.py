@@ -1,0 +1,95 @@
+"""The SQLAlchemy base class, the request's session and its transaction."""
+
+import enum
+import uuid
+from collections.abc import Callable
+from datetime import datetime
+from pathlib import Path
+from typing import Annotated
+
+from flask import Flask
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from staytale.core.clock import get_now
+from staytale.core.logs import log_exception
+
+CONNECT_TIMEOUT_SECONDS = 5
+STATEMENT_TIMEOUT_MS = 10_000
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
+CreationTime = Annotated[datetime, mapped_column(default=get_now)]
+
+
+def create_enum_type(enum_class: type[enum.Enum], *, has_constraint: bool = True) -> Enum:
+    """Store enum values as text, so that a migration can add a value inside a transaction."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        create_constraint=has_constraint,
+        length=32,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "pk": "pk_%(table_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012
+        str: Text,
+        list[str]: ARRAY(Text),
+        datetime: DateTime(timezone=True),
+        enum.StrEnum: create_enum_type(enum.Enum),
+    }
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def build_engine_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def init_database(app: Flask, database_url: str) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "pool_size": 10,
+        "max_overflow": 10,
+        "pool_timeout": CONNECT_TIMEOUT_SECONDS,
+        "pool_pre_ping": True,
+        "hide_parameters": True,
+        "connect_args": {
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            "tcp_user_timeout": STATEMENT_TIMEOUT_MS,
+            "options": f"-c statement_timeout={STATEMENT_TIMEOUT_MS} -c timezone=UTC -c jit=off",
+        },
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def run_after_commit(callback: Callable[[], object]) -> None:
+    """Defer a side effect until commit_transaction; a failed request discards it."""
+    db.session.info.setdefault("after_commit", []).append(callback)
+
+
+def commit_transaction() -> None:
+    """Commit, then run the deferred callbacks. A callback's failure cannot undo the commit."""
+    callbacks = db.session.info.pop("after_commit", [])
+    db.session.commit()
+    for callback in callbacks:
+        try:
+            callback()
+        except Exception as error:
+            log_exception("after_commit_callback_failed", error)
