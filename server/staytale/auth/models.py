@@ -1,0 +1,72 @@
+import enum
+import uuid
+from datetime import datetime
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, text
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from staytale.core.database import Base, CreationTime, UuidPrimaryKey
+
+
+class Role(enum.StrEnum):
+    CREATOR = "creator"
+    BRAND = "brand"
+    REVIEWER = "reviewer"
+
+
+class AccountStatus(enum.StrEnum):
+    PENDING = "pending"
+    APPROVED = "approved"
+    REJECTED = "rejected"
+    SUSPENDED = "suspended"
+
+
+class Theme(enum.StrEnum):
+    SYSTEM = "system"
+    LIGHT = "light"
+    DARK = "dark"
+
+
+class User(Base):
+    """A deleted user keeps an anonymous row, which the other side's history references."""
+
+    __tablename__ = "users"
+    __table_args__ = (
+        CheckConstraint("(email IS NULL) = (deleted_at IS NOT NULL)", name="email_until_deleted"),
+        Index(
+            "ix_users_review_queue",
+            "role",
+            "submitted_at",
+            "id",
+            postgresql_where=text("status = 'pending' AND deleted_at IS NULL"),
+        ),
+    )
+
+    id: Mapped[UuidPrimaryKey]
+    auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: uuid.uuid4().hex)
+    email: Mapped[str | None] = mapped_column(unique=True)
+    # role and submitted_at are null until onboarding is submitted.
+    role: Mapped[Role | None]
+    submitted_at: Mapped[datetime | None]
+    status: Mapped[AccountStatus] = mapped_column(default=AccountStatus.PENDING)
+    rejected_at: Mapped[datetime | None]
+    reviewer_note: Mapped[str | None]
+    theme: Mapped[Theme] = mapped_column(default=Theme.SYSTEM)
+    created_at: Mapped[CreationTime]
+    deleted_at: Mapped[datetime | None]
+
+    @property
+    def is_active(self) -> bool:
+        return self.status is AccountStatus.APPROVED and self.deleted_at is None
+
+
+class AuthSession(Base):
+    """One issued token. Deleting the row revokes the token."""
+
+    __tablename__ = "auth_sessions"
+
+    id: Mapped[UuidPrimaryKey]
+    user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship()

@@ -1,0 +1,1 @@
+"""Uploaded images and documents, served through signed URLs."""

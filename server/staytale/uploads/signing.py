@@ -1,0 +1,33 @@
+"""Signed, expiring file URLs, relative to the API's address."""
+
+import time
+from functools import lru_cache
+
+from itsdangerous import Signer
+
+from staytale.core.config import get_settings
+from staytale.core.errors import ForbiddenError
+
+# Expiry is rounded to this interval, so a URL is stable within it and lasts one to two of them.
+EXPIRY_INTERVAL_SECONDS = 6 * 60 * 60
+
+
+@lru_cache(maxsize=1)
+def create_signer(secret_key: str) -> Signer:
+    return Signer(secret_key, salt="file-url", key_derivation="hmac", digest_method="sha256")
+
+
+def get_signer() -> Signer:
+    return create_signer(get_settings().secret_key.get_secret_value())
+
+
+def sign_file_url(storage_key: str) -> str:
+    expires = (int(time.time()) // EXPIRY_INTERVAL_SECONDS + 2) * EXPIRY_INTERVAL_SECONDS
+    signature = get_signer().get_signature(f"{storage_key}:{expires}").decode()
+    return f"/files/{storage_key}?expires={expires}&signature={signature}"
+
+
+def check_file_signature(storage_key: str, expires: int, signature: str) -> None:
+    is_authentic = get_signer().verify_signature(f"{storage_key}:{expires}", signature)
+    if not is_authentic or expires < time.time():
+        raise ForbiddenError("This link has expired.", code="link_expired")
