@@ -1,0 +1,1 @@
+"""Development entry point: demo data, test logins and a local SMTP server."""

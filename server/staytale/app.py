@@ -1,0 +1,67 @@
+"""The application factory."""
+
+from flask import Flask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+import staytale.auth.events  # noqa: F401  Registers the socket's connect handler.
+from staytale import health
+from staytale.account import routes as account_routes
+from staytale.auth import routes as auth_routes
+from staytale.campaigns import routes as campaign_routes
+from staytale.chat import routes as chat_routes
+from staytale.collaborations import routes as collaboration_routes
+from staytale.core.api import MAX_JSON_BYTES
+from staytale.core.config import Settings, load_settings
+from staytale.core.database import init_database
+from staytale.core.error_responses import init_error_responses
+from staytale.core.logs import init_logging
+from staytale.core.mail import init_mail
+from staytale.core.rate_limits import init_rate_limits
+from staytale.core.realtime import init_realtime
+from staytale.discovery import routes as discovery_routes
+from staytale.moderation import routes as moderation_routes
+from staytale.notifications import routes as notification_routes
+from staytale.profiles import routes as profile_routes
+from staytale.trips import routes as trip_routes
+from staytale.uploads import routes as upload_routes
+
+BLUEPRINTS = [
+    health.blueprint,
+    auth_routes.blueprint,
+    upload_routes.blueprint,
+    notification_routes.blueprint,
+    profile_routes.blueprint,
+    campaign_routes.blueprint,
+    trip_routes.blueprint,
+    collaboration_routes.blueprint,
+    chat_routes.blueprint,
+    discovery_routes.blueprint,
+    moderation_routes.blueprint,
+    account_routes.blueprint,
+]
+
+
+def create_routed_app() -> Flask:
+    """Return an application with every route and no configuration."""
+    app = Flask("staytale", static_folder=None)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app
+
+
+def create_app(settings: Settings | None = None) -> Flask:
+    settings = settings or load_settings()
+    app = create_routed_app()
+    app.config["SETTINGS"] = settings
+    app.config["SECRET_KEY"] = settings.secret_key.get_secret_value()
+    app.config["MAX_CONTENT_LENGTH"] = MAX_JSON_BYTES
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+    init_logging(app, settings.log_level)
+    init_error_responses(app)
+    init_database(app, settings.database_url)
+    init_mail(app)
+    init_rate_limits(app, settings.redis_url)
+    init_realtime(app, settings)
+    return app

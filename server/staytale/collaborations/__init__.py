@@ -1,0 +1,1 @@
+"""Applications, requests, briefs and the collaboration state machine."""

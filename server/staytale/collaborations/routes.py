@@ -1,0 +1,5 @@
+from flask import Blueprint
+
+from staytale.collaborations import models  # noqa: F401
+
+blueprint = Blueprint("collaborations", __name__)

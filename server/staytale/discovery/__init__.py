@@ -1,0 +1,1 @@
+"""Campaign search, saved items and travellers."""

@@ -1,0 +1,481 @@
+"""Create tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_subject", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "creator",
+                "brand",
+                "reviewer",
+                name="role",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "approved",
+                "rejected",
+                "suspended",
+                name="accountstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("rejected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reviewer_note", sa.Text(), nullable=True),
+        sa.Column(
+            "theme",
+            sa.Enum(
+                "system",
+                "light",
+                "dark",
+                name="theme",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(email IS NULL) = (deleted_at IS NOT NULL)", name=op.f("ck_users_email_until_deleted")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        "ix_users_review_queue",
+        "users",
+        ["role", "submitted_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending' AND deleted_at IS NULL"),
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_auth_sessions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(op.f("ix_auth_sessions_user_id"), "auth_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "blocks",
+        sa.Column("blocker_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("blocker_id <> blocked_id", name=op.f("ck_blocks_distinct_users")),
+        sa.ForeignKeyConstraint(["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id")),
+        sa.ForeignKeyConstraint(["blocker_id"], ["users.id"], name=op.f("fk_blocks_blocker_id")),
+        sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "new_brief",
+                "message",
+                "decision",
+                "request",
+                name="notificationtype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "conversation",
+                "collaboration",
+                "account",
+                name="notificationtarget",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("read", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["actor_id"], ["users.id"], name=op.f("fk_notifications_actor_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notifications_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("NOT read"),
+    )
+    op.create_index(
+        op.f("ix_notifications_user_id_created_at_id"),
+        "notifications",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_notifications_unread_message",
+        "notifications",
+        ["user_id", "ref_id"],
+        unique=True,
+        postgresql_where=sa.text("type = 'message' AND NOT read"),
+    )
+    op.create_table(
+        "trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("end_date", sa.Date(), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_trips_coordinate_pair")),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_trips_date_order")),
+        sa.ForeignKeyConstraint(["creator_id"], ["users.id"], name=op.f("fk_trips_creator_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+    )
+    op.create_index(
+        op.f("ix_trips_creator_id_start_date_id"),
+        "trips",
+        ["creator_id", "start_date", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "uploads",
+        sa.Column("storage_key", sa.Text(), nullable=False),
+        sa.Column("uploader_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "image",
+                "file",
+                name="uploadkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("mime", sa.Text(), nullable=False),
+        sa.Column("bytes", sa.Integer(), nullable=False),
+        sa.Column("width", sa.Integer(), nullable=True),
+        sa.Column("height", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_uploads_uploader_id")),
+        sa.PrimaryKeyConstraint("storage_key", name=op.f("pk_uploads")),
+    )
+    op.create_index(op.f("ix_uploads_uploader_id"), "uploads", ["uploader_id"], unique=False)
+    op.create_table(
+        "brands",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("owner_user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "hotel",
+                "restaurant",
+                "tour_operator",
+                "travel_brand",
+                name="brandtype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=True),
+        sa.Column("lng", sa.Double(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("logo_key", sa.Text(), nullable=True),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("(lat IS NULL) = (lng IS NULL)", name=op.f("ck_brands_coordinate_pair")),
+        sa.ForeignKeyConstraint(
+            ["logo_key"],
+            ["uploads.storage_key"],
+            name=op.f("fk_brands_logo_key"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["owner_user_id"], ["users.id"], name=op.f("fk_brands_owner_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brands")),
+        sa.UniqueConstraint("owner_user_id", name=op.f("uq_brands_owner_user_id")),
+    )
+    op.create_index(op.f("ix_brands_logo_key"), "brands", ["logo_key"], unique=False)
+    op.create_table(
+        "creator_profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("bio", sa.Text(), nullable=False),
+        sa.Column("home_country", sa.Text(), nullable=False),
+        sa.Column("avatar_key", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["avatar_key"],
+            ["uploads.storage_key"],
+            name=op.f("fk_creator_profiles_avatar_key"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_creator_profiles_user_id")
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_creator_profiles")),
+    )
+    op.create_index(
+        op.f("ix_creator_profiles_avatar_key"), "creator_profiles", ["avatar_key"], unique=False
+    )
+    op.create_table(
+        "campaigns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("offer", sa.Text(), nullable=False),
+        sa.Column(
+            "services",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "stay", "dining", "experience", name="service", native_enum=False, length=32
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("destination_city", sa.Text(), nullable=True),
+        sa.Column("country", sa.Text(), nullable=True),
+        sa.Column(
+            "platforms",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "instagram", "tiktok", "youtube", name="platform", native_enum=False, length=32
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("deliverables", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("dos", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("donts", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("hashtags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("min_followers", sa.Integer(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=True),
+        sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("slots", sa.Integer(), nullable=False),
+        sa.Column("slots_used", sa.Integer(), nullable=False),
+        sa.Column("guest_count", sa.Integer(), nullable=True),
+        sa.Column("excluded_costs", sa.Text(), nullable=True),
+        sa.Column(
+            "usage_rights",
+            sa.Enum(
+                "none",
+                "organic",
+                "paid",
+                name="usagerights",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("cover_key", sa.Text(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "draft",
+                "open",
+                "closed",
+                name="campaignstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "state <> 'open' OR num_nulls(destination_city, country, start_date, end_date, published_at) = 0",
+            name=op.f("ck_campaigns_complete_when_open"),
+        ),
+        sa.CheckConstraint(
+            "slots_used BETWEEN 0 AND slots", name=op.f("ck_campaigns_slots_used_within_slots")
+        ),
+        sa.CheckConstraint("start_date <= end_date", name=op.f("ck_campaigns_date_order")),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_campaigns_brand_id")),
+        sa.ForeignKeyConstraint(
+            ["cover_key"],
+            ["uploads.storage_key"],
+            name=op.f("fk_campaigns_cover_key"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
+    )
+    op.create_index(
+        op.f("ix_campaigns_brand_id_created_at_id"),
+        "campaigns",
+        ["brand_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_campaigns_cover_key"), "campaigns", ["cover_key"], unique=False)
+    op.create_table(
+        "social_profiles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum(
+                "instagram",
+                "tiktok",
+                "youtube",
+                name="platform",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("handle", sa.Text(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=False),
+        sa.Column("followers", sa.Integer(), nullable=False),
+        sa.Column("verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "followers >= 0", name=op.f("ck_social_profiles_followers_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["creator_profiles.user_id"],
+            name=op.f("fk_social_profiles_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_social_profiles")),
+        sa.UniqueConstraint(
+            "user_id", "platform", name=op.f("uq_social_profiles_user_id_platform")
+        ),
+    )
+    op.create_table(
+        "collaborations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "origin",
+            sa.Enum(
+                "application",
+                "request",
+                name="collaborationorigin",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("proposed_start", sa.Date(), nullable=True),
+        sa.Column("proposed_end", sa.Date(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "applied",
+                "requested",
+                "declined",
+                "withdrawn",
+                "accepted",
+                "briefed",
+                "in_revision",
+                "approved",
+                "content_posted",
+                "completed",
+                "cancelled",
+                name="collaborationstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("terms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("post_urls", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "proposed_start <= proposed_end", name=op.f("ck_collaborations_date_order")
+        ),
+        sa.ForeignKeyConstraint(
+            ["brand_id"], ["brands.id"], name=op.f("fk_collaborations_brand_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["campaign_id"], ["campaigns.id"], name=op.f("fk_collaborations_campaign_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_collaborations_creator_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_collaborations")),
+    )
+    op.create_index(
+        op.f("ix_collaborations_campaign_id_state"),
+        "collaborations",
+        ["campaign_id", "state"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_collaborations_non_final",
+        "collaborations",
+        ["creator_id", "campaign_id"],
+        unique=True,
+        postgresql_where=sa.text(
+            "state NOT IN ('declined', 'withdrawn', 'completed', 'cancelled')"
+        ),
+    )
+
+
+def downgrade() -> None:
+    op.drop_table("collaborations")
+    op.drop_table("social_profiles")
+    op.drop_table("campaigns")
+    op.drop_table("creator_profiles")
+    op.drop_table("brands")
+    op.drop_table("uploads")
+    op.drop_table("trips")
+    op.drop_table("notifications")
+    op.drop_table("blocks")
+    op.drop_table("auth_sessions")
+    op.drop_table("users")

@@ -1,0 +1,1 @@
+"""Account reviews, reports and suspension."""

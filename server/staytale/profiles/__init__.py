@@ -1,0 +1,1 @@
+"""Creator profiles, brands and blocks."""

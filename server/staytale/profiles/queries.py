@@ -1,0 +1,30 @@
+"""Profile look-ups and visibility conditions that other features use."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, exists, or_, select
+
+from staytale.auth.models import AccountStatus, User
+from staytale.core.database import db
+from staytale.profiles.models import Block, Brand
+
+IS_ACTIVE_USER = and_(User.status == AccountStatus.APPROVED, User.deleted_at.is_(None))
+
+
+def get_own_brand(user: User) -> Brand:
+    return db.session.scalars(select(Brand).where(Brand.owner_user_id == user.id)).one()
+
+
+def build_blocked_condition(first_user_id: Any, second_user_id: Any) -> ColumnElement[bool]:
+    """True if either user has blocked the other. Each id is a UUID or a column."""
+    return exists().where(
+        or_(
+            and_(Block.blocker_id == first_user_id, Block.blocked_id == second_user_id),
+            and_(Block.blocker_id == second_user_id, Block.blocked_id == first_user_id),
+        )
+    )
+
+
+def is_blocked(first_user_id: UUID, second_user_id: UUID) -> bool:
+    return bool(db.session.scalar(select(build_blocked_condition(first_user_id, second_user_id))))
