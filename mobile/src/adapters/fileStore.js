@@ -1,0 +1,104 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { shareAsync } from 'expo-sharing';
+
+const MAX_DOWNLOAD_CACHE_BYTES = 200 * 1024 * 1024;
+
+const getUserPath = (userId) => `users/${userId}`;
+
+/** Replaces the characters that a path or file URI would interpret. */
+const sanitizeFileName = (name) => name.replace(/^\.+|[/\\:*?"<>|#%[\]{}^`]/g, '_');
+
+function createDirectory(...segments) {
+  const directory = new Directory(...segments);
+  directory.create({ intermediates: true, idempotent: true });
+  return directory;
+}
+
+function deleteIfExists(entry) {
+  if (entry.exists) entry.delete();
+}
+
+/** Deletes the oldest downloads until the rest fit MAX_DOWNLOAD_CACHE_BYTES. */
+function evictDownloads(cacheDirectory) {
+  const newestFirst = cacheDirectory
+    .list()
+    .map((entry) => ({ entry, info: entry.info() }))
+    .sort((first, second) => second.info.modificationTime - first.info.modificationTime);
+  let totalBytes = 0;
+  for (const { entry, info } of newestFirst) {
+    totalBytes += info.size;
+    if (totalBytes > MAX_DOWNLOAD_CACHE_BYTES) entry.delete();
+  }
+}
+
+export const fileStore = {
+  /**
+   * Copies `uri` to the document directory, which the OS never clears. Resolves with a relative
+   * path, because iOS changes the absolute one on app updates.
+   */
+  async saveFile(userId, uri) {
+    createDirectory(Paths.document, getUserPath(userId));
+    const path = `${getUserPath(userId)}/${randomUUID()}${Paths.extname(uri)}`;
+    await new File(uri).copy(new File(Paths.document, path));
+    return path;
+  },
+
+  /** Resolves a path from saveFile to a URI that can be displayed or uploaded. */
+  async getFileUri(path) {
+    return new File(Paths.document, path).uri;
+  },
+
+  async deleteFile(path) {
+    deleteIfExists(new File(Paths.document, path));
+  },
+
+  /**
+   * Posts `file` as multipart form data. `onProgress` receives a fraction from 0 to 1.
+   * @returns {Promise<{status: number, body: string}>} Any HTTP status; rejects without one.
+   */
+  uploadFile(url, file, { headers, onProgress, signal }) {
+    return new File(file.uri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: file.mime,
+      // The part carries the on-disk name, so the display name is a separate field.
+      parameters: { name: file.name },
+      // An iOS background session waits for connectivity instead of failing.
+      sessionType: 'foreground',
+      headers,
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(bytesSent / totalBytes),
+    });
+  },
+
+  /** Resolves with the URI of a cached copy named `name`, downloading it on a cache miss. */
+  async downloadFile(userId, { url, storageKey, name }, { onProgress, signal } = {}) {
+    const cacheDirectory = createDirectory(Paths.cache, getUserPath(userId));
+    const directory = createDirectory(cacheDirectory, sanitizeFileName(storageKey));
+    const file = new File(directory, sanitizeFileName(name));
+    if (file.exists) return file.uri;
+
+    // Android streams into the destination, so an interrupted download must not use the final name.
+    const partialFile = await File.downloadFileAsync(url, new File(directory, '.partial'), {
+      idempotent: true,
+      signal,
+      onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(bytesWritten / totalBytes),
+    });
+    await partialFile.move(file);
+    evictDownloads(cacheDirectory);
+    return file.uri;
+  },
+
+  /** Opens a local file in the system viewer. */
+  openFile(uri, { name, mime }) {
+    return shareAsync(uri, { mimeType: mime, dialogTitle: name });
+  },
+
+  async clearUserFiles(userId) {
+    deleteIfExists(new Directory(Paths.document, getUserPath(userId)));
+    deleteIfExists(new Directory(Paths.cache, getUserPath(userId)));
+    await Image.clearDiskCache();
+  },
+};

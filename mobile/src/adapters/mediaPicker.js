@@ -1,0 +1,87 @@
+import * as DocumentPicker from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+/**
+ * @typedef {{uri: string, name: string, mime: string, bytes: number, width?: number, height?: number}} LocalFile
+ * @typedef {{status: 'picked' | 'cancelled' | 'denied', files: LocalFile[]}} PickResult
+ */
+
+const MAX_PHOTO_EDGE_PIXELS = 2048;
+const JPEG_QUALITY = 0.8;
+
+const CANCELLED = { status: 'cancelled', files: [] };
+const DENIED = { status: 'denied', files: [] };
+
+/** Re-encodes a picked asset as a JPEG whose longer edge is at most MAX_PHOTO_EDGE_PIXELS. */
+async function downscalePhoto(asset) {
+  const context = ImageManipulator.manipulate(asset.uri);
+  if (Math.max(asset.width, asset.height) > MAX_PHOTO_EDGE_PIXELS) {
+    context.resize({ [asset.width > asset.height ? 'width' : 'height']: MAX_PHOTO_EDGE_PIXELS });
+  }
+  const image = await context.renderAsync();
+  const { uri, width, height } = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: JPEG_QUALITY,
+  });
+  context.release();
+  image.release();
+  const baseName = asset.fileName?.replace(/\.[^.]+$/, '') ?? 'Photo';
+  const bytes = new File(uri).size;
+  return { uri, name: `${baseName}.jpg`, mime: 'image/jpeg', bytes, width, height };
+}
+
+async function convertPhotoResult({ canceled, assets }) {
+  if (canceled) return CANCELLED;
+  const files = [];
+  // Sequential, so only one full-size bitmap is in memory at a time.
+  for (const asset of assets) files.push(await downscalePhoto(asset));
+  return { status: 'picked', files };
+}
+
+export const mediaPicker = {
+  /**
+   * Opens the photo library. `cropToSquare` requires a `limit` of 1.
+   * @returns {Promise<PickResult>}
+   */
+  async pickPhotos({ limit = 1, cropToSquare = false } = {}) {
+    const { granted } = await ImagePicker.requestMediaLibraryPermissionsAsync();
+    if (!granted) return DENIED;
+    return convertPhotoResult(
+      await ImagePicker.launchImageLibraryAsync({
+        mediaTypes: 'images',
+        allowsMultipleSelection: limit > 1,
+        selectionLimit: limit,
+        orderedSelection: true,
+        allowsEditing: cropToSquare,
+        aspect: [1, 1],
+      }),
+    );
+  },
+
+  /** @returns {Promise<PickResult>} */
+  async takePhoto({ cropToSquare = false } = {}) {
+    const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+    if (!granted) return DENIED;
+    return convertPhotoResult(
+      await ImagePicker.launchCameraAsync({ allowsEditing: cropToSquare, aspect: [1, 1] }),
+    );
+  },
+
+  /** @returns {Promise<PickResult>} */
+  async pickDocuments({ mimeTypes }) {
+    const { canceled, assets } = await DocumentPicker.getDocumentAsync({
+      type: mimeTypes,
+      multiple: true,
+    });
+    if (canceled) return CANCELLED;
+    const files = assets.map(({ uri, name, mimeType, size }) => ({
+      uri,
+      name,
+      mime: mimeType,
+      bytes: size ?? new File(uri).size,
+    }));
+    return { status: 'picked', files };
+  },
+};

@@ -1,0 +1,15 @@
+export { useApiClient, useApiUrl, useResolveUrl } from './ApiContext';
+export { ApiProvider } from './ApiProvider';
+export { createApiClient } from './client';
+export { useIsOnline } from './connectivity';
+export { ApiError } from './errors';
+export { useNotificationListener, usePushGateway, useSocket, useSocketEvent } from './events';
+export {
+  createPathFilter,
+  useApiMutation,
+  useApiQuery,
+  useInvalidatePaths,
+  usePaginatedQuery,
+} from './queries';
+export { getLimit, getSchema } from './schemas';
+export { useUploadFile } from './uploads';

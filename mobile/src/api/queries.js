@@ -1,0 +1,82 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { use, useCallback, useMemo } from 'react';
+
+import { ApiContext, useApiClient } from './ApiContext';
+
+/** @typedef {keyof import('./generated/schema').paths} ApiPath */
+
+/**
+ * Reads `path`. The query key is `['get', path, {params}]`.
+ * @param {ApiPath} path The OpenAPI path template.
+ * @param {{path?: object, query?: object}} [params]
+ * @param {Partial<import('@tanstack/react-query').UseQueryOptions>} [options]
+ */
+export function useApiQuery(path, params = {}, options = {}) {
+  const { getQueryOptions } = use(ApiContext);
+  return useQuery(getQueryOptions('get', path, { params }, options));
+}
+
+/**
+ * Reads an `{items, nextCursor}` list. Returns the infinite query's result with `items`, the rows
+ * of every loaded page. The query key is `['get', path, {params}, 'pages']`.
+ * @param {ApiPath} path
+ */
+export function usePaginatedQuery(path, params = {}, options = {}) {
+  const client = useApiClient();
+  const result = useInfiniteQuery({
+    queryKey: ['get', path, { params }, 'pages'],
+    async queryFn({ pageParam, signal }) {
+      const query = { ...params.query, cursor: pageParam ?? undefined };
+      const { data } = await client.GET(path, { params: { ...params, query }, signal });
+      return data;
+    },
+    initialPageParam: null,
+    getNextPageParam: (page) => page.nextCursor,
+    ...options,
+  });
+  const { data } = result;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
+  return { ...result, items };
+}
+
+/** Returns the query filter for reads whose path template starts with one of `pathPrefixes`. */
+export function createPathFilter(...pathPrefixes) {
+  return {
+    predicate: ({ queryKey: [method, path] }) =>
+      method === 'get' &&
+      pathPrefixes.some((prefix) => path === prefix || path.startsWith(`${prefix}/`)),
+  };
+}
+
+/** Returns `invalidatePaths(...pathPrefixes)`, which refetches the matching reads. */
+export function useInvalidatePaths() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    (...pathPrefixes) => queryClient.invalidateQueries(createPathFilter(...pathPrefixes)),
+    [queryClient],
+  );
+}
+
+/**
+ * Writes to `path`: `mutate({params: {path}, body})`. `invalidates` lists the path prefixes to
+ * refetch after a success, and after a 409, which shows that the cached data is outdated.
+ * @param {'post' | 'put' | 'patch' | 'delete'} method
+ * @param {ApiPath} path
+ */
+export function useApiMutation(method, path, { invalidates = [], ...options } = {}) {
+  const client = useApiClient();
+  const invalidatePaths = useInvalidatePaths();
+  return useMutation({
+    async mutationFn(init) {
+      try {
+        const { data } = await client.request(method, path, init);
+        invalidatePaths(...invalidates);
+        return data;
+      } catch (error) {
+        if (error.status === 409) invalidatePaths(...invalidates);
+        throw error;
+      }
+    },
+    ...options,
+  });
+}
