@@ -1,0 +1,68 @@
+import { ScrollView, View } from 'react-native';
+
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** `options` are `{ value, label, count? }`. Scrolls sideways when the labels do not fit. */
+export function SegmentedControl({ options, value, onChange, label, style }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.track, style]}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      >
+        <View role="tablist" aria-label={label} style={styles.list}>
+          {options.map((option) => {
+            const isSelected = option.value === value;
+            const color = isSelected ? 'background' : 'onSurfaceVariant';
+            return (
+              <Touchable
+                key={option.value}
+                role="tab"
+                aria-selected={isSelected}
+                aria-label={option.count ? `${option.label}, ${option.count}` : option.label}
+                onPress={() => onChange(option.value)}
+                style={styles.target}
+              >
+                <View style={[styles.segment, isSelected && styles.selected]}>
+                  <Text variant="label" color={color}>
+                    {option.label}
+                  </Text>
+                  {option.count > 0 && (
+                    <Text variant="caption" color={color}>
+                      {option.count}
+                    </Text>
+                  )}
+                </View>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  track: {
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceVariant,
+    overflow: 'hidden',
+  },
+  content: { flexGrow: 1 },
+  list: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: 3 },
+  target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 3 },
+  segment: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radius.control - 3,
+  },
+  selected: { backgroundColor: colors.onSurface },
+}));

@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+
+import { createStyles, getTint, radius, spacing } from '../../theme';
+import { Button } from '../base/Button';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+import { getErrorMessage } from './getErrorMessage';
+
+/** An icon, a title, one sentence and an action. `children` go above the action. */
+export function EmptyState({ icon, title, message, actionLabel, onAction, style, children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.container, style]}>
+      <View style={styles.circle}>
+        <Icon name={icon} size={48} color="accentText" />
+      </View>
+      <Text variant="section" align="center">
+        {title}
+      </Text>
+      {message ? (
+        <Text muted align="center" style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {children}
+      {actionLabel ? (
+        <Button label={actionLabel} onPress={() => onAction()} style={styles.action} />
+      ) : null}
+    </View>
+  );
+}
+
+/** A failed load with Retry. A 403 or 404 has no Retry, since it would give the same answer. */
+export function ErrorState({ error, onRetry, style }) {
+  const isUnavailable = [403, 404].includes(error?.status);
+  return (
+    <EmptyState
+      icon={isUnavailable ? 'map-marker-question-outline' : 'cloud-alert-outline'}
+      title={isUnavailable ? 'Not available' : 'That didn’t load'}
+      message={getErrorMessage(error)}
+      actionLabel={isUnavailable ? undefined : 'Retry'}
+      onAction={onRetry}
+      style={style}
+    />
+  );
+}
+
+export function OfflineState({ style }) {
+  return (
+    <EmptyState
+      icon="wifi-off"
+      title="No connection"
+      message="This will load as soon as you’re back online."
+      style={style}
+    />
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxl,
+  },
+  circle: {
+    width: 104,
+    height: 104,
+    marginBottom: spacing.md,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+    backgroundColor: getTint(colors.accent),
+  },
+  message: { maxWidth: 320 },
+  action: { marginTop: spacing.md, minWidth: 128 },
+}));

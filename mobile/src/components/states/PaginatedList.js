@@ -1,0 +1,124 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useMemo } from 'react';
+import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../api';
+import { spacing, useTheme } from '../../theme';
+import { Button } from '../base/Button';
+import { Text } from '../base/Text';
+import { useRefreshProps } from '../layout/useRefreshProps';
+import { QueryState } from './QueryState';
+
+const KEEP_SCROLL_OFFSET = { disabled: true };
+
+function getItemId(item) {
+  return String(item.id);
+}
+
+/** Returns the items of an infinite query's `{ pages }` or of a single `{ items }` response. */
+export function getListItems(data) {
+  return data?.pages?.flatMap((page) => page.items) ?? data?.items ?? [];
+}
+
+function NextPageStatus({ query }) {
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+  if (!query.hasNextPage) return null;
+  const hasFailed = query.isFetchNextPageError && !query.isFetchingNextPage;
+  return (
+    <View style={styles.footer}>
+      {isOnline && !hasFailed ? (
+        <ActivityIndicator aria-label="Loading more" color={colors.onSurfaceVariant} />
+      ) : (
+        <Text variant="bodySmall" muted align="center">
+          {isOnline ? 'We couldn’t load any more.' : 'More will load when you’re back online.'}
+        </Text>
+      )}
+      {isOnline && hasFailed && (
+        <Button label="Retry" variant="secondary" compact onPress={() => query.fetchNextPage()} />
+      )}
+    </View>
+  );
+}
+
+/**
+ * A virtualized list of a TanStack query, infinite or not, with every loading and failure state.
+ *
+ * @param {object} props
+ * @param {import('react').ReactElement} props.empty Shown when the list has no items.
+ * @param {import('react').ReactElement} [props.header] Scrolls with the list, in every state.
+ * @param {object[]} [props.items] Replaces the query's items, for example after a local filter.
+ * @param {number} [props.gap] The space between rows.
+ * @param {number} [props.inset] The horizontal margin of rows; 0 for full-width rows.
+ * @param {() => Promise<unknown>} [props.onRefresh] Replaces `query.refetch` for pull-to-refresh.
+ */
+export function PaginatedList({
+  query,
+  items,
+  renderItem,
+  skeleton,
+  empty,
+  header,
+  gap = spacing.md,
+  inset = spacing.lg,
+  onRefresh = query.refetch,
+  ...listProps
+}) {
+  const queryItems = useMemo(() => getListItems(query.data), [query.data]);
+  const rows = items ?? queryItems;
+  const refreshControl = <RefreshControl {...useRefreshProps(onRefresh)} />;
+  const renderRow = useCallback(
+    (info) => (
+      <View style={{ paddingHorizontal: inset, paddingBottom: gap }}>{renderItem(info)}</View>
+    ),
+    [renderItem, inset, gap],
+  );
+  const headerView = header ? <View style={{ paddingHorizontal: inset }}>{header}</View> : null;
+
+  function handleEndReached() {
+    const isAwaitingRetry = query.isFetchNextPageError || query.isFetchingNextPage;
+    if (query.hasNextPage && !isAwaitingRetry) query.fetchNextPage();
+  }
+
+  if (rows.length === 0) {
+    return (
+      <ScrollView
+        contentContainerStyle={styles.grow}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+      >
+        {headerView}
+        <View style={styles.state}>
+          <QueryState query={query} skeleton={skeleton}>
+            {() => empty}
+          </QueryState>
+        </View>
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={getItemId}
+      ListHeaderComponent={headerView}
+      ListFooterComponent={<NextPageStatus query={query} />}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+      onEndReached={handleEndReached}
+      onEndReachedThreshold={1}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  grow: { flexGrow: 1 },
+  state: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  content: { paddingBottom: spacing.sm },
+  footer: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
+});

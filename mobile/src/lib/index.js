@@ -1,0 +1,5 @@
+export * from './countries';
+export * from './dates';
+export * from './labels';
+export * from './numbers';
+export * from './text';
