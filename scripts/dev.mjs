@@ -25,7 +25,9 @@ async function checkPortIsFree(port, variableName) {
   try {
     await once(server.listen(Number(port)), 'listening');
   } catch (error) {
-    exitWithError(`Cannot listen on port ${port} (${error.code}); set ${variableName} to a free port`);
+    exitWithError(
+      `Cannot listen on port ${port} (${error.code}); set ${variableName} to a free port`,
+    );
   }
   await once(server.close(), 'close');
 }

@@ -53,7 +53,9 @@ const countryNames = document.components.schemas.CountryCode?.['x-display-names'
 if (countryNames) writeFileSync(COUNTRIES_PATH, `${JSON.stringify(countryNames, null, 2)}\n`);
 writeFileSync(TYPES_PATH, astToString(await generateTypes(document, { silent: true })));
 
-const stalePaths = OUTPUT_PATHS.filter((path, index) => readOutput(path) !== previousOutputs[index]);
+const stalePaths = OUTPUT_PATHS.filter(
+  (path, index) => readOutput(path) !== previousOutputs[index],
+);
 if (process.argv.includes('--check') && stalePaths.length > 0) {
   exitWithError(`Stale generated files were rewritten; commit them: ${stalePaths.join(', ')}`);
 }

@@ -11,7 +11,10 @@ async function convertFile(file) {
 async function chooseFiles(type, multiple) {
   const { canceled, assets } = await getDocumentAsync({ type, multiple, base64: false });
   if (canceled) return { status: 'cancelled', files: [] };
-  return { status: 'picked', files: await Promise.all(assets.map(({ file }) => convertFile(file))) };
+  return {
+    status: 'picked',
+    files: await Promise.all(assets.map(({ file }) => convertFile(file))),
+  };
 }
 
 /** Picks every kind of media with the browser's file chooser. */

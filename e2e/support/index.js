@@ -1,0 +1,28 @@
+import { test as baseTest } from '@playwright/test';
+
+import { prepareContext, signIn } from './page';
+
+export { expect } from '@playwright/test';
+export * from './api';
+export * from './page';
+
+export const test = baseTest.extend({
+  async context({ context }, provide) {
+    await prepareContext(context);
+    await provide(context);
+  },
+
+  /** `openPage(user, path)` signs `user` in on a second device and returns its page. */
+  async openPage({ browser }, provide) {
+    const contexts = [];
+    await provide(async (user, path) => {
+      const context = await browser.newContext();
+      contexts.push(context);
+      await prepareContext(context);
+      const page = await context.newPage();
+      await signIn(page, user, path);
+      return page;
+    });
+    await Promise.all(contexts.map((context) => context.close()));
+  },
+});

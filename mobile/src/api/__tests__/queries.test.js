@@ -1,0 +1,42 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Button, Text } from 'react-native';
+
+import { createErrorResponse, createPage, renderScreen } from '../../../test';
+import { useApiMutation, usePaginatedQuery } from '..';
+
+function TripList() {
+  const { items, fetchNextPage } = usePaginatedQuery('/trips');
+  const creation = useApiMutation('post', '/trips', { invalidates: ['/trips'] });
+  return (
+    <>
+      <Text>{items.join(' ')}</Text>
+      <Button title="More" onPress={() => fetchNextPage()} />
+      <Button title="Add" onPress={() => creation.mutate({ body: {} })} />
+    </>
+  );
+}
+
+it('appends the page that nextCursor points to', async () => {
+  const listTrips = ({ query }) =>
+    query.cursor === 'next' ? createPage(['Oia']) : createPage(['Lisbon'], 'next');
+  await renderScreen(<TripList />, { api: { 'GET /trips': listTrips } });
+  await screen.findByText('Lisbon');
+
+  await userEvent.press(screen.getByText('More'));
+
+  expect(await screen.findByText('Lisbon Oia')).toBeVisible();
+});
+
+it.each([
+  ['a success', {}],
+  ['a 409', createErrorResponse(409)],
+])('refetches the invalidated paths after %s', async (_, response) => {
+  const { api } = await renderScreen(<TripList />, {
+    api: { 'GET /trips': createPage(['Lisbon']), 'POST /trips': response },
+  });
+  await screen.findByText('Lisbon');
+
+  await userEvent.press(screen.getByText('Add'));
+
+  await waitFor(() => expect(api.getRequests('GET /trips')).toHaveLength(2));
+});
