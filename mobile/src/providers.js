@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { AdaptersContext } from './adapters';
 import { SessionProvider } from './auth';
+import { OverlayProvider } from './components';
 import { AppThemeProvider } from './theme';
 
 export function ServiceProviders({ adapters, apiUrl, children }) {
@@ -19,7 +20,9 @@ export function UiProviders({ children }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <AppThemeProvider>{children}</AppThemeProvider>
+          <AppThemeProvider>
+            <OverlayProvider>{children}</OverlayProvider>
+          </AppThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
