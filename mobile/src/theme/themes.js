@@ -26,7 +26,7 @@ function createPaperColors(colors, inverseColors) {
   const accentRoles = ['Primary', 'Secondary', 'Tertiary'].flatMap((role) => [
     [role.toLowerCase(), colors.accentText],
     [`on${role}`, colors.background],
-    [`${role.toLowerCase()}Container`, getTint(colors.accent)],
+    [`${role.toLowerCase()}Container`, colors.accentContainer],
     [`on${role}Container`, colors.onSurface],
   ]);
   return {

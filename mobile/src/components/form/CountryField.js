@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { formatCountry, searchCountries } from '../../lib';
@@ -11,13 +11,13 @@ import { Field } from './Field';
 import { PickerInput, SearchField } from './Input';
 import { useField } from './useField';
 
-function CountrySearch({ selectedCode, onSelect }) {
+function CountrySearch({ inputRef, selectedCode, onSelect }) {
   const [text, setText] = useState('');
   const countries = searchCountries(text);
   return (
     <>
       <SearchField
-        autoFocus
+        ref={inputRef}
         placeholder="Search countries"
         enterKeyHint="done"
         value={text}
@@ -62,6 +62,7 @@ export function CountryField({
   onChange,
 }) {
   const { value, onChange: setValue, error, frameRef } = useField({ control, name });
+  const searchInputRef = useRef(null);
   const [isOpen, setIsOpen] = useState(false);
 
   function handleSelect(code) {
@@ -81,8 +82,14 @@ export function CountryField({
         invalid={Boolean(error)}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet fullHeight visible={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <CountrySearch selectedCode={value} onSelect={handleSelect} />
+      <Sheet
+        fullHeight
+        initialFocusRef={searchInputRef}
+        visible={isOpen}
+        title={label}
+        onClose={() => setIsOpen(false)}
+      >
+        <CountrySearch inputRef={searchInputRef} selectedCode={value} onSelect={handleSelect} />
       </Sheet>
     </Field>
   );

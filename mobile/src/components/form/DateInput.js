@@ -49,7 +49,7 @@ function CalendarInput({ label, minDate, maxDate, pickerProps, onConfirm, ...inp
           label={label}
           saveLabel="Done"
           startWeekOnMonday
-          inputEnabled={false}
+          allowEditing={false}
           validRange={validRange}
           onDismiss={() => setIsOpen(false)}
           onConfirm={handleConfirm}

@@ -40,8 +40,8 @@ export function ImageField({
   const [uploadedImage, setUploadedImage] = useState(null);
   const upload = useImageUpload({
     cropToSquare: shape !== 'cover',
-    onUploaded: ({ storageKey, signedUrl }) =>
-      setImage({ storageKey, url: signedUrl, thumbnailUrl: signedUrl }),
+    onUploaded: ({ storageKey, signedUrl, thumbnailUrl }) =>
+      setImage({ storageKey, url: signedUrl, thumbnailUrl }),
   });
   const storedImage = [uploadedImage, image].find(
     (candidate) => value && candidate?.storageKey === value,

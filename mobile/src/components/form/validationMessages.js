@@ -1,6 +1,6 @@
 import { formatCount, formatNumber } from '../../lib';
 
-const REQUIRED_MESSAGE = 'This is needed.';
+const REQUIRED_MESSAGE = 'This field is required.';
 
 function getTooSmallMessage({ origin, minimum }) {
   if (origin === 'string') {

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
@@ -24,7 +24,7 @@ function SheetHandle() {
   );
 }
 
-function MountedSheet({ isOpen, onClose, ...contentProps }) {
+function MountedSheet({ isOpen, onClose, initialFocusRef, ...contentProps }) {
   const styles = useStyles();
   const sheetRef = useRef(null);
   const [swipeCount, setSwipeCount] = useState(0);
@@ -40,7 +40,7 @@ function MountedSheet({ isOpen, onClose, ...contentProps }) {
   }, [isOpen, swipeCount]);
 
   useEffect(() => {
-    if (!isOpen) return undefined;
+    if (!isOpen || Platform.OS !== 'android') return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
@@ -75,6 +75,7 @@ function MountedSheet({ isOpen, onClose, ...contentProps }) {
         enableContentPanningGesture={false}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        onChange={(index) => index === 0 && initialFocusRef?.current?.focus()}
         onClose={handleSwipeClose}
       >
         <BottomSheetView>
@@ -92,6 +93,7 @@ function MountedSheet({ isOpen, onClose, ...contentProps }) {
  * @param {object} props
  * @param {() => void} props.onClose Called for the cross, the backdrop, a swipe and Android Back.
  * @param {boolean} [props.fullHeight] Fills the screen; children do their own scrolling.
+ * @param {object} [props.initialFocusRef] An input to focus once the sheet has slid in.
  * @param {boolean} [props.padded] Pass false for full-width rows.
  */
 export function Sheet({ visible, ...props }) {
