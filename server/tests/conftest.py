@@ -1,3 +1,5 @@
+from contextlib import ExitStack
+
 import pytest
 from flask_migrate import upgrade
 from hypothesis import HealthCheck
@@ -6,6 +8,7 @@ from sqlalchemy import create_engine
 
 from dev.database import create_temporary_database
 from dev.mailbox import Mailbox
+from dev.process import ServerProcess
 from dev.settings import build_local_settings
 from staytale.app import create_app
 from staytale.auth.tokens import issue_token
@@ -122,3 +125,15 @@ def connect_socket(app, create_token):
     for socket in sockets:
         if socket.is_connected():
             socket.disconnect()
+
+
+@pytest.fixture
+def start_server(settings, tmp_path):
+    """Start gunicorn on this test's database; keyword arguments override its settings."""
+    with ExitStack() as servers:
+
+        def start_server(**overrides):
+            server = ServerProcess(settings.model_copy(update=overrides), tmp_path / "server.log")
+            return servers.enter_context(server)
+
+        yield start_server
