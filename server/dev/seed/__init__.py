@@ -1,10 +1,19 @@
 """Demo data, dated relative to today."""
 
-from staytale.auth.models import AccountStatus, Role, User
+from dev.seed.brands import seed_brands
+from dev.seed.creators import seed_creators
+from dev.seed.users import seed_reviewer
 from staytale.core.database import db
+
+# A step finds the records of earlier steps through dev.seed.queries.
+STEPS = (
+    seed_reviewer,
+    seed_creators,
+    seed_brands,
+)
 
 
 def seed_demo_data() -> None:
-    db.session.add(
-        User(email="reviewer@staytale.test", role=Role.REVIEWER, status=AccountStatus.APPROVED)
-    )
+    for run_step in STEPS:
+        run_step()
+        db.session.flush()
