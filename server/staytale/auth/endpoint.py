@@ -4,7 +4,7 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any, get_type_hints
 
-from flask import Response, g, request
+from flask import Response, abort, g, request
 
 from staytale.auth.access import Access, check_access
 from staytale.auth.tokens import Identity, authenticate_token
@@ -43,7 +43,10 @@ def endpoint(access: Access, *, status: int = 200) -> Callable[[View], View]:
                 arguments["user"] = get_identity().user
             result = view(**arguments)
             commit_transaction()
-            return result if isinstance(result, Response) else (result or "", status)
+            if isinstance(result, Response):
+                # abort sends the response as it is; spectree would read a file into memory.
+                abort(result)
+            return result or "", status
 
         validated_view = add_validation(call_view, status, is_public=access is Access.PUBLIC)
 
