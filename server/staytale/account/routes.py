@@ -1,3 +1,45 @@
 from flask import Blueprint
 
+from staytale.account import service
+from staytale.account.schemas import AccountInput, AccountView
+from staytale.auth.access import Access
+from staytale.auth.endpoint import endpoint
+from staytale.auth.models import User
+from staytale.profiles.schemas import BrandInput, CreatorProfileInput
+
 blueprint = Blueprint("account", __name__)
+
+
+@blueprint.get("/me")
+@endpoint(Access.SIGNED_IN)
+def get_account(user: User) -> AccountView:
+    """Get the caller's account and profile."""
+    return service.get_account(user)
+
+
+@blueprint.patch("/me")
+@endpoint(Access.SIGNED_IN)
+def update_account(user: User, json: AccountInput) -> AccountView:
+    """Store the caller's appearance setting."""
+    return service.update_account(user, json)
+
+
+@blueprint.put("/me/creator-profile")
+@endpoint(Access.SIGNED_IN)
+def update_creator_profile(user: User, json: CreatorProfileInput) -> AccountView:
+    """Save the creator profile. The first call sets the role and submits it for review."""
+    return service.update_creator_profile(user, json)
+
+
+@blueprint.put("/me/brand")
+@endpoint(Access.SIGNED_IN)
+def update_brand(user: User, json: BrandInput) -> AccountView:
+    """Save the brand. The first call sets the role and submits it for review."""
+    return service.update_brand(user, json)
+
+
+@blueprint.post("/me/resubmit")
+@endpoint(Access.SIGNED_IN)
+def resubmit_account(user: User) -> AccountView:
+    """Return a rejected account to the review queue, from resubmitOn onwards."""
+    return service.resubmit_account(user)

@@ -1,11 +1,13 @@
 import enum
 import uuid
-from datetime import datetime
+from datetime import datetime, timedelta
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from staytale.core.database import Base, CreationTime, UuidPrimaryKey
+
+RESUBMISSION_DELAY = timedelta(days=30)
 
 
 class Role(enum.StrEnum):
@@ -45,6 +47,8 @@ class User(Base):
     id: Mapped[UuidPrimaryKey]
     auth_subject: Mapped[str] = mapped_column(unique=True, default=lambda: uuid.uuid4().hex)
     email: Mapped[str | None] = mapped_column(unique=True)
+    # Set on deletion of a suspended or recently rejected account, to refuse a new sign-up.
+    email_hash: Mapped[str | None] = mapped_column(index=True)
     # role and submitted_at are null until onboarding is submitted.
     role: Mapped[Role | None]
     submitted_at: Mapped[datetime | None]

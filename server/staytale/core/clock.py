@@ -15,8 +15,12 @@ def get_now() -> datetime:
     return datetime.now(UTC)
 
 
-def get_today() -> date:
+def get_local_date(instant: datetime) -> date:
     """Return the date in the request's IANA zone; UTC if the zone is absent or unknown."""
     zone_name = request.headers.get(TIME_ZONE_HEADER, "UTC")
     zone = ZoneInfo(zone_name) if zone_name in list_time_zones() else UTC
-    return get_now().astimezone(zone).date()
+    return instant.astimezone(zone).date()
+
+
+def get_today() -> date:
+    return get_local_date(get_now())

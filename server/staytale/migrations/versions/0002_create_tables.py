@@ -14,6 +14,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Text(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("email_hash", sa.Text(), nullable=True),
         sa.Column(
             "role",
             sa.Enum(
@@ -66,6 +67,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("auth_subject", name=op.f("uq_users_auth_subject")),
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
     )
+    op.create_index(op.f("ix_users_email_hash"), "users", ["email_hash"], unique=False)
     op.create_index(
         "ix_users_review_queue",
         "users",
@@ -93,6 +95,43 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id", name=op.f("pk_blocks")),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
+        "decisions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("reviewer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "approved",
+                "rejected",
+                "social_profile_verified",
+                "social_profile_not_verified",
+                "report_dismissed",
+                "suspended",
+                "reinstated",
+                name="decisiontype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["reviewer_id"], ["users.id"], name=op.f("fk_decisions_reviewer_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_decisions_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_decisions")),
+    )
+    op.create_index(
+        op.f("ix_decisions_user_id_created_at_id"),
+        "decisions",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -263,6 +302,78 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_creator_profiles_avatar_key"), "creator_profiles", ["avatar_key"], unique=False
+    )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("reporter_id", sa.Uuid(), nullable=False),
+        sa.Column("reported_user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "campaign",
+                "brand",
+                "creator",
+                "message",
+                name="reporttarget",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "scam",
+                "misleading",
+                "harassment",
+                "inappropriate",
+                "spam",
+                "other",
+                name="reportreason",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column("content_text", sa.Text(), nullable=False),
+        sa.Column("content_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["content_key"],
+            ["uploads.storage_key"],
+            name=op.f("fk_reports_content_key"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["reported_user_id"], ["users.id"], name=op.f("fk_reports_reported_user_id")
+        ),
+        sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+    )
+    op.create_index(op.f("ix_reports_content_key"), "reports", ["content_key"], unique=False)
+    op.create_index(
+        "ix_reports_queue",
+        "reports",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("resolved_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_reports_reported_user_id"), "reports", ["reported_user_id"], unique=False
+    )
+    op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
+    op.create_index(
+        "uq_reports_open",
+        "reports",
+        ["reporter_id", "target_id"],
+        unique=True,
+        postgresql_where=sa.text("resolved_at IS NULL"),
     )
     op.create_table(
         "campaigns",
@@ -471,11 +582,13 @@ def downgrade() -> None:
     op.drop_table("collaborations")
     op.drop_table("social_profiles")
     op.drop_table("campaigns")
+    op.drop_table("reports")
     op.drop_table("creator_profiles")
     op.drop_table("brands")
     op.drop_table("uploads")
     op.drop_table("trips")
     op.drop_table("notifications")
+    op.drop_table("decisions")
     op.drop_table("blocks")
     op.drop_table("auth_sessions")
     op.drop_table("users")
