@@ -3,7 +3,7 @@
 from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-import staytale.auth.events  # noqa: F401  Registers the socket's connect handler.
+import staytale.chat.events  # noqa: F401  Registers the socket's event handlers.
 from staytale import health
 from staytale.account import routes as account_routes
 from staytale.auth import routes as auth_routes

@@ -8,8 +8,10 @@ from pydantic import BaseModel, TypeAdapter
 
 from staytale.app import create_routed_app
 from staytale.auth.events import SOCKET_EVENTS
+from staytale.chat.schemas import MessageAckEvent, MessageView, ReadEvent, TypingEvent
 from staytale.core.api import api
 from staytale.core.countries import CountryCode
+from staytale.notifications.schemas import NotificationView
 from staytale.uploads.service import MAX_UPLOAD_BYTES
 
 JsonObject = dict[str, Any]
@@ -23,6 +25,14 @@ UPLOAD_INPUT_SCHEMA = {
         "name": {"type": "string"},
     },
     "required": ["file"],
+}
+SERVER_EVENT_MODELS: dict[str, type[BaseModel] | None] = {
+    "message:ack": MessageAckEvent,
+    "message:new": MessageView,
+    "notification:new": NotificationView,
+    "read": ReadEvent,
+    "session:revoked": None,
+    "typing": TypingEvent,
 }
 
 
@@ -52,6 +62,10 @@ def add_socket_events(document: JsonObject) -> None:
             "reply": add_schema(document, event.reply_model) if event.reply_model else None,
         }
         for name, event in SOCKET_EVENTS.items()
+    }
+    document["x-socket-server-events"] = {
+        name: {"payload": add_schema(document, model) if model else None}
+        for name, model in SERVER_EVENT_MODELS.items()
     }
 
 

@@ -109,10 +109,10 @@ export class FakeChatServer {
     const isUploadMissing =
       payload.attachment && !this.uploadedKeys.has(payload.attachment.storageKey);
     const error = isUploadMissing
-      ? { status: 404, code: 'upload_not_found' }
+      ? { status: 422, code: 'upload_missing' }
       : this.getSendError(payload);
     if (error) {
-      respond({ error });
+      respond({ error, status: error.status });
       return;
     }
     const message =
@@ -120,7 +120,7 @@ export class FakeChatServer {
       this.storeMessage({ ...payload, senderUserId: USER_ID });
     if (this.dropsAcks) return;
     this.socket.receive('message:ack', { clientId: message.clientId, id: message.id, message });
-    respond();
+    respond({});
   }
 
   fetchMessages = jest.fn(async (conversationId, { before, after, limit = PAGE_SIZE }) => {

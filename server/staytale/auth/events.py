@@ -57,7 +57,7 @@ def socket_event(name: str, access: Access) -> Callable[[EventHandler], EventHan
     """Register `handler(user, payload)` for an event; it runs in one transaction.
 
     After the commit, the Socket.IO acknowledgement carries the returned model, `{}` for None,
-    or `{"error": ErrorView}`.
+    or `{"error": ErrorView, "status": HTTP status}`.
     """
 
     def register_handler(handler: EventHandler) -> EventHandler:
@@ -73,7 +73,8 @@ def socket_event(name: str, access: Access) -> Callable[[EventHandler], EventHan
                 reply = handler(user, parse_payload(hints["payload"], payload))
                 commit_transaction()
             except Exception as error:
-                return {"error": serialize_exception(error)}
+                api_error = convert_exception(error)
+                return {"error": serialize_exception(api_error), "status": api_error.status}
             return reply.model_dump(mode="json") if reply else {}
 
         socketio.on(name)(handle_event)

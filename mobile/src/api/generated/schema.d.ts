@@ -118,6 +118,92 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/conversations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the inbox, most recent first. */
+        get: operations["listConversations"];
+        put?: never;
+        /** Find or create the conversation with a brand or creator. */
+        post: operations["startConversation"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/conversations/unread-count": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** count_unread_messages <GET> */
+        get: operations["countUnreadMessages"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/conversations/{conversation_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** get_conversation <GET> */
+        get: operations["getConversation"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/conversations/{conversation_id}/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Page through history backwards, or catch up forwards. */
+        get: operations["listMessages"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/conversations/{conversation_id}/attachments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the messages that have a photo or document, newest first. */
+        get: operations["listAttachments"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/reviews/accounts/{user_id}/approve": {
         parameters: {
             query?: never;
@@ -324,6 +410,146 @@ export interface components {
              */
             logoKey: string | null;
         };
+        /**
+         * ConversationInput
+         * @description A creator passes brandId and a brand passes creatorId.
+         */
+        ConversationInput: {
+            /**
+             * Brandid
+             * @default null
+             */
+            brandId: string | null;
+            /**
+             * Creatorid
+             * @default null
+             */
+            creatorId: string | null;
+            /**
+             * Collaborationid
+             * @default null
+             */
+            collaborationId: string | null;
+        };
+        /** ConversationView */
+        ConversationView: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Creatorid
+             * Format: uuid
+             */
+            creatorId: string;
+            /**
+             * Brandid
+             * Format: uuid
+             */
+            brandId: string;
+            /** Collaborationid */
+            collaborationId: string | null;
+            /** Chatchannelid */
+            chatChannelId: string;
+            peer: components["schemas"]["PeerView"];
+            lastMessage: components["schemas"]["MessageView"] | null;
+            /** Lastmessageat */
+            lastMessageAt: string | null;
+            /** Unreadcount */
+            unreadCount: number;
+            /** Peerlastreadsequencenumber */
+            peerLastReadSequenceNumber: number;
+            collaboration: components["schemas"]["PinnedCollaboration"] | null;
+            sendRestriction: components["schemas"]["SendRestriction"] | null;
+        };
+        /** InboxQuery */
+        InboxQuery: {
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor: string | null;
+            /**
+             * Limit
+             * @default 20
+             */
+            limit: number;
+            /**
+             * Search
+             * @default
+             */
+            search: string;
+        };
+        /** ConversationPage */
+        ConversationPage: {
+            /** Items */
+            items: components["schemas"]["ConversationSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** UnreadMessageCount */
+        UnreadMessageCount: {
+            /** Count */
+            count: number;
+        };
+        /**
+         * HistoryQuery
+         * @description The page just above `after` if given, otherwise just below `before` or the latest one.
+         */
+        HistoryQuery: {
+            /**
+             * Before
+             * @default null
+             */
+            before: number | null;
+            /**
+             * After
+             * @default null
+             */
+            after: number | null;
+            /**
+             * Limit
+             * @default 50
+             */
+            limit: number;
+        };
+        /**
+         * HistoryPage
+         * @description Items ascend. nextCursor is the `before` or `after` value that continues the same way.
+         */
+        HistoryPage: {
+            /** Items */
+            items: components["schemas"]["MessageView"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+            /** Lastreadsequencenumber */
+            lastReadSequenceNumber: number;
+            /** Peerlastreadsequencenumber */
+            peerLastReadSequenceNumber: number;
+        };
+        /** AttachmentQuery */
+        AttachmentQuery: {
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor: string | null;
+            /**
+             * Limit
+             * @default 20
+             */
+            limit: number;
+            /** @default null */
+            kind: components["schemas"]["UploadKind"] | null;
+        };
+        /** MessagePage */
+        MessagePage: {
+            /** Items */
+            items: components["schemas"]["MessageView"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** ApprovalQuery */
         ApprovalQuery: {
             /**
@@ -514,6 +740,139 @@ export interface components {
             /** Followers */
             followers: number;
         };
+        /** AttachmentView */
+        AttachmentView: {
+            kind: components["schemas"]["UploadKind"];
+            /** Storagekey */
+            storageKey: string;
+            /** Name */
+            name: string;
+            /** Mime */
+            mime: string;
+            /** Bytes */
+            bytes: number;
+            /** Width */
+            width: number | null;
+            /** Height */
+            height: number | null;
+            /** Url */
+            url: string;
+            /** Thumbnailurl */
+            thumbnailUrl: string | null;
+        };
+        /**
+         * CollaborationState
+         * @enum {string}
+         */
+        CollaborationState: "applied" | "requested" | "declined" | "withdrawn" | "accepted" | "briefed" | "in_revision" | "approved" | "content_posted" | "completed" | "cancelled";
+        /** MessageView */
+        MessageView: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Conversationid
+             * Format: uuid
+             */
+            conversationId: string;
+            /**
+             * Senderuserid
+             * Format: uuid
+             */
+            senderUserId: string;
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /** Sequencenumber */
+            sequenceNumber: number;
+            /** Text */
+            text: string;
+            attachment: components["schemas"]["AttachmentView"] | null;
+            /** Isattachmentremoved */
+            isAttachmentRemoved: boolean;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /**
+         * PeerView
+         * @description The other participant. Only a brand has brandType and city.
+         */
+        PeerView: {
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Name */
+            name: string;
+            image: components["schemas"]["Image"] | null;
+            /** Isdeleted */
+            isDeleted: boolean;
+            brandType: components["schemas"]["BrandType"] | null;
+            /** City */
+            city: string | null;
+            /** Country */
+            country: string | null;
+        };
+        /** PinnedCollaboration */
+        PinnedCollaboration: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            state: components["schemas"]["CollaborationState"];
+            cover: components["schemas"]["Image"] | null;
+        };
+        /**
+         * SendRestriction
+         * @enum {string}
+         */
+        SendRestriction: "blocked_by_you" | "unavailable" | "deleted";
+        /**
+         * UploadKind
+         * @enum {string}
+         */
+        UploadKind: "image" | "file";
+        /** ConversationSummary */
+        ConversationSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Creatorid
+             * Format: uuid
+             */
+            creatorId: string;
+            /**
+             * Brandid
+             * Format: uuid
+             */
+            brandId: string;
+            /** Collaborationid */
+            collaborationId: string | null;
+            /** Chatchannelid */
+            chatChannelId: string;
+            peer: components["schemas"]["PeerView"];
+            lastMessage: components["schemas"]["MessageView"] | null;
+            /** Lastmessageat */
+            lastMessageAt: string | null;
+            /** Unreadcount */
+            unreadCount: number;
+            /** Peerlastreadsequencenumber */
+            peerLastReadSequenceNumber: number;
+        };
         /**
          * NotificationTarget
          * @description The kind of record that ref_id identifies.
@@ -551,11 +910,94 @@ export interface components {
              */
             createdAt: string;
         };
+        /** ConversationEventInput */
+        ConversationEventInput: {
+            /**
+             * Conversationid
+             * Format: uuid
+             */
+            conversationId: string;
+        };
+        /** AttachmentInput */
+        AttachmentInput: {
+            /** Storagekey */
+            storageKey: string;
+        };
         /**
-         * UploadKind
-         * @enum {string}
+         * MessageInput
+         * @description Needs text, an attachment or both.
          */
-        UploadKind: "image" | "file";
+        MessageInput: {
+            /**
+             * Conversationid
+             * Format: uuid
+             */
+            conversationId: string;
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Text
+             * @default
+             */
+            text: string;
+            /** @default null */
+            attachment: components["schemas"]["AttachmentInput"] | null;
+        };
+        /** ReadInput */
+        ReadInput: {
+            /**
+             * Conversationid
+             * Format: uuid
+             */
+            conversationId: string;
+            /** Sequencenumber */
+            sequenceNumber: number;
+        };
+        /** MessageAckEvent */
+        MessageAckEvent: {
+            /**
+             * Clientid
+             * Format: uuid
+             */
+            clientId: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            message: components["schemas"]["MessageView"];
+        };
+        /** ReadEvent */
+        ReadEvent: {
+            /**
+             * Conversationid
+             * Format: uuid
+             */
+            conversationId: string;
+            /**
+             * Readeruserid
+             * Format: uuid
+             */
+            readerUserId: string;
+            /** Sequencenumber */
+            sequenceNumber: number;
+        };
+        /** TypingEvent */
+        TypingEvent: {
+            /**
+             * Conversationid
+             * Format: uuid
+             */
+            conversationId: string;
+            /**
+             * Typinguserid
+             * Format: uuid
+             */
+            typingUserId: string;
+        };
         UploadInput: {
             /** Format: binary */
             file: string;
@@ -740,6 +1182,160 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listConversations: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConversationPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    startConversation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ConversationInput"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConversationView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    countUnreadMessages: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["UnreadMessageCount"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    getConversation: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                conversation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ConversationView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listMessages: {
+        parameters: {
+            query?: {
+                before?: number | null;
+                after?: number | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                conversation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HistoryPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listAttachments: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                kind?: components["schemas"]["UploadKind"] | null;
+            };
+            header?: never;
+            path: {
+                conversation_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["MessagePage"];
+                };
             };
             503: components["responses"]["Error"];
             "4XX": components["responses"]["Error"];

@@ -8,7 +8,9 @@ down_revision = None
 
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
 
 
 def downgrade() -> None:
+    op.execute("DROP EXTENSION unaccent")
     op.execute("DROP EXTENSION pg_trgm")

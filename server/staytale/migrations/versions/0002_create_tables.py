@@ -576,9 +576,122 @@ def upgrade() -> None:
             "state NOT IN ('declined', 'withdrawn', 'completed', 'cancelled')"
         ),
     )
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=False),
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("collaboration_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["brand_id"], ["brands.id"], name=op.f("fk_conversations_brand_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["collaboration_id"],
+            ["collaborations.id"],
+            name=op.f("fk_conversations_collaboration_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_conversations_creator_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "creator_id", "brand_id", name=op.f("uq_conversations_creator_id_brand_id")
+        ),
+    )
+    op.create_table(
+        "conversation_members",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("peer_user_id", sa.Uuid(), nullable=False),
+        sa.Column("last_read_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("unread_count", sa.Integer(), nullable=False),
+        sa.Column("listed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "unread_count >= 0", name=op.f("ck_conversation_members_unread_count_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_members_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["peer_user_id"], ["users.id"], name=op.f("fk_conversation_members_peer_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_conversation_members_user_id")
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_conversation_members")),
+    )
+    op.create_index(
+        "ix_conversation_members_inbox",
+        "conversation_members",
+        ["user_id", "listed_at", "conversation_id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_conversation_members_unread",
+        "conversation_members",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("unread_count > 0"),
+    )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("sender_user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("has_attachment", sa.Boolean(), nullable=False),
+        sa.Column("attachment_key", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "text <> '' OR has_attachment", name=op.f("ck_messages_text_or_attachment")
+        ),
+        sa.ForeignKeyConstraint(
+            ["attachment_key"],
+            ["uploads.storage_key"],
+            name=op.f("fk_messages_attachment_key"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_user_id"], ["users.id"], name=op.f("fk_messages_sender_user_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "sequence_number",
+            name=op.f("uq_messages_conversation_id_sequence_number"),
+        ),
+        sa.UniqueConstraint(
+            "sender_user_id", "client_id", name=op.f("uq_messages_sender_user_id_client_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_attachment_key"), "messages", ["attachment_key"], unique=False
+    )
+    op.create_index(
+        "ix_messages_attachments",
+        "messages",
+        ["conversation_id", "sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("attachment_key IS NOT NULL"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("messages")
+    op.drop_table("conversation_members")
+    op.drop_table("conversations")
     op.drop_table("collaborations")
     op.drop_table("social_profiles")
     op.drop_table("campaigns")

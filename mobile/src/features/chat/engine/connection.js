@@ -21,7 +21,7 @@ export function createConnection({ socket, ackTimeoutMs }) {
     return hasChanged;
   }
 
-  /** Resolves to the handler's result; rejects with its error's `status`, `code` and `message`. */
+  /** Resolves once the server has handled the event; rejects with its error's `status`, `code` and `message`. */
   async function request(eventName, payload) {
     if (!isConnected()) throw new Error(`Cannot emit ${eventName}: the socket is disconnected`);
     const socketId = socket.id;
@@ -33,8 +33,8 @@ export function createConnection({ socket, ackTimeoutMs }) {
       if (socket.connected && socket.id === socketId) socket.disconnect().connect();
       throw error;
     }
-    if (response?.error) throw Object.assign(new Error(), response.error);
-    return response;
+    if (response.error)
+      throw Object.assign(new Error(), response.error, { status: response.status });
   }
 
   /** Emits an event whose loss is harmless. */

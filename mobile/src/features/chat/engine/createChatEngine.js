@@ -86,6 +86,11 @@ export function createChatEngine({
     onInboxChange();
   }
 
+  /** A first attempt's ack follows its `message:new`; a resend's ack comes alone. */
+  function handleAck({ clientId, message }) {
+    if (queue.findMessage(clientId)) handleMessage(message);
+  }
+
   function handleRead(event) {
     readMarkers.applyReadEvent(event);
     if (event.readerUserId === userId) onInboxChange();
@@ -102,7 +107,7 @@ export function createChatEngine({
   const socketListeners = Object.entries({
     connect: resume,
     'message:new': handleMessage,
-    'message:ack': (ack) => handleMessage(ack.message),
+    'message:ack': handleAck,
     read: handleRead,
     typing: typing.applyTypingEvent,
   });

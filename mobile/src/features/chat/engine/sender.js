@@ -2,7 +2,7 @@ import { isRefusal, retryUntilRefused } from './retry';
 
 const UPLOAD_FAILED_MESSAGE = 'Upload failed. We’ll keep trying.';
 const UPLOAD_CANCELLED_MESSAGE = 'Upload cancelled.';
-const UPLOAD_NOT_FOUND_CODE = 'upload_not_found';
+const UPLOAD_MISSING_CODE = 'upload_missing';
 
 /** Delivers the queue in order, with one message in flight per conversation. */
 export function createSender({ queue, connection, uploadFile, backoff }) {
@@ -31,7 +31,7 @@ export function createSender({ queue, connection, uploadFile, backoff }) {
     try {
       await connection.request('message:send', payload);
     } catch (error) {
-      if (error.code !== UPLOAD_NOT_FOUND_CODE) throw error;
+      if (error.code !== UPLOAD_MISSING_CODE) throw error;
       // The server removes uploads that stay unreferenced; the next attempt uploads again.
       queue.saveMessage(clientId, { attachment: { ...attachment, storageKey: null } });
       throw new Error(`Upload ${attachment.storageKey} no longer exists`);

@@ -1,4 +1,4 @@
-/** @typedef {import('../../../api/generated/schema').components['schemas']['Message']} Message */
+/** @typedef {import('../../../api/generated/schema').components['schemas']['MessageView']} Message */
 
 /**
  * A message that the server has not acknowledged.

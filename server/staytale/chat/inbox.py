@@ -1,0 +1,148 @@
+"""Reads conversations as one of their members sees them."""
+
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
+
+from staytale.auth.models import User
+from staytale.campaigns.models import Campaign
+from staytale.chat.history import MESSAGE_COLUMNS, build_message_view
+from staytale.chat.membership import (
+    IS_PEER_MEMBER,
+    IS_REQUESTED_MEMBER,
+    SEND_RESTRICTION,
+    AnyRow,
+    PeerMember,
+    fetch_member_row,
+    get_conversation_room,
+)
+from staytale.chat.models import Conversation, ConversationMember, Message
+from staytale.chat.schemas import (
+    ConversationPage,
+    ConversationSummary,
+    ConversationView,
+    InboxQuery,
+    PeerView,
+    PinnedCollaboration,
+    UnreadMessageCount,
+)
+from staytale.collaborations.models import Collaboration
+from staytale.core.database import db
+from staytale.core.pagination import fetch_page
+from staytale.profiles.models import Brand, CreatorProfile
+from staytale.profiles.summaries import DELETED_ACCOUNT_NAME
+from staytale.uploads.models import Upload
+from staytale.uploads.schemas import build_image
+
+# The peer has either a brand or a creator profile, and neither once deleted.
+PEER_NAME = func.coalesce(Brand.name, CreatorProfile.display_name)
+
+SELECT_CONVERSATIONS = (
+    select(
+        *MESSAGE_COLUMNS,
+        ConversationMember.conversation_id.label("member_conversation_id"),
+        ConversationMember.peer_user_id,
+        ConversationMember.unread_count,
+        PeerMember.last_read_sequence_number.label("peer_last_read_sequence_number"),
+        Conversation.creator_id,
+        Conversation.brand_id,
+        Conversation.collaboration_id,
+        PEER_NAME.label("peer_name"),
+        func.coalesce(Brand.logo_key, CreatorProfile.avatar_key).label("peer_image_key"),
+        func.coalesce(Brand.country, CreatorProfile.home_country).label("peer_country"),
+        Brand.type.label("peer_brand_type"),
+        Brand.city.label("peer_city"),
+    )
+    .join_from(ConversationMember, Conversation)
+    .join(PeerMember, IS_PEER_MEMBER)
+    .outerjoin(
+        Brand, and_(Brand.owner_user_id == ConversationMember.peer_user_id, ~Brand.is_deleted)
+    )
+    .outerjoin(CreatorProfile, CreatorProfile.user_id == ConversationMember.peer_user_id)
+    .outerjoin(
+        Message,
+        and_(
+            Message.conversation_id == Conversation.id,
+            Message.sequence_number == Conversation.last_sequence_number,
+        ),
+    )
+    .outerjoin(Upload, Upload.storage_key == Message.attachment_key)
+)
+SELECT_CONVERSATION = (
+    SELECT_CONVERSATIONS.add_columns(
+        SEND_RESTRICTION,
+        Collaboration.state.label("collaboration_state"),
+        Campaign.title.label("campaign_title"),
+        Campaign.cover_key.label("campaign_cover_key"),
+    )
+    .join(User, User.id == ConversationMember.peer_user_id)
+    .outerjoin(Collaboration, Collaboration.id == Conversation.collaboration_id)
+    .outerjoin(Campaign, Campaign.id == Collaboration.campaign_id)
+    .where(IS_REQUESTED_MEMBER)
+)
+SELECT_UNREAD_COUNT = select(func.coalesce(func.sum(ConversationMember.unread_count), 0)).where(
+    ConversationMember.user_id == bindparam("user_id"), ConversationMember.unread_count > 0
+)
+
+
+def build_conversation_summary(row: AnyRow) -> ConversationSummary:
+    return ConversationSummary(
+        id=row.member_conversation_id,
+        creator_id=row.creator_id,
+        brand_id=row.brand_id,
+        collaboration_id=row.collaboration_id,
+        chat_channel_id=get_conversation_room(row.member_conversation_id),
+        peer=PeerView(
+            user_id=row.peer_user_id,
+            name=row.peer_name or DELETED_ACCOUNT_NAME,
+            image=build_image(row.peer_image_key),
+            is_deleted=row.peer_name is None,
+            brand_type=row.peer_brand_type,
+            city=row.peer_city,
+            country=row.peer_country,
+        ),
+        last_message=build_message_view(row) if row.id else None,
+        last_message_at=row.created_at,
+        unread_count=row.unread_count,
+        peer_last_read_sequence_number=row.peer_last_read_sequence_number,
+    )
+
+
+def build_pinned_collaboration(row: AnyRow) -> PinnedCollaboration:
+    return PinnedCollaboration(
+        id=row.collaboration_id,
+        title=row.campaign_title,
+        state=row.collaboration_state,
+        cover=build_image(row.campaign_cover_key),
+    )
+
+
+def get_conversation(user: User, conversation_id: UUID) -> ConversationView:
+    row = fetch_member_row(SELECT_CONVERSATION, user, conversation_id)
+    return ConversationView(
+        **dict(build_conversation_summary(row)),
+        collaboration=build_pinned_collaboration(row) if row.collaboration_id else None,
+        send_restriction=row.send_restriction,
+    )
+
+
+def fold_text(text: Any) -> ColumnElement[str]:
+    return func.lower(func.unaccent(text))
+
+
+def list_conversations(user: User, query: InboxQuery) -> ConversationPage:
+    statement = SELECT_CONVERSATIONS.where(
+        ConversationMember.user_id == user.id, ConversationMember.listed_at.is_not(None)
+    )
+    if query.search:
+        statement = statement.where(func.strpos(fold_text(PEER_NAME), fold_text(query.search)) > 0)
+    sort_columns = [ConversationMember.listed_at, ConversationMember.conversation_id]
+    rows, next_cursor = fetch_page(statement, sort_columns, query, descending=True)
+    items = [build_conversation_summary(row) for row in rows]
+    return ConversationPage(items=items, next_cursor=next_cursor)
+
+
+def count_unread_messages(user: User) -> UnreadMessageCount:
+    result = db.session.connection().execute(SELECT_UNREAD_COUNT, {"user_id": user.id})
+    return UnreadMessageCount(count=result.scalar_one())

@@ -1,0 +1,143 @@
+"""Stores messages and read markers, and announces them after the commit."""
+
+from uuid import UUID, uuid4
+
+from sqlalchemy import bindparam, case, func, insert, select, update
+
+from staytale.auth.models import User
+from staytale.chat.history import SELECT_MESSAGES, build_attachment_view, build_message_view
+from staytale.chat.membership import check_can_send, lock_membership
+from staytale.chat.models import Conversation, ConversationMember, Message
+from staytale.chat.schemas import (
+    AttachmentView,
+    MessageInput,
+    MessageView,
+    ReadEvent,
+    ReadInput,
+)
+from staytale.core.clock import get_now
+from staytale.core.database import db
+from staytale.core.realtime import emit_to_users
+from staytale.notifications.models import Notification, NotificationTarget, NotificationType
+from staytale.notifications.service import create_notification, mark_notifications_read
+from staytale.uploads.models import UploadKind
+from staytale.uploads.service import get_own_upload
+
+SELECT_SENT_MESSAGE = SELECT_MESSAGES.where(
+    Message.sender_user_id == bindparam("sender_user_id"),
+    Message.client_id == bindparam("client_id"),
+)
+
+# One round trip stores the message and updates its conversation and both members.
+NEW_MESSAGE = (
+    insert(Message)
+    .values({column: bindparam(f"message_{column.name}") for column in Message.__table__.columns})
+    .returning(
+        Message.conversation_id, Message.sequence_number, Message.sender_user_id, Message.created_at
+    )
+    .cte("new_message")
+)
+ADVANCE_CONVERSATION = (
+    update(Conversation)
+    .where(Conversation.id == NEW_MESSAGE.c.conversation_id)
+    .values(last_sequence_number=NEW_MESSAGE.c.sequence_number)
+    .cte("advanced_conversation")
+)
+STORE_MESSAGE = (
+    update(ConversationMember)
+    .where(ConversationMember.conversation_id == NEW_MESSAGE.c.conversation_id)
+    .values(
+        listed_at=NEW_MESSAGE.c.created_at,
+        unread_count=ConversationMember.unread_count
+        + case((ConversationMember.user_id == NEW_MESSAGE.c.sender_user_id, 0), else_=1),
+    )
+    .add_cte(ADVANCE_CONVERSATION)
+)
+
+
+def find_sent_message(user: User, client_id: UUID) -> MessageView | None:
+    parameters = {"sender_user_id": user.id, "client_id": client_id}
+    row = db.session.connection().execute(SELECT_SENT_MESSAGE, parameters).first()
+    return build_message_view(row) if row else None
+
+
+def get_attachment(user: User, data: MessageInput) -> AttachmentView | None:
+    if data.attachment is None:
+        return None
+    upload = get_own_upload(user, data.attachment.storage_key, "attachment.storageKey")
+    return build_attachment_view(upload)
+
+
+def store_message(message: MessageView) -> None:
+    """The caller holds the conversation's row lock."""
+    values = {
+        **dict(message),
+        "has_attachment": message.attachment is not None,
+        "attachment_key": message.attachment.storage_key if message.attachment else None,
+    }
+    parameters = {f"message_{name}": values[name] for name in Message.__table__.columns.keys()}  # noqa: SIM118
+    db.session.connection().execute(STORE_MESSAGE, parameters)
+
+
+def format_preview(message: MessageView) -> str:
+    if message.text or message.attachment is None:
+        return message.text
+    return "Sent a photo" if message.attachment.kind is UploadKind.IMAGE else "Sent a document"
+
+
+def send_message(user: User, data: MessageInput) -> MessageView:
+    """Store the message, or return the stored one if `user` has already sent data.client_id."""
+    membership = lock_membership(user, data.conversation_id)
+    # Looking up after the lock sees a concurrent attempt's commit. It precedes the other checks
+    # because a stored message must be acknowledged even if it could no longer be sent.
+    if original := find_sent_message(user, data.client_id):
+        return original
+    check_can_send(membership.send_restriction)
+
+    message = MessageView(
+        id=uuid4(),
+        conversation_id=data.conversation_id,
+        sender_user_id=user.id,
+        client_id=data.client_id,
+        sequence_number=membership.last_sequence_number + 1,
+        text=data.text,
+        attachment=get_attachment(user, data),
+        is_attachment_removed=False,
+        created_at=get_now(),
+    )
+    store_message(message)
+    emit_to_users([membership.peer_user_id, user.id], "message:new", message)
+    create_notification(
+        user_id=membership.peer_user_id,
+        actor_id=user.id,
+        notification_type=NotificationType.MESSAGE,
+        target_type=NotificationTarget.CONVERSATION,
+        ref_id=data.conversation_id,
+        title=membership.member_name,
+        body=format_preview(message),
+    )
+    return message
+
+
+def mark_read(user: User, data: ReadInput) -> None:
+    """Move the user's read marker forwards, at most to the conversation's last message."""
+    membership = lock_membership(user, data.conversation_id)
+    member = db.session.get_one(ConversationMember, (data.conversation_id, user.id))
+    sequence_number = min(data.sequence_number, membership.last_sequence_number)
+    if sequence_number > member.last_read_sequence_number:
+        member.unread_count = db.session.scalars(
+            select(func.count()).where(
+                Message.conversation_id == data.conversation_id,
+                Message.sequence_number > sequence_number,
+                Message.sender_user_id != user.id,
+            )
+        ).one()
+        member.last_read_sequence_number = sequence_number
+    if member.unread_count == 0:
+        mark_notifications_read(user, Notification.ref_id == data.conversation_id)
+    event = ReadEvent(
+        conversation_id=data.conversation_id,
+        reader_user_id=user.id,
+        sequence_number=member.last_read_sequence_number,
+    )
+    emit_to_users([membership.peer_user_id, user.id], "read", event)
