@@ -2,11 +2,16 @@ import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, findChromium, WEB_PORT, WEB_URL } from './e2e/support/settings';
 
+// The tests have their own database, on the server that DATABASE_URL names.
+const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
+databaseUrl.pathname = `/staytale_e2e_${API_PORT}`;
+
 const apiServer = {
   command: 'scripts/in-server python -m dev --reset',
   env: {
     PORT: API_PORT,
-    DATABASE_URL: process.env.E2E_DATABASE_URL ?? 'postgresql:///staytale_e2e',
+    EXPO_PORT: WEB_PORT,
+    DATABASE_URL: databaseUrl.href,
   },
   url: `${API_URL}/health`,
   timeout: 180_000,

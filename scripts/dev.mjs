@@ -63,7 +63,7 @@ process.on('SIGINT', stopChildren).on('SIGTERM', stopChildren);
 
 startChild('scripts/in-server', ['python', '-m', 'dev'], {
   stdin: 'ignore',
-  env: { PORT: apiPort },
+  env: { PORT: apiPort, EXPO_PORT: expoPort },
 });
 if (await waitUntilHealthy()) {
   // Expo prints the QR code only when it owns the terminal.

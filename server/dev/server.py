@@ -1,6 +1,8 @@
 """Prepares the development database and serves the API on it."""
 
+import argparse
 import os
+import shutil
 from pathlib import Path
 
 import psycopg
@@ -16,28 +18,38 @@ from dev.network import list_host_names
 from dev.seed import seed_demo_data
 from dev.settings import build_local_settings
 from staytale.app import create_app
-from staytale.core.database import commit_transaction, db
+from staytale.core.config import get_settings
+from staytale.core.database import db
 from staytale.core.realtime import socketio
 
 DEFAULT_DATABASE_URL = "postgresql:///staytale_dev"
+TEST_LOGINS = ["creator@staytale.test", "brand@staytale.test", "reviewer@staytale.test"]
 INSTANCE_DIRECTORY = Path(__file__).parent.parent / "instance"
 
 
-def prepare_database(database_name: str) -> None:
-    """Migrate and seed. The `development` schema marks a database that this module seeded."""
+def claim_database(database_name: str) -> None:
+    """Mark an empty database with the `development` schema; refuse one that holds other data."""
     inspector = inspect(db.engine)
-    is_seeded = inspector.has_schema("development")
-    if not is_seeded and inspector.get_table_names():
+    if not inspector.has_schema("development") and inspector.get_table_names():
         raise SystemExit(
             f"Database {database_name} was not seeded by the development server; "
             "set DATABASE_URL to a new or empty database"
         )
     db.session.execute(text("CREATE SCHEMA IF NOT EXISTS development"))
-    commit_transaction()
+    db.session.commit()
+
+
+def reset_data() -> None:
+    db.session.execute(text("DROP SCHEMA public CASCADE; CREATE SCHEMA public"))
+    db.session.commit()
+    shutil.rmtree(get_settings().upload_directory, ignore_errors=True)
+
+
+def prepare_data() -> None:
     upgrade()
     if db.session.scalar(text("SELECT count(*) FROM users")) == 0:
         seed_demo_data()
-        # Committing directly discards the mail and socket events that seeding deferred.
+        # Unlike commit_transaction, this discards the mail and events that seeding deferred.
         db.session.commit()
 
 
@@ -65,6 +77,9 @@ def create_dev_app(database_url: str, port: int, expo_port: int) -> Flask:
 
 
 def main() -> None:
+    parser = argparse.ArgumentParser(prog="python -m dev")
+    parser.add_argument("--reset", action="store_true", help="restore the demo data first")
+    arguments = parser.parse_args()
     database_url = os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
     port = int(os.environ.get("PORT", 8000))
     try:
@@ -76,6 +91,10 @@ def main() -> None:
         ) from None
     app = create_dev_app(database_url, port, int(os.environ.get("EXPO_PORT", 8081)))
     with app.app_context():
-        prepare_database(get_database_name(database_url))
-    print(f"API listening on http://localhost:{port}", flush=True)
+        claim_database(get_database_name(database_url))
+        if arguments.reset:
+            reset_data()
+        prepare_data()
+    print(f"API listening on http://localhost:{port}")
+    print(f"Test logins: {', '.join(TEST_LOGINS)}", flush=True)
     socketio.run(app, host="0.0.0.0", port=port)

@@ -1,10 +1,12 @@
 import enum
 import uuid
+from datetime import datetime
 from typing import Annotated
 
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from staytale.core.clock import get_now
 from staytale.core.database import Base, CreationTime
 
 # A column that references an upload. It becomes null when the upload is erased.
@@ -30,3 +32,5 @@ class Upload(Base):
     width: Mapped[int | None]
     height: Mapped[int | None]
     created_at: Mapped[CreationTime]
+    # Maintained by delete_unreferenced_uploads. A new upload has no reference yet.
+    unreferenced_since: Mapped[datetime | None] = mapped_column(default=get_now)

@@ -238,6 +238,7 @@ def upgrade() -> None:
         sa.Column("width", sa.Integer(), nullable=True),
         sa.Column("height", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unreferenced_since", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["uploader_id"], ["users.id"], name=op.f("fk_uploads_uploader_id")),
         sa.PrimaryKeyConstraint("storage_key", name=op.f("pk_uploads")),
     )
