@@ -3,13 +3,15 @@ import uuid
 from datetime import date, datetime
 from typing import Any
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, Connection, ForeignKey, Index, event, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from staytale.campaigns.destinations import build_destination_key, record_publication
 from staytale.core.database import Base, CreationTime, UuidPrimaryKey, create_enum_type
 from staytale.profiles.models import Brand, Platform
 from staytale.uploads.models import UploadReference
+from staytale.uploads.schemas import Image, build_image
 
 
 class Service(enum.StrEnum):
@@ -38,6 +40,38 @@ class CampaignState(enum.StrEnum):
     CLOSED = "closed"
 
 
+FORMATS_BY_PLATFORM = {
+    Platform.INSTAGRAM: [ContentFormat.REEL, ContentFormat.POST, ContentFormat.STORY],
+    Platform.TIKTOK: [ContentFormat.VIDEO, ContentFormat.POST, ContentFormat.STORY],
+    Platform.YOUTUBE: [ContentFormat.VIDEO, ContentFormat.SHORT],
+}
+
+FILTERED_COLUMNS = (
+    "id",
+    "brand_id",
+    "destination_key",
+    "country",
+    "services",
+    "platforms",
+    "start_date",
+    "end_date",
+    "published_at",
+    "min_followers",
+    "slots",
+    "slots_used",
+)
+
+
+def create_search_index(*key_columns: str) -> Index:
+    """Index open campaigns with every column that Discover filters on, for index-only scans."""
+    return Index(
+        f"ix_campaigns_open_by_{key_columns[0]}",
+        *key_columns,
+        postgresql_include=[name for name in FILTERED_COLUMNS if name not in key_columns],
+        postgresql_where=text("state = 'open'"),
+    )
+
+
 class Campaign(Base):
     """A draft needs only a title, so the destination and dates are nullable."""
 
@@ -51,6 +85,11 @@ class Campaign(Base):
             name="complete_when_open",
         ),
         Index(None, "brand_id", "created_at", "id"),
+        create_search_index("published_at", "id", "end_date"),
+        create_search_index("start_date", "id", "end_date"),
+        create_search_index("end_date", "id"),
+        create_search_index("destination_key", "end_date", "start_date"),
+        create_search_index("country", "end_date", "start_date"),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -62,6 +101,8 @@ class Campaign(Base):
     )
     destination_city: Mapped[str | None]
     country: Mapped[str | None]
+    # Set by index_destination once the campaign is published.
+    destination_key: Mapped[str | None] = mapped_column(ForeignKey("destinations.key"))
     platforms: Mapped[list[Platform]] = mapped_column(
         ARRAY(create_enum_type(Platform, has_constraint=False)), default=list
     )
@@ -84,3 +125,22 @@ class Campaign(Base):
     published_at: Mapped[datetime | None]
 
     brand: Mapped[Brand] = relationship()
+
+    @property
+    def cover(self) -> Image | None:
+        return build_image(self.cover_key)
+
+    def has_ended(self, today: date) -> bool:
+        return self.end_date is not None and self.end_date < today
+
+
+@event.listens_for(Campaign, "before_insert")
+@event.listens_for(Campaign, "before_update")
+def index_destination(_mapper: object, connection: Connection, campaign: Campaign) -> None:
+    """Keep destination_key and the destinations table in step with a published campaign."""
+    city, country = campaign.destination_city, campaign.country
+    if campaign.published_at is None or not city or not country:
+        campaign.destination_key = None
+    elif campaign.destination_key != (key := build_destination_key(city, country)):
+        record_publication(connection, city, country)
+        campaign.destination_key = key

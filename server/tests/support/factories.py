@@ -8,7 +8,7 @@ from factory.alchemy import SQLAlchemyModelFactory
 from sqlalchemy.orm import scoped_session, sessionmaker
 
 from staytale.auth.models import AccountStatus, Role, User
-from staytale.campaigns.models import Campaign, CampaignState, Service
+from staytale.campaigns.models import FORMATS_BY_PLATFORM, Campaign, CampaignState, Service
 from staytale.core.clock import get_now
 from staytale.profiles.models import (
     Block,
@@ -85,7 +85,8 @@ class CampaignFactory(ModelFactory):
     platforms = LazyFunction(lambda: [Platform.INSTAGRAM])
     deliverables = LazyAttribute(
         lambda campaign: [
-            {"platform": platform, "format": "video", "count": 1} for platform in campaign.platforms
+            {"platform": platform, "format": FORMATS_BY_PLATFORM[platform][0], "count": 1}
+            for platform in campaign.platforms
         ]
     )
     start_date = LazyFunction(lambda: get_date(10))

@@ -118,6 +118,92 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/campaigns": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create a draft, or an open campaign if `publish` is set. */
+        post: operations["createCampaign"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{campaign_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Replace a campaign's fields. A published campaign must stay complete. */
+        put: operations["updateCampaign"];
+        post?: never;
+        /** Delete a draft. */
+        delete: operations["deleteCampaign"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{campaign_id}/publish": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Open a complete draft. */
+        post: operations["publishCampaign"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{campaign_id}/close": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Close an open campaign to new applications. */
+        post: operations["closeCampaign"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{campaign_id}/reopen": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reopen a closed campaign that has a free slot and has not ended. */
+        post: operations["reopenCampaign"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/conversations": {
         parameters: {
             query?: never;
@@ -409,6 +495,156 @@ export interface components {
              * @default null
              */
             logoKey: string | null;
+        };
+        /**
+         * CampaignInput
+         * @description A draft needs only a title. `publish` also opens a draft, in the same transaction.
+         */
+        CampaignInput: {
+            /** Title */
+            title: string;
+            /**
+             * Offer
+             * @default
+             */
+            offer: string;
+            /**
+             * Services
+             * @default []
+             */
+            services: components["schemas"]["Service"][];
+            /**
+             * Destinationcity
+             * @default null
+             */
+            destinationCity: string | null;
+            /** @default null */
+            country: components["schemas"]["CountryCode"] | null;
+            /**
+             * Platforms
+             * @default []
+             */
+            platforms: components["schemas"]["Platform"][];
+            /**
+             * Deliverables
+             * @default []
+             */
+            deliverables: components["schemas"]["DeliverableInput"][];
+            /**
+             * Dos
+             * @default []
+             */
+            dos: string[];
+            /**
+             * Donts
+             * @default []
+             */
+            donts: string[];
+            /**
+             * Hashtags
+             * @default []
+             */
+            hashtags: string[];
+            /**
+             * Minfollowers
+             * @default 0
+             */
+            minFollowers: number;
+            /**
+             * Startdate
+             * @default null
+             */
+            startDate: string | null;
+            /**
+             * Enddate
+             * @default null
+             */
+            endDate: string | null;
+            /**
+             * Slots
+             * @default 1
+             */
+            slots: number;
+            /**
+             * Guestcount
+             * @default null
+             */
+            guestCount: number | null;
+            /**
+             * Excludedcosts
+             * @default null
+             */
+            excludedCosts: string | null;
+            /** @default null */
+            usageRights: components["schemas"]["UsageRights"] | null;
+            /**
+             * Coverkey
+             * @default null
+             */
+            coverKey: string | null;
+            /**
+             * Publish
+             * @default false
+             */
+            publish: boolean;
+        };
+        /**
+         * CampaignView
+         * @description The destination and dates are null only in a draft.
+         */
+        CampaignView: {
+            /** Offer */
+            offer: string;
+            /** Services */
+            services: components["schemas"]["Service"][];
+            /** Platforms */
+            platforms: components["schemas"]["Platform"][];
+            /** Deliverables */
+            deliverables: components["schemas"]["DeliverableView"][];
+            /** Guestcount */
+            guestCount: number | null;
+            /** Excludedcosts */
+            excludedCosts: string | null;
+            usageRights: components["schemas"]["UsageRights"] | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Brandid
+             * Format: uuid
+             */
+            brandId: string;
+            /** Title */
+            title: string;
+            /** Destinationcity */
+            destinationCity: string | null;
+            /** Country */
+            country: string | null;
+            /** Dos */
+            dos: string[];
+            /** Donts */
+            donts: string[];
+            /** Hashtags */
+            hashtags: string[];
+            /** Minfollowers */
+            minFollowers: number;
+            /** Startdate */
+            startDate: string | null;
+            /** Enddate */
+            endDate: string | null;
+            /** Slots */
+            slots: number;
+            /** Slotsused */
+            slotsUsed: number;
+            cover: components["schemas"]["Image"] | null;
+            state: components["schemas"]["CampaignState"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
         };
         /**
          * ConversationInput
@@ -739,6 +975,40 @@ export interface components {
             url: string | null;
             /** Followers */
             followers: number;
+        };
+        /**
+         * ContentFormat
+         * @enum {string}
+         */
+        ContentFormat: "post" | "reel" | "story" | "video" | "short";
+        /** DeliverableInput */
+        DeliverableInput: {
+            platform: components["schemas"]["Platform"];
+            format: components["schemas"]["ContentFormat"];
+            /** Count */
+            count: number;
+        };
+        /**
+         * Service
+         * @enum {string}
+         */
+        Service: "stay" | "dining" | "experience";
+        /**
+         * UsageRights
+         * @enum {string}
+         */
+        UsageRights: "none" | "organic" | "paid";
+        /**
+         * CampaignState
+         * @enum {string}
+         */
+        CampaignState: "draft" | "open" | "closed";
+        /** DeliverableView */
+        DeliverableView: {
+            platform: components["schemas"]["Platform"];
+            format: components["schemas"]["ContentFormat"];
+            /** Count */
+            count: number;
         };
         /** AttachmentView */
         AttachmentView: {
@@ -1182,6 +1452,154 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    createCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CampaignInput"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    updateCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CampaignInput"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    deleteCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    publishCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    closeCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    reopenCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignView"];
+                };
             };
             503: components["responses"]["Error"];
             "4XX": components["responses"]["Error"];

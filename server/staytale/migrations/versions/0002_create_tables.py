@@ -10,6 +10,40 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "destinations",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("city_key", sa.Text(), nullable=False),
+        sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("search_terms", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("publication_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_destinations")),
+    )
+    op.create_index(
+        op.f("ix_destinations_city_key"),
+        "destinations",
+        ["city_key"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"city_key": "gin_trgm_ops"},
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_index(op.f("ix_destinations_country"), "destinations", ["country"], unique=False)
+    op.create_index(
+        op.f("ix_destinations_publication_count"),
+        "destinations",
+        ["publication_count"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_destinations_search_terms"),
+        "destinations",
+        ["search_terms"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"fastupdate": "off"},
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Text(), nullable=False),
@@ -393,6 +427,7 @@ def upgrade() -> None:
         ),
         sa.Column("destination_city", sa.Text(), nullable=True),
         sa.Column("country", sa.Text(), nullable=True),
+        sa.Column("destination_key", sa.Text(), nullable=True),
         sa.Column(
             "platforms",
             postgresql.ARRAY(
@@ -457,6 +492,9 @@ def upgrade() -> None:
             name=op.f("fk_campaigns_cover_key"),
             ondelete="SET NULL",
         ),
+        sa.ForeignKeyConstraint(
+            ["destination_key"], ["destinations.key"], name=op.f("fk_campaigns_destination_key")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
     )
     op.create_index(
@@ -466,6 +504,97 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_campaigns_cover_key"), "campaigns", ["cover_key"], unique=False)
+    op.create_index(
+        "ix_campaigns_open_by_country",
+        "campaigns",
+        ["country", "end_date", "start_date"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "brand_id",
+            "destination_key",
+            "services",
+            "platforms",
+            "published_at",
+            "min_followers",
+            "slots",
+            "slots_used",
+        ],
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_campaigns_open_by_destination_key",
+        "campaigns",
+        ["destination_key", "end_date", "start_date"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "brand_id",
+            "country",
+            "services",
+            "platforms",
+            "published_at",
+            "min_followers",
+            "slots",
+            "slots_used",
+        ],
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_campaigns_open_by_end_date",
+        "campaigns",
+        ["end_date", "id"],
+        unique=False,
+        postgresql_include=[
+            "brand_id",
+            "destination_key",
+            "country",
+            "services",
+            "platforms",
+            "start_date",
+            "published_at",
+            "min_followers",
+            "slots",
+            "slots_used",
+        ],
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_campaigns_open_by_published_at",
+        "campaigns",
+        ["published_at", "id", "end_date"],
+        unique=False,
+        postgresql_include=[
+            "brand_id",
+            "destination_key",
+            "country",
+            "services",
+            "platforms",
+            "start_date",
+            "min_followers",
+            "slots",
+            "slots_used",
+        ],
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_campaigns_open_by_start_date",
+        "campaigns",
+        ["start_date", "id", "end_date"],
+        unique=False,
+        postgresql_include=[
+            "brand_id",
+            "destination_key",
+            "country",
+            "services",
+            "platforms",
+            "published_at",
+            "min_followers",
+            "slots",
+            "slots_used",
+        ],
+        postgresql_where=sa.text("state = 'open'"),
+    )
     op.create_table(
         "social_profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -706,3 +835,4 @@ def downgrade() -> None:
     op.drop_table("blocks")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_table("destinations")

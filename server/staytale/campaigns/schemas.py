@@ -1,0 +1,76 @@
+from datetime import date, datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from staytale.campaigns.fields import (
+    Deliverables,
+    DeliverableView,
+    Guidelines,
+    Hashtags,
+    Platforms,
+    Services,
+)
+from staytale.campaigns.models import CampaignState, Service, UsageRights
+from staytale.core.countries import CountryCode
+from staytale.core.schemas import CalendarDate, CityName, InputModel, RequiredText, Text, ViewModel
+from staytale.profiles.models import Platform
+from staytale.uploads.schemas import Image, StorageKey
+
+
+class CampaignInput(InputModel):
+    """A draft needs only a title. `publish` also opens a draft, in the same transaction."""
+
+    title: Annotated[RequiredText, Field(max_length=80)]
+    offer: Annotated[Text, Field(max_length=1000)] = ""
+    services: Services = Field(default=[])
+    destination_city: CityName | None = None
+    country: CountryCode | None = None
+    platforms: Platforms = Field(default=[])
+    deliverables: Deliverables = Field(default=[])
+    dos: Guidelines = Field(default=[])
+    donts: Guidelines = Field(default=[])
+    hashtags: Hashtags = Field(default=[])
+    min_followers: Annotated[int, Field(ge=0, le=1_000_000_000)] = 0
+    start_date: CalendarDate | None = None
+    end_date: CalendarDate | None = None
+    slots: Annotated[int, Field(ge=1, le=100)] = 1
+    guest_count: Annotated[int, Field(ge=1, le=20)] | None = None
+    excluded_costs: Annotated[Text, Field(max_length=300)] | None = None
+    usage_rights: UsageRights | None = None
+    cover_key: StorageKey | None = None
+    publish: bool = False
+
+
+class CampaignTerms(ViewModel):
+    """What is exchanged. An application or request stores a snapshot of it."""
+
+    offer: str
+    services: list[Service]
+    platforms: list[Platform]
+    deliverables: list[DeliverableView]
+    guest_count: int | None
+    excluded_costs: str | None
+    usage_rights: UsageRights | None
+
+
+class CampaignView(CampaignTerms):
+    """The destination and dates are null only in a draft."""
+
+    id: UUID
+    brand_id: UUID
+    title: str
+    destination_city: str | None
+    country: str | None
+    dos: list[str]
+    donts: list[str]
+    hashtags: list[str]
+    min_followers: int
+    start_date: date | None
+    end_date: date | None
+    slots: int
+    slots_used: int
+    cover: Image | None
+    state: CampaignState
+    created_at: datetime
