@@ -204,6 +204,295 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/campaigns/{campaign_id}/applications": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Apply to a campaign. An ineligible creator gets 409 with the reasons. */
+        post: operations["applyToCampaign"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{campaign_id}/requests": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Invite a creator to one of the brand's campaigns, whatever their follower count. */
+        post: operations["sendRequest"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/applicants/campaigns": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the brand's campaigns that have applicants, then its other open campaigns. */
+        get: operations["listApplicantCampaigns"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/{campaign_id}/applicants": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a campaign's undecided applications, newest first. */
+        get: operations["listApplicants"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List one segment of the user's collaborations, most recently changed first. */
+        get: operations["listCollaborations"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count each segment's collaborations, and those in which it is the user's turn. */
+        get: operations["countCollaborations"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a collaboration with its terms, timeline, brief history and allowed actions. */
+        get: operations["getCollaboration"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}/accept": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Accept an application or request. Without a free slot, or after endDate, it gives 409. */
+        post: operations["acceptCollaboration"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}/decline": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Decline an application or request. */
+        post: operations["declineCollaboration"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}/withdraw": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Withdraw an application. */
+        post: operations["withdrawApplication"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}/brief-versions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Issue the first brief, or revise it as the next version. */
+        post: operations["issueBrief"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}/reply": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reply to the current brief with travel dates and a content plan. */
+        post: operations["replyToBrief"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}/request-changes": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Ask the other side for changes. */
+        post: operations["requestChanges"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}/approve": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Approve the creator's reply, which must be the latest entry. */
+        post: operations["approveReply"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}/post-content": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Submit the whole list of post URLs. It can be replaced until completion. */
+        post: operations["postContent"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}/complete": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Complete a collaboration whose content is posted. */
+        post: operations["completeCollaboration"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/collaborations/{collaboration_id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel with a reason, which frees the slot of an accepted collaboration. */
+        post: operations["cancelCollaboration"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/conversations": {
         parameters: {
             query?: never;
@@ -786,19 +1075,85 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
-        /** ApprovalQuery */
-        ApprovalQuery: {
+        /** ApplicationInput */
+        ApplicationInput: {
             /**
-             * Changedat
-             * @description The queue item's changedAt. Social profiles changed later stay unverified.
-             * @default null
+             * Proposedstart
+             * Format: date
              */
-            changedAt: string | null;
+            proposedStart: string;
+            /**
+             * Proposedend
+             * Format: date
+             */
+            proposedEnd: string;
+            /**
+             * Message
+             * @default
+             */
+            message: string;
         };
-        /** ReviewerNoteInput */
-        ReviewerNoteInput: {
-            /** Note */
-            note: string;
+        /** CollaborationDetail */
+        CollaborationDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            origin: components["schemas"]["CollaborationOrigin"];
+            state: components["schemas"]["CollaborationState"];
+            /** @description The side that acts next; null in a final state. */
+            turn: components["schemas"]["Role"] | null;
+            /**
+             * Deadline
+             * @description Null unless the content is still due.
+             */
+            deadline: string | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            campaign: components["schemas"]["CollaborationCampaign"];
+            brand: components["schemas"]["BrandSummary"];
+            creator: components["schemas"]["CreatorSummary"];
+            /** Message */
+            message: string;
+            /** Proposedstart */
+            proposedStart: string | null;
+            /** Proposedend */
+            proposedEnd: string | null;
+            terms: components["schemas"]["CampaignTerms"];
+            /** Timeline */
+            timeline: components["schemas"]["TimelineEntry"][];
+            briefDefaults: components["schemas"]["BriefDefaults"];
+            /**
+             * Briefversions
+             * @description Oldest first.
+             */
+            briefVersions: components["schemas"]["BriefVersionView"][];
+            /** Postlinks */
+            postLinks: components["schemas"]["PostLinkView"][];
+            /** Allowedactions */
+            allowedActions: components["schemas"]["CollaborationAction"][];
+            /**
+             * Acceptrestriction
+             * @description Why accepting would give 409.
+             */
+            acceptRestriction: string | null;
+        };
+        /** CollaborationRequestInput */
+        CollaborationRequestInput: {
+            /**
+             * Creatorid
+             * Format: uuid
+             */
+            creatorId: string;
+            /**
+             * Message
+             * @default
+             */
+            message: string;
         };
         /** PageQuery */
         PageQuery: {
@@ -812,6 +1167,145 @@ export interface components {
              * @default 20
              */
             limit: number;
+        };
+        /** ApplicantCampaignPage */
+        ApplicantCampaignPage: {
+            /** Items */
+            items: components["schemas"]["ApplicantCampaign"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** ApplicantPage */
+        ApplicantPage: {
+            /** Items */
+            items: components["schemas"]["Applicant"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** CollaborationQuery */
+        CollaborationQuery: {
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor: string | null;
+            /**
+             * Limit
+             * @default 20
+             */
+            limit: number;
+            segment: components["schemas"]["CollaborationSegment"];
+        };
+        /** CollaborationPage */
+        CollaborationPage: {
+            /** Items */
+            items: components["schemas"]["CollaborationSummary"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** SegmentCounts */
+        SegmentCounts: {
+            /** Items */
+            items: components["schemas"]["SegmentCount"][];
+        };
+        /** BriefInput */
+        BriefInput: {
+            /**
+             * Latestentryid
+             * @description The last item of briefVersions that the author saw. A newer one gives 409.
+             * @default null
+             */
+            latestEntryId: string | null;
+            /**
+             * Dos
+             * @default []
+             */
+            dos: string[];
+            /**
+             * Donts
+             * @default []
+             */
+            donts: string[];
+            /**
+             * Hashtags
+             * @default []
+             */
+            hashtags: string[];
+            /**
+             * Deadline
+             * Format: date
+             */
+            deadline: string;
+            /**
+             * Comment
+             * @default
+             */
+            comment: string;
+        };
+        /** BriefReplyInput */
+        BriefReplyInput: {
+            /**
+             * Latestentryid
+             * @description The last item of briefVersions that the author saw. A newer one gives 409.
+             * @default null
+             */
+            latestEntryId: string | null;
+            /**
+             * Travelstart
+             * Format: date
+             */
+            travelStart: string;
+            /**
+             * Travelend
+             * Format: date
+             */
+            travelEnd: string;
+            /** Contentplan */
+            contentPlan: string;
+        };
+        /** ChangeRequestInput */
+        ChangeRequestInput: {
+            /**
+             * Latestentryid
+             * @description The last item of briefVersions that the author saw. A newer one gives 409.
+             * @default null
+             */
+            latestEntryId: string | null;
+            /** Comment */
+            comment: string;
+        };
+        /** LatestEntryInput */
+        LatestEntryInput: {
+            /**
+             * Latestentryid
+             * @description The last item of briefVersions that the author saw. A newer one gives 409.
+             * @default null
+             */
+            latestEntryId: string | null;
+        };
+        /** PostedContentInput */
+        PostedContentInput: {
+            /** Posturls */
+            postUrls: string[];
+        };
+        /** CancellationInput */
+        CancellationInput: {
+            /** Reason */
+            reason: string;
+        };
+        /** ApprovalQuery */
+        ApprovalQuery: {
+            /**
+             * Changedat
+             * @description The queue item's changedAt. Social profiles changed later stay unverified.
+             * @default null
+             */
+            changedAt: string | null;
+        };
+        /** ReviewerNoteInput */
+        ReviewerNoteInput: {
+            /** Note */
+            note: string;
         };
         /** NotificationPage */
         NotificationPage: {
@@ -1142,6 +1636,267 @@ export interface components {
             unreadCount: number;
             /** Peerlastreadsequencenumber */
             peerLastReadSequenceNumber: number;
+        };
+        /**
+         * BrandSummary
+         * @description A deleted brand has the name DELETED_ACCOUNT_NAME and an empty city and country.
+         */
+        BrandSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Owneruserid
+             * Format: uuid
+             */
+            ownerUserId: string;
+            /** Name */
+            name: string;
+            type: components["schemas"]["BrandType"];
+            /** City */
+            city: string;
+            /** Country */
+            country: string;
+            logo: components["schemas"]["Image"] | null;
+            /** Isdeleted */
+            isDeleted: boolean;
+        };
+        /**
+         * BriefDefaults
+         * @description The campaign's values, which prefill version 1.
+         */
+        BriefDefaults: {
+            /** Dos */
+            dos: string[];
+            /** Donts */
+            donts: string[];
+            /** Hashtags */
+            hashtags: string[];
+        };
+        /**
+         * BriefVersionKind
+         * @enum {string}
+         */
+        BriefVersionKind: "brief" | "reply" | "change_request";
+        /** BriefVersionView */
+        BriefVersionView: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Version */
+            version: number;
+            kind: components["schemas"]["BriefVersionKind"];
+            /**
+             * Authoruserid
+             * Format: uuid
+             */
+            authorUserId: string;
+            /** Dos */
+            dos: string[];
+            /** Donts */
+            donts: string[];
+            /** Hashtags */
+            hashtags: string[];
+            /** Deadline */
+            deadline: string | null;
+            /** Travelstart */
+            travelStart: string | null;
+            /** Travelend */
+            travelEnd: string | null;
+            /** Contentplan */
+            contentPlan: string | null;
+            /** Comment */
+            comment: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /**
+         * CampaignTerms
+         * @description What is exchanged. An application or request stores a snapshot of it.
+         */
+        CampaignTerms: {
+            /** Offer */
+            offer: string;
+            /** Services */
+            services: components["schemas"]["Service"][];
+            /** Platforms */
+            platforms: components["schemas"]["Platform"][];
+            /** Deliverables */
+            deliverables: components["schemas"]["DeliverableView"][];
+            /** Guestcount */
+            guestCount: number | null;
+            /** Excludedcosts */
+            excludedCosts: string | null;
+            usageRights: components["schemas"]["UsageRights"] | null;
+        };
+        /**
+         * CollaborationAction
+         * @enum {string}
+         */
+        CollaborationAction: "accept" | "decline" | "withdraw" | "issue_brief" | "reply" | "request_changes" | "approve" | "post_content" | "complete" | "cancel";
+        /** CollaborationCampaign */
+        CollaborationCampaign: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            cover: components["schemas"]["Image"] | null;
+            /** Services */
+            services: components["schemas"]["Service"][];
+            /** Destinationcity */
+            destinationCity: string | null;
+            /** Country */
+            country: string | null;
+            state: components["schemas"]["CampaignState"];
+        };
+        /**
+         * CollaborationOrigin
+         * @enum {string}
+         */
+        CollaborationOrigin: "application" | "request";
+        /** CreatorSummary */
+        CreatorSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Displayname */
+            displayName: string;
+            avatar: components["schemas"]["Image"] | null;
+            /** Isdeleted */
+            isDeleted: boolean;
+        };
+        /** PostLinkView */
+        PostLinkView: {
+            /** Url */
+            url: string;
+            platform: components["schemas"]["Platform"];
+            /**
+             * Deliverableindex
+             * @description An index into terms.deliverables.
+             */
+            deliverableIndex: number | null;
+        };
+        /** TimelineEntry */
+        TimelineEntry: {
+            /** Id */
+            id: number;
+            action: components["schemas"]["CollaborationAction"] | null;
+            state: components["schemas"]["CollaborationState"];
+            /**
+             * Actoruserid
+             * Format: uuid
+             */
+            actorUserId: string;
+            /** Reason */
+            reason: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** ApplicantCampaign */
+        ApplicantCampaign: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            cover: components["schemas"]["Image"] | null;
+            /** Services */
+            services: components["schemas"]["Service"][];
+            /** Destinationcity */
+            destinationCity: string | null;
+            /** Country */
+            country: string | null;
+            state: components["schemas"]["CampaignState"];
+            /** Slots */
+            slots: number;
+            /** Slotsused */
+            slotsUsed: number;
+            /** Applicantcount */
+            applicantCount: number;
+            /** Acceptrestriction */
+            acceptRestriction: string | null;
+        };
+        /** Applicant */
+        Applicant: {
+            /**
+             * Id
+             * Format: uuid
+             * @description The collaboration's id.
+             */
+            id: string;
+            creator: components["schemas"]["CreatorSummary"];
+            /** Homecountry */
+            homeCountry: string;
+            /** Socialprofiles */
+            socialProfiles: components["schemas"]["SocialProfileView"][];
+            /** Completedcount */
+            completedCount: number;
+            /** Message */
+            message: string;
+            /** Proposedstart */
+            proposedStart: string | null;
+            /** Proposedend */
+            proposedEnd: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /**
+         * CollaborationSegment
+         * @enum {string}
+         */
+        CollaborationSegment: "applications" | "requests" | "active" | "done";
+        /** CollaborationSummary */
+        CollaborationSummary: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            origin: components["schemas"]["CollaborationOrigin"];
+            state: components["schemas"]["CollaborationState"];
+            /** @description The side that acts next; null in a final state. */
+            turn: components["schemas"]["Role"] | null;
+            /**
+             * Deadline
+             * @description Null unless the content is still due.
+             */
+            deadline: string | null;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            campaign: components["schemas"]["CollaborationCampaign"];
+            brand: components["schemas"]["BrandSummary"];
+            creator: components["schemas"]["CreatorSummary"];
+        };
+        /** SegmentCount */
+        SegmentCount: {
+            segment: components["schemas"]["CollaborationSegment"];
+            /** Count */
+            count: number;
+            /** Ownturncount */
+            ownTurnCount: number;
         };
         /**
          * NotificationTarget
@@ -1599,6 +2354,450 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["CampaignView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    applyToCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ApplicationInput"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    sendRequest: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CollaborationRequestInput"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listApplicantCampaigns: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApplicantCampaignPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listApplicants: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ApplicantPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listCollaborations: {
+        parameters: {
+            query: {
+                cursor?: string | null;
+                limit?: number;
+                segment: components["schemas"]["CollaborationSegment"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    countCollaborations: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SegmentCounts"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    getCollaboration: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    acceptCollaboration: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    declineCollaboration: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    withdrawApplication: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    issueBrief: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BriefInput"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    replyToBrief: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["BriefReplyInput"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    requestChanges: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ChangeRequestInput"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    approveReply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LatestEntryInput"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    postContent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PostedContentInput"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    completeCollaboration: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    cancelCollaboration: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                collaboration_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["CancellationInput"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CollaborationDetail"];
                 };
             };
             503: components["responses"]["Error"];

@@ -673,6 +673,29 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "segment",
+            sa.Text(),
+            sa.Computed(
+                "CASE WHEN state = 'applied' THEN 'applications' WHEN state = 'requested' THEN 'requests' WHEN state IN ('declined', 'withdrawn', 'completed', 'cancelled') THEN 'done' ELSE 'active' END",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "turn",
+            sa.Enum(
+                "creator",
+                "brand",
+                "reviewer",
+                name="role",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("deadline", sa.Date(), nullable=True),
         sa.Column("terms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("post_urls", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -692,9 +715,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_collaborations")),
     )
     op.create_index(
-        op.f("ix_collaborations_campaign_id_state"),
+        op.f("ix_collaborations_brand_id_segment_updated_at_id"),
         "collaborations",
-        ["campaign_id", "state"],
+        ["brand_id", "segment", "updated_at", "id"],
+        unique=False,
+        postgresql_include=["turn"],
+    )
+    op.create_index(
+        op.f("ix_collaborations_campaign_id_state_created_at_id"),
+        "collaborations",
+        ["campaign_id", "state", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_collaborations_creator_id_segment_updated_at_id"),
+        "collaborations",
+        ["creator_id", "segment", "updated_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -705,6 +741,114 @@ def upgrade() -> None:
         postgresql_where=sa.text(
             "state NOT IN ('declined', 'withdrawn', 'completed', 'cancelled')"
         ),
+    )
+    op.create_table(
+        "brief_versions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("collaboration_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("author_user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "brief",
+                "reply",
+                "change_request",
+                name="briefversionkind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("dos", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("donts", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("hashtags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("deadline", sa.Date(), nullable=True),
+        sa.Column("travel_start", sa.Date(), nullable=True),
+        sa.Column("travel_end", sa.Date(), nullable=True),
+        sa.Column("content_plan", sa.Text(), nullable=True),
+        sa.Column("comment", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_user_id"], ["users.id"], name=op.f("fk_brief_versions_author_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["collaboration_id"],
+            ["collaborations.id"],
+            name=op.f("fk_brief_versions_collaboration_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_brief_versions")),
+        sa.UniqueConstraint(
+            "collaboration_id",
+            "sequence_number",
+            name=op.f("uq_brief_versions_collaboration_id_sequence_number"),
+        ),
+    )
+    op.create_table(
+        "collaboration_transitions",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column("collaboration_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "accept",
+                "decline",
+                "withdraw",
+                "issue_brief",
+                "reply",
+                "request_changes",
+                "approve",
+                "post_content",
+                "complete",
+                "cancel",
+                name="collaborationaction",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "applied",
+                "requested",
+                "declined",
+                "withdrawn",
+                "accepted",
+                "briefed",
+                "in_revision",
+                "approved",
+                "content_posted",
+                "completed",
+                "cancelled",
+                name="collaborationstate",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("actor_user_id", sa.Uuid(), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_user_id"], ["users.id"], name=op.f("fk_collaboration_transitions_actor_user_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["collaboration_id"],
+            ["collaborations.id"],
+            name=op.f("fk_collaboration_transitions_collaboration_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_collaboration_transitions")),
+    )
+    op.create_index(
+        op.f("ix_collaboration_transitions_collaboration_id"),
+        "collaboration_transitions",
+        ["collaboration_id"],
+        unique=False,
     )
     op.create_table(
         "conversations",
@@ -822,6 +966,8 @@ def downgrade() -> None:
     op.drop_table("messages")
     op.drop_table("conversation_members")
     op.drop_table("conversations")
+    op.drop_table("collaboration_transitions")
+    op.drop_table("brief_versions")
     op.drop_table("collaborations")
     op.drop_table("social_profiles")
     op.drop_table("campaigns")

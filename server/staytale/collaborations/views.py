@@ -1,0 +1,85 @@
+"""Builds the API's views of a collaboration."""
+
+from datetime import date
+
+from staytale.auth.models import User
+from staytale.campaigns.models import Campaign
+from staytale.campaigns.schemas import CampaignTerms
+from staytale.collaborations.models import Collaboration, CollaborationAction
+from staytale.collaborations.post_urls import match_links, parse_post_url
+from staytale.collaborations.queries import get_role
+from staytale.collaborations.schemas import (
+    BriefDefaults,
+    BriefVersionView,
+    CollaborationCampaign,
+    CollaborationDetail,
+    CollaborationSummary,
+    PostLinkView,
+    TimelineEntry,
+)
+from staytale.collaborations.state_machine import CANCELLABLE_STATES, list_allowed_actions
+from staytale.collaborations.transitions import get_accept_restriction
+from staytale.core.database import db
+from staytale.profiles.summaries import build_brand_summary, build_creator_summary
+from staytale.uploads.schemas import build_image
+
+
+def build_campaign_view(campaign: Campaign) -> CollaborationCampaign:
+    return CollaborationCampaign(
+        id=campaign.id,
+        title=campaign.title,
+        cover=build_image(campaign.cover_key),
+        services=campaign.services,
+        destination_city=campaign.destination_city,
+        country=campaign.country,
+        state=campaign.state,
+    )
+
+
+def build_summary(collaboration: Collaboration) -> CollaborationSummary:
+    is_content_due = collaboration.state in CANCELLABLE_STATES
+    return CollaborationSummary(
+        id=collaboration.id,
+        origin=collaboration.origin,
+        state=collaboration.state,
+        turn=collaboration.turn,
+        deadline=collaboration.deadline if is_content_due else None,
+        updated_at=collaboration.updated_at,
+        campaign=build_campaign_view(collaboration.campaign),
+        brand=build_brand_summary(collaboration.brand),
+        creator=build_creator_summary(collaboration.creator_id, collaboration.creator_profile),
+    )
+
+
+def build_post_links(post_urls: list[str], terms: CampaignTerms) -> list[PostLinkView]:
+    links = [parse_post_url(url) for url in post_urls]
+    index_by_link = match_links(links, terms.deliverables)
+    return [
+        PostLinkView(
+            url=link.url, platform=link.platform, deliverable_index=index_by_link.get(link)
+        )
+        for link in links
+    ]
+
+
+def build_detail(collaboration: Collaboration, user: User, today: date) -> CollaborationDetail:
+    # Flushing gives the rows that this request added their ids and defaults.
+    db.session.flush()
+    terms = CampaignTerms.model_validate(collaboration.terms)
+    actions = list_allowed_actions(collaboration, get_role(collaboration, user.id))
+    can_accept = CollaborationAction.ACCEPT in actions
+    return CollaborationDetail(
+        **dict(build_summary(collaboration)),
+        message=collaboration.message,
+        proposed_start=collaboration.proposed_start,
+        proposed_end=collaboration.proposed_end,
+        terms=terms,
+        timeline=[TimelineEntry.model_validate(row) for row in collaboration.transitions],
+        brief_defaults=BriefDefaults.model_validate(collaboration.campaign),
+        brief_versions=[
+            BriefVersionView.model_validate(row) for row in collaboration.brief_versions
+        ],
+        post_links=build_post_links(collaboration.post_urls, terms),
+        allowed_actions=actions,
+        accept_restriction=get_accept_restriction(collaboration, today) if can_accept else None,
+    )
