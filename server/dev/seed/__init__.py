@@ -1,6 +1,7 @@
 """Demo data, dated relative to today."""
 
 from dev.seed.brands import seed_brands
+from dev.seed.conversations import seed_conversations
 from dev.seed.creators import seed_creators
 from dev.seed.users import seed_reviewer
 from staytale.core.database import db
@@ -10,6 +11,7 @@ STEPS = (
     seed_reviewer,
     seed_creators,
     seed_brands,
+    seed_conversations,
 )
 
 

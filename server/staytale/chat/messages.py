@@ -54,6 +54,25 @@ STORE_MESSAGE = (
     .add_cte(ADVANCE_CONVERSATION)
 )
 
+NEW_READ_MARKER = func.greatest(
+    ConversationMember.last_read_sequence_number, bindparam("read_sequence_number")
+)
+MOVE_READ_MARKER = (
+    update(ConversationMember)
+    .filter_by(conversation_id=bindparam("read_conversation_id"), user_id=bindparam("reader_id"))
+    .values(
+        last_read_sequence_number=NEW_READ_MARKER,
+        unread_count=select(func.count())
+        .where(
+            Message.conversation_id == bindparam("read_conversation_id"),
+            Message.sequence_number > NEW_READ_MARKER,
+            Message.sender_user_id != bindparam("reader_id"),
+        )
+        .scalar_subquery(),
+    )
+    .returning(ConversationMember.last_read_sequence_number, ConversationMember.unread_count)
+)
+
 
 def find_sent_message(user: User, client_id: UUID) -> MessageView | None:
     parameters = {"sender_user_id": user.id, "client_id": client_id}
@@ -75,7 +94,7 @@ def store_message(message: MessageView) -> None:
         "has_attachment": message.attachment is not None,
         "attachment_key": message.attachment.storage_key if message.attachment else None,
     }
-    parameters = {f"message_{name}": values[name] for name in Message.__table__.columns.keys()}  # noqa: SIM118
+    parameters = {f"message_{column.name}": values[column.name] for column in Message.__table__.c}
     db.session.connection().execute(STORE_MESSAGE, parameters)
 
 
@@ -122,17 +141,12 @@ def send_message(user: User, data: MessageInput) -> MessageView:
 def mark_read(user: User, data: ReadInput) -> None:
     """Move the user's read marker forwards, at most to the conversation's last message."""
     membership = lock_membership(user, data.conversation_id)
-    member = db.session.get_one(ConversationMember, (data.conversation_id, user.id))
-    sequence_number = min(data.sequence_number, membership.last_sequence_number)
-    if sequence_number > member.last_read_sequence_number:
-        member.unread_count = db.session.scalars(
-            select(func.count()).where(
-                Message.conversation_id == data.conversation_id,
-                Message.sequence_number > sequence_number,
-                Message.sender_user_id != user.id,
-            )
-        ).one()
-        member.last_read_sequence_number = sequence_number
+    parameters = {
+        "read_conversation_id": data.conversation_id,
+        "reader_id": user.id,
+        "read_sequence_number": min(data.sequence_number, membership.last_sequence_number),
+    }
+    member = db.session.connection().execute(MOVE_READ_MARKER, parameters).one()
     if member.unread_count == 0:
         mark_notifications_read(user, Notification.ref_id == data.conversation_id)
     event = ReadEvent(
