@@ -2,10 +2,10 @@ import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { createStyles, radius } from '../../theme';
+import { ScreenPortal } from './ScreenPortal';
 import { SheetContent } from './SheetContent';
 
 const ANIMATION = { duration: 250 };
@@ -111,9 +111,9 @@ export function Sheet({ visible, ...props }) {
 
   if (!isMounted) return null;
   return (
-    <Portal>
+    <ScreenPortal>
       <MountedSheet isOpen={isOpen} {...props} />
-    </Portal>
+    </ScreenPortal>
   );
 }
 

@@ -1,0 +1,64 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { createErrorResponse, createPage, renderScreen } from '../../../test';
+import { usePaginatedQuery } from '../../api';
+import { PaginatedList, Text } from '..';
+
+const FIRST_PAGE = createPage([{ id: 'a', title: 'Lisbon' }]);
+
+function TestList() {
+  const query = usePaginatedQuery('/trips');
+  return (
+    <PaginatedList
+      query={query}
+      renderItem={({ item }) => <Text>{item.title}</Text>}
+      empty={<Text>No trips</Text>}
+    />
+  );
+}
+
+const renderList = (handler, options) =>
+  renderScreen(<TestList />, { api: { 'GET /trips': handler }, ...options });
+
+it('shows a skeleton while loading', async () => {
+  await renderList(() => new Promise(() => {}));
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+});
+
+it('shows the empty element without items', async () => {
+  await renderList(createPage());
+  expect(await screen.findByText('No trips')).toBeVisible();
+});
+
+it('says that it is offline without a cache', async () => {
+  await renderList(FIRST_PAGE, { isOnline: false });
+  expect(await screen.findByText('No connection')).toBeVisible();
+});
+
+it('loads again on Retry', async () => {
+  const { api } = await renderList(createErrorResponse(500));
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  api.setHandlers({ 'GET /trips': FIRST_PAGE });
+  fireEvent.press(retryButton);
+  expect(await screen.findByText('Lisbon')).toBeOnTheScreen();
+});
+
+it('keeps its rows when a refresh fails', async () => {
+  const { api } = await renderList(FIRST_PAGE);
+  await screen.findByText('Lisbon');
+  api.setHandlers({ 'GET /trips': createErrorResponse(500) });
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+  expect(api.getRequests('GET /trips')).toHaveLength(2);
+  expect(screen.getByText('Lisbon')).toBeOnTheScreen();
+});
+
+it('retries a failed next page', async () => {
+  const { api } = await renderList(({ query }) =>
+    query.cursor ? createErrorResponse(500) : { ...FIRST_PAGE, nextCursor: 'next' },
+  );
+  const retryButton = await screen.findByRole('button', { name: 'Retry' });
+  api.setHandlers({ 'GET /trips': createPage([{ id: 'b', title: 'Kyoto' }]) });
+  fireEvent.press(retryButton);
+  expect(await screen.findByText('Kyoto')).toBeOnTheScreen();
+});

@@ -1,0 +1,23 @@
+import {
+  NavigationContext,
+  NavigationRouteContext,
+  PreventRemoveContext,
+} from 'expo-router/react-navigation';
+import { useContext } from 'react';
+import { Portal } from 'react-native-paper';
+
+/** A `Portal` whose children keep their screen's navigation contexts, which form hooks need. */
+export function ScreenPortal({ children }) {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  const preventRemove = useContext(PreventRemoveContext);
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <NavigationRouteContext value={route}>
+          <PreventRemoveContext value={preventRemove}>{children}</PreventRemoveContext>
+        </NavigationRouteContext>
+      </NavigationContext>
+    </Portal>
+  );
+}
