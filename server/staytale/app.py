@@ -6,6 +6,8 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 import staytale.chat.events  # noqa: F401  Registers the socket's event handlers.
 from staytale import health
 from staytale.account import routes as account_routes
+from staytale.auth import commands as reviewer_commands
+from staytale.auth import pages as sign_in_pages
 from staytale.auth import routes as auth_routes
 from staytale.campaigns import routes as campaign_routes
 from staytale.chat import routes as chat_routes
@@ -28,6 +30,8 @@ from staytale.uploads import routes as upload_routes
 BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
+    sign_in_pages.blueprint,
+    reviewer_commands.blueprint,
     upload_routes.blueprint,
     notification_routes.blueprint,
     profile_routes.blueprint,

@@ -74,3 +74,37 @@ class AuthSession(Base):
     expires_at: Mapped[datetime]
 
     user: Mapped[User] = relationship()
+
+
+class EmailCode(Base):
+    """A six-digit code sent to an address. Its random id identifies the sign-in attempt."""
+
+    __tablename__ = "email_codes"
+
+    id: Mapped[UuidPrimaryKey]
+    email: Mapped[str] = mapped_column(index=True)
+    code_hash: Mapped[str]
+    failure_count: Mapped[int] = mapped_column(default=0)
+    expires_at: Mapped[datetime]
+
+
+class AuthorizationCode(Base):
+    """An OAuth authorization code, which the app exchanges for a token."""
+
+    __tablename__ = "authorization_codes"
+
+    code_hash: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    redirect_uri: Mapped[str]
+    code_challenge: Mapped[str]
+    code_challenge_method: Mapped[str]
+    expires_at: Mapped[datetime]
+
+    user: Mapped[User] = relationship()
+
+    # Authlib calls these two methods.
+    def get_redirect_uri(self) -> str:
+        return self.redirect_uri
+
+    def get_scope(self) -> str:
+        return ""

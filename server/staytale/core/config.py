@@ -38,6 +38,7 @@ class Settings(BaseSettings):
     extra_socket_origins: list[str] = []
     upload_quota_bytes: Annotated[int, Field(ge=0)] = 2 * 1024**3
     writes_per_minute: Annotated[int, Field(ge=1)] = 600
+    sign_in_codes_per_ip_per_hour: Annotated[int, Field(ge=1)] = 300
     log_level: Literal["debug", "info", "warning", "error"] = "info"
 
     @model_validator(mode="after")

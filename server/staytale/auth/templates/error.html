@@ -1,0 +1,8 @@
+{% extends "layout.html" %}
+{% block title %}We couldn’t sign you in{% endblock %}
+{% block content %}
+  <p role="alert">{{ error.message }}</p>
+  {% if can_restart %}
+    <a class="button primary" href="{{ build_page_url('show_email_form') }}">Start again</a>
+  {% endif %}
+{% endblock %}
