@@ -1,13 +1,17 @@
 import { Stack } from 'expo-router';
 
 import { useAccount } from '../src/auth';
-import { isApproved } from '../src/features/navigation';
+import { useAppearanceSync } from '../src/features/profile';
+import { canEditProfile, isApproved } from '../src/features/navigation';
+
+export { CrashScreen as ErrorBoundary } from '../src/features/navigation/CrashScreen';
 
 const FADE = { animation: 'fade' };
 
 export default function RootLayout() {
   const account = useAccount();
   const isSignedIn = Boolean(account);
+  useAppearanceSync();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" options={FADE} />
@@ -20,6 +24,14 @@ export default function RootLayout() {
       <Stack.Protected guard={isApproved(account)}>
         <Stack.Screen name="(app)" options={FADE} />
       </Stack.Protected>
+      <Stack.Protected guard={canEditProfile(account)}>
+        <Stack.Screen name="edit-profile" />
+      </Stack.Protected>
+      <Stack.Protected guard={isSignedIn}>
+        <Stack.Screen name="delete-account" />
+      </Stack.Protected>
+      {/* Android opens this route itself when the browser redirects, so it is pushed twice. */}
+      <Stack.Screen name="sign-in-callback" options={FADE} dangerouslySingular />
     </Stack>
   );
 }

@@ -1,1 +1,1 @@
-export { View as default } from 'react-native';
+export { WelcomeScreen as default } from '../../src/features/signIn/WelcomeScreen';

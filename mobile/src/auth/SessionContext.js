@@ -11,7 +11,7 @@ export function useSession(selector) {
 
 /**
  * Returns the signed-in user's account, or null when signed out.
- * @returns {import('../api/generated/schema').components['schemas']['Account'] | null}
+ * @returns {import('../api/generated/schema').components['schemas']['AccountView'] | null}
  */
 export function useAccount() {
   return use(AccountContext);

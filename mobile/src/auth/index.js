@@ -2,3 +2,4 @@ export { useAccountQuery, useSetAccount } from './AccountSync';
 export { useAccount, useSession } from './SessionContext';
 export { SessionProvider } from './SessionProvider';
 export { useSignOut, useSignOutWarning } from './signOut';
+export { useCompleteSignIn, useStartSignIn } from './signIn';

@@ -19,6 +19,8 @@ export function createSessionStore({ apiUrl, tokenStore, fileStore }) {
     ...SIGNED_OUT,
     isRestored: false,
     signOutWarning: null,
+    /** The open authorization request: `{state, codeVerifier, redirectUri, intendedRole}`. */
+    pendingSignIn: null,
 
     async restoreSession() {
       // The Keystore cannot decrypt a token after its key was invalidated; the user signs in again.
@@ -32,8 +34,10 @@ export function createSessionStore({ apiUrl, tokenStore, fileStore }) {
     async startSession(token, intendedRole = null) {
       const { data: account } = await createApiClient({ apiUrl, token }).GET('/me');
       await tokenStore.setToken(token);
-      set({ token, account, intendedRole });
+      set({ token, account, intendedRole, pendingSignIn: null });
     },
+
+    setPendingSignIn: (pendingSignIn) => set({ pendingSignIn }),
 
     setAccount(account) {
       if (account.id === get().account?.id) set({ account });
@@ -64,7 +68,8 @@ export function createSessionStore({ apiUrl, tokenStore, fileStore }) {
       name: SESSION_STORAGE_KEY,
       version: SESSION_STORAGE_VERSION,
       storage: createJSONStorage(() => AsyncStorage),
-      partialize: ({ account }) => ({ account }),
+      // The OS can end the app while the user looks for the code in their mail.
+      partialize: ({ account, pendingSignIn }) => ({ account, pendingSignIn }),
       skipHydration: true,
     }),
   );

@@ -9,6 +9,10 @@ export function needsOnboarding(account) {
   return !account.role && account.status === 'pending';
 }
 
+export function canEditProfile(account) {
+  return Boolean(account?.creatorProfile ?? account?.brand) && account.status !== 'suspended';
+}
+
 /** Returns the first screen for `account`, which is null when signed out. */
 export function getHomePath(account) {
   if (!account) return '/welcome';

@@ -1,3 +1,3 @@
-export { isApproved, needsOnboarding } from './access';
+export { canEditProfile, isApproved, needsOnboarding } from './access';
 export { TabBar } from './TabBar';
 export { TAB_NAMES_BY_ROLE, TABS } from './tabs';

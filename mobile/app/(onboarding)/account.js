@@ -1,0 +1,1 @@
+export { ReducedProfileScreen as default } from '../../src/features/profile/ReducedProfileScreen';

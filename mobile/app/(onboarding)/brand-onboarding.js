@@ -1,0 +1,1 @@
+export { BrandOnboardingScreen as default } from '../../src/features/onboarding/BrandOnboardingScreen';

@@ -1,0 +1,1 @@
+export { ChooseRoleScreen as default } from '../../src/features/onboarding/ChooseRoleScreen';

@@ -1,0 +1,1 @@
+export { CreatorOnboardingScreen as default } from '../../src/features/onboarding/CreatorOnboardingScreen';

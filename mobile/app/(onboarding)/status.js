@@ -1,0 +1,1 @@
+export { AccountStatusScreen as default } from '../../src/features/onboarding/AccountStatusScreen';

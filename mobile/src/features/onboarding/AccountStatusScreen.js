@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount, useAccountQuery } from '../../auth';
+import { Button, Card, Column, Icon, StackScreen, Text } from '../../components';
+import { getTint, radius, useTheme } from '../../theme';
+import { ProfileCard } from '../profile';
+import { PageHeading } from './PageHeading';
+import { ProfileButton } from './ProfileButton';
+import { ResubmitButton } from './ResubmitButton';
+import { ReviewSteps } from './ReviewSteps';
+
+const STATUSES = {
+  pending: {
+    icon: 'timer-sand',
+    color: 'accentText',
+    title: 'Your application is in review',
+    message: 'A person on our team reads every one. There’s no need to keep the app open.',
+  },
+  rejected: {
+    icon: 'email-open-outline',
+    color: 'warning',
+    title: 'Not this time',
+    message: 'We couldn’t approve your application. You can update your profile and apply again.',
+  },
+  suspended: {
+    icon: 'account-lock-outline',
+    color: 'error',
+    title: 'Your account is suspended',
+    message: 'You can’t use Staytale for now. If you think this is a mistake, get in touch.',
+  },
+};
+
+function StatusAction({ account }) {
+  if (account.status === 'rejected') return <ResubmitButton resubmitOn={account.resubmitOn} />;
+  return <Button label="Contact support" onPress={() => router.push('/legal/support')} />;
+}
+
+/** The only screen, besides the profile, of a pending, rejected or suspended account. */
+export function AccountStatusScreen() {
+  const account = useAccount();
+  const { refetch } = useAccountQuery();
+  const { colors } = useTheme();
+  const { icon, color, title, message } = STATUSES[account.status];
+  const isPending = account.status === 'pending';
+
+  return (
+    <StackScreen
+      onBack={null}
+      actions={<ProfileButton />}
+      onRefresh={refetch}
+      footer={!isPending && <StatusAction account={account} />}
+    >
+      <Column gap="xl">
+        <View style={[styles.circle, { backgroundColor: getTint(colors[color]) }]}>
+          <Icon name={icon} size={36} color={color} />
+        </View>
+        <PageHeading title={title} message={message} />
+        <Column gap="md">
+          {isPending && <ReviewSteps account={account} />}
+          {account.reviewerNote && (
+            <Card>
+              <Column gap="xs">
+                <Text variant="label" muted>
+                  A note from our team
+                </Text>
+                <Text selectable>{account.reviewerNote}</Text>
+              </Column>
+            </Card>
+          )}
+          <ProfileCard compact account={account} />
+        </Column>
+      </Column>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    width: 72,
+    height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.full,
+  },
+});

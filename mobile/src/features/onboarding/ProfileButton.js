@@ -1,0 +1,14 @@
+import { router } from 'expo-router';
+
+import { IconButton } from '../../components';
+
+/** Opens the reduced profile, which holds the settings and sign-out. */
+export function ProfileButton() {
+  return (
+    <IconButton
+      icon="account-circle-outline"
+      label="Profile and settings"
+      onPress={() => router.push('/account')}
+    />
+  );
+}
