@@ -1,1 +1,90 @@
-export default [{ name: 'welcome', path: '/welcome' }];
+import {
+  createBrand,
+  createCreator,
+  createResubmittableCreator,
+  createUser,
+  setOffline,
+} from '../support';
+
+const LONGEST_PROFILE = {
+  displayName: 'Maria-Magdalena Wolfeschlegelsteinhausen de la Cruz y Borbón',
+  homeCountry: 'GS',
+  bio: 'Slow travel, small hotels, long train journeys and the people who run them. '
+    .repeat(4)
+    .slice(0, 300),
+  socialProfiles: [
+    { platform: 'instagram', handle: 'mariamagdalena.travelsthewhole', followers: 1_000_000_000 },
+    { platform: 'tiktok', handle: 'mariamagdalena.travels', followers: 112_000 },
+    { platform: 'youtube', handle: 'mariamagdalena', followers: 950 },
+  ],
+};
+
+const createPendingCreator = () => createCreator({ status: 'pending', displayName: 'Noor Haddad' });
+
+const pressButton =
+  (name) =>
+  ({ page }) =>
+    page.getByRole('button', { name, exact: true }).click();
+
+const scrollToText =
+  (text) =>
+  ({ page }) =>
+    page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
+
+async function goOffline({ page }) {
+  await setOffline(page, true);
+  await page.getByText(/^Offline/).waitFor();
+}
+
+const creatorForm = { login: createUser, path: '/creator-onboarding' };
+const brandForm = { login: createUser, path: '/brand-onboarding' };
+const creatorProfile = { login: 'creator', path: '/profile' };
+
+export default [
+  { name: 'not-found', path: '/no-such-screen' },
+  { name: 'choose-role', login: createUser, path: '/' },
+  { ...creatorForm, name: 'creator-onboarding' },
+  { ...creatorForm, name: 'creator-onboarding-errors', steps: pressButton('Submit for review') },
+  { ...creatorForm, name: 'creator-onboarding-social', steps: scrollToText('Social profiles') },
+  { ...creatorForm, name: 'creator-onboarding-country', steps: pressButton('Home country') },
+  { ...creatorForm, name: 'creator-onboarding-offline', steps: goOffline },
+  { ...brandForm, name: 'brand-onboarding' },
+  { ...brandForm, name: 'brand-onboarding-errors', steps: pressButton('Submit for review') },
+  { ...brandForm, name: 'brand-onboarding-location', steps: pressButton('Use my location') },
+  { name: 'status-pending', login: createPendingCreator, path: '/' },
+  { name: 'status-pending-offline', login: createPendingCreator, path: '/', steps: goOffline },
+  {
+    name: 'status-pending-brand',
+    login: () => createBrand({ status: 'pending', name: 'Casa Ribeira' }),
+    path: '/',
+  },
+  {
+    name: 'status-rejected',
+    login: () => createCreator({ status: 'rejected', displayName: 'Noor Haddad' }),
+    path: '/',
+  },
+  {
+    name: 'status-rejected-resubmittable',
+    login: () => createResubmittableCreator({ displayName: 'Noor Haddad' }),
+    path: '/',
+  },
+  { ...creatorProfile, name: 'profile-creator' },
+  { ...creatorProfile, name: 'profile-settings', steps: scrollToText('Appearance') },
+  { ...creatorProfile, name: 'profile-offline', steps: goOffline },
+  { ...creatorProfile, name: 'profile-sign-out', steps: pressButton('Sign out') },
+  { name: 'profile-brand', login: 'brand', path: '/profile' },
+  { name: 'profile-reviewer', login: 'reviewer', path: '/profile' },
+  { name: 'profile-reduced', login: createPendingCreator, path: '/account' },
+  { name: 'profile-longest', login: () => createCreator(LONGEST_PROFILE), path: '/profile' },
+  { name: 'edit-profile-creator', login: 'creator', path: '/edit-profile' },
+  { name: 'edit-profile-brand', login: 'brand', path: '/edit-profile' },
+  {
+    ...creatorProfile,
+    name: 'edit-profile-discard',
+    async steps({ page }) {
+      await page.getByRole('button', { name: 'Edit profile' }).click();
+      await page.getByLabel('Display name').fill('Maya O.');
+      await page.getByRole('button', { name: 'Back' }).click();
+    },
+  },
+];

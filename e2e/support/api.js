@@ -103,7 +103,7 @@ export function createCampaign(brandUser, overrides) {
     startDate: getDateFromToday(7),
     endDate: getDateFromToday(60),
     slots: 3,
-    state: 'open',
+    publish: true,
     ...overrides,
   });
 }
@@ -112,4 +112,11 @@ export function createCampaign(brandUser, overrides) {
 export async function listMail(email) {
   const { items } = await sendRequest('GET', `/dev/mail?to=${encodeURIComponent(email)}`);
   return items;
+}
+
+/** Creates a rejected creator whose wait to resubmit is over. */
+export async function createResubmittableCreator(overrides) {
+  const creator = await createCreator({ status: 'rejected', ...overrides });
+  await sendRequest('POST', '/dev/elapsed-rejections', { body: { email: creator.email } });
+  return creator;
 }

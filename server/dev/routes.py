@@ -1,9 +1,9 @@
 """Test logins and the local mailbox over HTTP."""
 
 from flask import Blueprint, Response, current_app, jsonify, request
-from sqlalchemy import select
+from sqlalchemy import select, update
 
-from staytale.auth.models import User
+from staytale.auth.models import RESUBMISSION_DELAY, User
 from staytale.auth.tokens import issue_token
 from staytale.core.database import commit_transaction, db
 from staytale.core.errors import ForbiddenError
@@ -29,3 +29,15 @@ def create_test_session() -> Response:
 @blueprint.get("/mail")
 def list_mail() -> Response:
     return jsonify(items=current_app.extensions["mailbox"].list_messages(request.args["to"]))
+
+
+@blueprint.post("/elapsed-rejections")
+def backdate_rejection() -> Response:
+    """Move a test login's rejection into the past, so that it can resubmit today."""
+    db.session.execute(
+        update(User)
+        .where(User.email == request.get_json()["email"], User.email.endswith(TEST_DOMAIN))
+        .values(rejected_at=User.rejected_at - RESUBMISSION_DELAY)
+    )
+    commit_transaction()
+    return Response(status=204)

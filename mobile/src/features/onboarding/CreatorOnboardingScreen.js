@@ -6,7 +6,12 @@ export function CreatorOnboardingScreen() {
   const toast = useToast();
   return (
     <CreatorForm
-      header={<PageHeading title="Apply as a creator" message="Our team reviews every creator, so brands know who they’re hosting." />}
+      header={
+        <PageHeading
+          title="Apply as a creator"
+          message="Our team reviews every creator, so brands know who they’re hosting."
+        />
+      }
       submitLabel="Submit for review"
       onSaved={() => toast.success('Application sent')}
     />

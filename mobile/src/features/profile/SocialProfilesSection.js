@@ -5,7 +5,8 @@ import { formatFollowerCount, joinDetails, PLATFORMS } from '../../lib';
 
 export function SocialProfilesSection({ socialProfiles }) {
   const toast = useToast();
-  const openProfile = (url) => openURL(url).catch(() => toast.error('That link couldn’t be opened.'));
+  const openProfile = (url) =>
+    openURL(url).catch(() => toast.error('That link couldn’t be opened.'));
   return (
     <Section title="Social profiles">
       <ListGroup>
