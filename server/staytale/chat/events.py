@@ -30,8 +30,7 @@ def send_message(user: User, payload: MessageInput) -> None:
     consume_rate_limit(f"{get_settings().writes_per_minute}/minute", f"message:{user.id}")
     message = messages.send_message(user, payload)
     ack = MessageAckEvent(client_id=message.client_id, id=message.id, message=message)
-    # The sending socket is connected to this process, so the ack does not depend on Redis.
-    run_after_commit(lambda: emit("message:ack", ack.model_dump(mode="json"), ignore_queue=True))
+    run_after_commit(lambda: emit("message:ack", ack.model_dump(mode="json")))
 
 
 @socket_event("read", Access.MEMBER)

@@ -98,9 +98,7 @@ def list_messages(user: User, conversation_id: UUID, query: HistoryQuery) -> His
         next_cursor = str(last) if last < highest else None
 
     parameters = {"conversation_id": conversation_id, "first": first, "last": last}
-    rows = (
-        db.session.connection().execute(SELECT_MESSAGE_RANGE, parameters) if first <= last else []
-    )
+    rows = db.session.connection().execute(SELECT_MESSAGE_RANGE, parameters)
     return HistoryPage(
         items=[build_message_view(row) for row in rows],
         next_cursor=next_cursor,

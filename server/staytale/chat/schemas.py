@@ -15,7 +15,7 @@ from staytale.uploads.schemas import Image, StorageKey
 
 MAX_MESSAGE_LENGTH = 4000
 
-SequenceNumber = Annotated[int, Field(ge=0, lt=2**31)]
+SequenceNumber = Annotated[int, Field(ge=0, le=2_000_000_000)]
 
 
 class ConversationInput(InputModel):

@@ -1,7 +1,8 @@
 import pytest
 
+from staytale.profiles.models import CreatorProfile
 from tests.support.chat import Participant
-from tests.support.factories import BrandFactory, CreatorProfileFactory
+from tests.support.factories import BrandFactory, create_creator
 
 
 @pytest.fixture
@@ -29,8 +30,11 @@ def brand():
 
 
 @pytest.fixture
-def creator(start_conversation, brand):
-    return start_conversation(CreatorProfileFactory(display_name="Maya Lind").user, brand)
+def creator(start_conversation, brand, session):
+    user = create_creator()
+    session.get(CreatorProfile, user.id).display_name = "Maya Lind"
+    session.commit()
+    return start_conversation(user, brand)
 
 
 @pytest.fixture

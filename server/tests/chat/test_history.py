@@ -32,7 +32,7 @@ def list_attachment_names(participant, **query):
         ({"after": 0}, [1, 2], "2"),
         ({"after": 3}, [4, 5], None),
         ({"after": 5}, [], None),
-        ({"after": 2**31 - 1}, [], None),
+        ({"after": 2_000_000_000}, [], None),
         ({"after": 1, "before": 3}, [2], None),
     ],
 )
