@@ -8,7 +8,12 @@ from sqlalchemy.dialects.postgresql import TSVECTOR, insert
 from sqlalchemy.orm import Mapped, mapped_column
 
 from staytale.core.database import Base
-from staytale.core.place_names import build_name_key, list_country_names, list_search_terms
+from staytale.core.place_names import (
+    build_destination_key,
+    build_name_key,
+    list_country_names,
+    list_search_terms,
+)
 
 
 class Destination(Base):
@@ -16,11 +21,7 @@ class Destination(Base):
     __table_args__ = (
         Index(None, "search_terms", postgresql_using="gin", postgresql_with={"fastupdate": "off"}),
         Index(
-            None,
-            "city_key",
-            postgresql_using="gin",
-            postgresql_ops={"city_key": "gin_trgm_ops"},
-            postgresql_with={"fastupdate": "off"},
+            None, "city_key", postgresql_using="gist", postgresql_ops={"city_key": "gist_trgm_ops"}
         ),
     )
 
@@ -31,10 +32,6 @@ class Destination(Base):
     search_terms: Mapped[str] = mapped_column(TSVECTOR)
     # Ranks suggestions. It never decreases, so it is not a count of open campaigns.
     publication_count: Mapped[int] = mapped_column(index=True)
-
-
-def build_destination_key(city: str, country: str) -> str:
-    return f"{country}:{build_name_key(city)}"
 
 
 def record_publication(connection: Connection, city: str, country: str) -> None:

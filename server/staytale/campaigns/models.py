@@ -7,8 +7,9 @@ from sqlalchemy import CheckConstraint, Connection, ForeignKey, Index, event, te
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from staytale.campaigns.destinations import build_destination_key, record_publication
+from staytale.campaigns.destinations import record_publication
 from staytale.core.database import Base, CreationTime, UuidPrimaryKey, create_enum_type
+from staytale.core.place_names import build_destination_key
 from staytale.profiles.models import Brand, Platform
 from staytale.uploads.models import UploadReference
 from staytale.uploads.schemas import Image, build_image

@@ -17,7 +17,7 @@ from staytale.core.database import db
 from staytale.core.errors import ConflictError
 from staytale.core.schemas import ViewModel
 from staytale.profiles.models import PLATFORM_NAMES, Brand, SocialProfile
-from staytale.profiles.queries import IS_ACTIVE_USER, build_blocked_condition
+from staytale.profiles.queries import IS_AVAILABLE_USER
 
 
 class IneligibilityCode(enum.StrEnum):
@@ -86,7 +86,7 @@ SELECT_ELIGIBILITY_FACTS = (
     select(
         FOLLOWER_COUNT,
         exists().where(IS_CURRENT_COLLABORATION),
-        IS_ACTIVE_USER & ~build_blocked_condition(User.id, bindparam("user_id")),
+        IS_AVAILABLE_USER,
     )
     .select_from(Campaign)
     .join(Brand)

@@ -3,18 +3,24 @@
 import base64
 from collections.abc import Sequence
 from datetime import date, datetime
+from functools import cached_property
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 
 from staytale.core.database import db
 from staytale.core.errors import InvalidInputError
 from staytale.core.schemas import InputModel, Text, ViewModel
 
 ItemT = TypeVar("ItemT")
+AnySelect = Select[*tuple[Any, ...]]
+RowPage = tuple[Sequence[Row[*tuple[Any, ...]]], str | None]
+
+# Rendered as a literal, because PostgreSQL replans a statement whose limit is a parameter.
+ROW_LIMIT = bindparam("row_limit", type_=Integer, literal_execute=True)
 
 # Keyed by the Python type of a sort column; each adapter accepts only what PostgreSQL can bind.
 CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
@@ -55,27 +61,59 @@ def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
         ) from None
 
 
-def fetch_page(
-    statement: Select[*tuple[Any, ...]],
-    sort_columns: Sequence[Any],
-    query: PageQuery,
-    *,
-    descending: bool = False,
-) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
-    """Return one page of rows and the next cursor.
+def build_cursor_condition(sort_columns: Sequence[Any], *, descending: bool) -> ColumnElement[bool]:
+    sort_key = tuple_(*sort_columns)
+    cursor_key = tuple_(
+        *(
+            bindparam(f"cursor_{index}", type_=column.type)
+            for index, column in enumerate(sort_columns)
+        )
+    )
+    return sort_key < cursor_key if descending else sort_key > cursor_key
+
+
+def build_cursor_parameters(cursor: str, sort_columns: Sequence[Any]) -> dict[str, Any]:
+    values = decode_cursor(cursor, [column.type.python_type for column in sort_columns])
+    return {f"cursor_{index}": value for index, value in enumerate(values)}
+
+
+class PagedStatement:
+    """A statement with its sort order. Building it costs more than running it, so a frequent
+    list builds one at import, with bindparam placeholders, and reuses it for every request.
 
     sort_columns must be non-null and jointly unique. They are appended to each row, after the
     statement's own columns.
     """
-    if query.cursor:
-        values = decode_cursor(query.cursor, [column.type.python_type for column in sort_columns])
-        sort_key = tuple_(*sort_columns)
-        statement = statement.where(sort_key < values if descending else sort_key > values)
-    rows = db.session.execute(
-        statement.add_columns(*(column.label(None) for column in sort_columns))
-        .order_by(*(column.desc() if descending else column for column in sort_columns))
-        .limit(query.limit + 1)
-    ).all()
-    if len(rows) <= query.limit:
-        return rows, None
-    return rows[: query.limit], encode_cursor(rows[query.limit - 1][-len(sort_columns) :])
+
+    def __init__(
+        self, statement: AnySelect, sort_columns: Sequence[Any], *, descending: bool = False
+    ) -> None:
+        self.sort_columns = sort_columns
+        self.descending = descending
+        self.first_page = (
+            statement.add_columns(*(column.label(None) for column in sort_columns))
+            .order_by(*(column.desc() if descending else column for column in sort_columns))
+            .limit(ROW_LIMIT)
+        )
+
+    @cached_property
+    def next_page(self) -> AnySelect:
+        condition = build_cursor_condition(self.sort_columns, descending=self.descending)
+        return self.first_page.where(condition)
+
+    def fetch_page(self, query: PageQuery, **parameters: Any) -> RowPage:
+        """Return one page of rows and the next cursor."""
+        statement = self.next_page if query.cursor else self.first_page
+        if query.cursor:
+            parameters |= build_cursor_parameters(query.cursor, self.sort_columns)
+        rows = db.session.execute(statement, parameters | {"row_limit": query.limit + 1}).all()
+        if len(rows) <= query.limit:
+            return rows, None
+        return rows[: query.limit], encode_cursor(rows[query.limit - 1][-len(self.sort_columns) :])
+
+
+def fetch_page(
+    statement: AnySelect, sort_columns: Sequence[Any], query: PageQuery, *, descending: bool = False
+) -> RowPage:
+    """Fetch one page of a statement that was built for this request; see PagedStatement."""
+    return PagedStatement(statement, sort_columns, descending=descending).fetch_page(query)

@@ -32,7 +32,7 @@ COUNTRY_ALIASES = {
 
 
 def split_words(text: str) -> list[str]:
-    """Return the lower-case ASCII words of `text`: `St. John’s` gives `st` and `johns`."""
+    """Return the lower-case ASCII words of `text`: `St. John's` gives `st` and `johns`."""
     folded_text = anyascii(text).lower().replace("&", " and ").replace("'", "")
     return re.findall(r"[a-z0-9]+", folded_text[:MAX_FOLDED_LENGTH])
 
@@ -40,6 +40,10 @@ def split_words(text: str) -> list[str]:
 def build_name_key(name: str) -> str:
     """Return the value by which two spellings of a place name compare as equal."""
     return "".join(split_words(name))
+
+
+def build_destination_key(city: str, country: str) -> str:
+    return f"{country}:{build_name_key(city)}"
 
 
 def list_search_terms(name: str) -> list[str]:

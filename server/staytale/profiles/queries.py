@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select
 
 from staytale.auth.models import AccountStatus, User
 from staytale.core.database import db
@@ -24,6 +24,10 @@ def build_blocked_condition(first_user_id: Any, second_user_id: Any) -> ColumnEl
             and_(Block.blocker_id == second_user_id, Block.blocked_id == first_user_id),
         )
     )
+
+
+# The User row is active and has no block with the user in the bound parameter `user_id`.
+IS_AVAILABLE_USER = IS_ACTIVE_USER & ~build_blocked_condition(User.id, bindparam("user_id"))
 
 
 def is_blocked(first_user_id: UUID, second_user_id: UUID) -> bool:

@@ -143,7 +143,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** List the open campaigns that match the filters. */
+        get: operations["searchCampaigns"];
         put?: never;
         /** Create a draft, or an open campaign if `publish` is set. */
         post: operations["createCampaign"];
@@ -160,7 +161,8 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        get?: never;
+        /** Return a campaign. Only its brand sees a draft, and only a creator gets reasons. */
+        get: operations["getCampaign"];
         /** Replace a campaign's fields. A published campaign must stay complete. */
         put: operations["updateCampaign"];
         post?: never;
@@ -217,6 +219,43 @@ export interface paths {
         /** Reopen a closed campaign that has a free slot and has not ended. */
         post: operations["reopenCampaign"];
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List planned trips, soonest first, with their matches; or past trips, latest first. */
+        get: operations["listTrips"];
+        put?: never;
+        /** Add a trip. */
+        post: operations["createTrip"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/trips/{trip_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Return one of the creator's trips. */
+        get: operations["getTrip"];
+        /** Replace a trip's fields. A new destination clears the previous one's coordinates. */
+        put: operations["updateTrip"];
+        post?: never;
+        /** Delete a trip. */
+        delete: operations["deleteTrip"];
         options?: never;
         head?: never;
         patch?: never;
@@ -592,6 +631,195 @@ export interface paths {
         put?: never;
         post?: never;
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/count": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count the open campaigns that match the filters. */
+        get: operations["countCampaigns"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/campaigns/on-route": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the next planned trips that have matching campaigns, with the first few of those. */
+        get: operations["listRouteCampaigns"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/destinations": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Suggest cities and countries that have open campaigns; popular cities for empty text. */
+        get: operations["suggestDestinations"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/brands/{brand_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Return a brand's profile. */
+        get: operations["getBrand"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/brands/{brand_id}/campaigns": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a brand's open campaigns, newest first. */
+        get: operations["listBrandCampaigns"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me/campaigns": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the brand's own campaigns, newest first. */
+        get: operations["listOwnCampaigns"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/travellers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the planned trips that match the brand's location. */
+        get: operations["listTravellers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/saved/campaigns": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List saved campaigns, including closed ones, last saved first. */
+        get: operations["listSavedCampaigns"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/saved/campaigns/{campaign_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save a campaign. */
+        put: operations["saveCampaign"];
+        post?: never;
+        /** Remove a saved campaign. */
+        delete: operations["unsaveCampaign"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/saved/brands": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List saved brands, last saved first. */
+        get: operations["listSavedBrands"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/saved/brands/{brand_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Save a brand. */
+        put: operations["saveBrand"];
+        post?: never;
+        /** Remove a saved brand. */
+        delete: operations["unsaveBrand"];
         options?: never;
         head?: never;
         patch?: never;
@@ -1325,6 +1553,308 @@ export interface components {
             /** Reason */
             reason: string;
         };
+        /** CampaignSearchQuery */
+        CampaignSearchQuery: {
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor: string | null;
+            /**
+             * Limit
+             * @default 20
+             */
+            limit: number;
+            /**
+             * Destination
+             * @default
+             */
+            destination: string;
+            /**
+             * Services
+             * @default []
+             */
+            services: components["schemas"]["Service"][];
+            /**
+             * Platforms
+             * @default []
+             */
+            platforms: components["schemas"]["Platform"][];
+            /**
+             * Startdate
+             * @default null
+             */
+            startDate: string | null;
+            /**
+             * Enddate
+             * @default null
+             */
+            endDate: string | null;
+            /**
+             * Onlyqualified
+             * @default false
+             */
+            onlyQualified: boolean;
+            /** @default newest */
+            sort: components["schemas"]["CampaignSort"];
+        };
+        /** CampaignSearchPage */
+        CampaignSearchPage: {
+            /** Items */
+            items: components["schemas"]["CampaignCard"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+            /** Didyoumean */
+            didYouMean: string | null;
+        };
+        /**
+         * CampaignFilterQuery
+         * @description Values within a filter are ORed, filters are ANDed, and the dates match on overlap.
+         */
+        CampaignFilterQuery: {
+            /**
+             * Destination
+             * @default
+             */
+            destination: string;
+            /**
+             * Services
+             * @default []
+             */
+            services: components["schemas"]["Service"][];
+            /**
+             * Platforms
+             * @default []
+             */
+            platforms: components["schemas"]["Platform"][];
+            /**
+             * Startdate
+             * @default null
+             */
+            startDate: string | null;
+            /**
+             * Enddate
+             * @default null
+             */
+            endDate: string | null;
+            /**
+             * Onlyqualified
+             * @default false
+             */
+            onlyQualified: boolean;
+        };
+        /**
+         * CampaignCount
+         * @description Counting stops at 1,000; is_exact is false if there are more.
+         */
+        CampaignCount: {
+            /** Count */
+            count: number;
+            /** Isexact */
+            isExact: boolean;
+        };
+        /** RouteView */
+        RouteView: {
+            /** Items */
+            items: components["schemas"]["RouteStop"][];
+        };
+        /** CampaignDetail */
+        CampaignDetail: {
+            /** Issaved */
+            isSaved: boolean;
+            /** Ineligibilityreasons */
+            ineligibilityReasons: components["schemas"]["IneligibilityReason"][];
+            collaboration: components["schemas"]["CurrentCollaboration"] | null;
+            /** Offer */
+            offer: string;
+            /** Services */
+            services: components["schemas"]["Service"][];
+            /** Platforms */
+            platforms: components["schemas"]["Platform"][];
+            /** Deliverables */
+            deliverables: components["schemas"]["DeliverableView"][];
+            /** Guestcount */
+            guestCount: number | null;
+            /** Excludedcosts */
+            excludedCosts: string | null;
+            usageRights: components["schemas"]["UsageRights"] | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Brandid
+             * Format: uuid
+             */
+            brandId: string;
+            /** Title */
+            title: string;
+            /** Destinationcity */
+            destinationCity: string | null;
+            /** Country */
+            country: string | null;
+            /** Dos */
+            dos: string[];
+            /** Donts */
+            donts: string[];
+            /** Hashtags */
+            hashtags: string[];
+            /** Minfollowers */
+            minFollowers: number;
+            /** Startdate */
+            startDate: string | null;
+            /** Enddate */
+            endDate: string | null;
+            /** Slots */
+            slots: number;
+            /** Slotsused */
+            slotsUsed: number;
+            cover: components["schemas"]["Image"] | null;
+            state: components["schemas"]["CampaignState"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            brand: components["schemas"]["BrandSummary"];
+            matchingTrip: components["schemas"]["TripView"] | null;
+        };
+        /** DestinationQuery */
+        DestinationQuery: {
+            /**
+             * Text
+             * @default
+             */
+            text: string;
+        };
+        /** DestinationSuggestions */
+        DestinationSuggestions: {
+            /** Items */
+            items: components["schemas"]["DestinationSuggestion"][];
+            /** Didyoumean */
+            didYouMean: string | null;
+        };
+        /** BrandDetail */
+        BrandDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Owneruserid
+             * Format: uuid
+             */
+            ownerUserId: string;
+            /** Name */
+            name: string;
+            type: components["schemas"]["BrandType"];
+            /** City */
+            city: string;
+            /** Country */
+            country: string;
+            logo: components["schemas"]["Image"] | null;
+            /** Isdeleted */
+            isDeleted: boolean;
+            /** Description */
+            description: string;
+            /** Issaved */
+            isSaved: boolean;
+        };
+        /** CampaignCardPage */
+        CampaignCardPage: {
+            /** Items */
+            items: components["schemas"]["CampaignCard"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** OwnCampaignQuery */
+        OwnCampaignQuery: {
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor: string | null;
+            /**
+             * Limit
+             * @default 20
+             */
+            limit: number;
+            /** @default null */
+            state: components["schemas"]["CampaignState"] | null;
+        };
+        /** OwnCampaignPage */
+        OwnCampaignPage: {
+            /** Items */
+            items: components["schemas"]["OwnCampaign"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** TripQuery */
+        TripQuery: {
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor: string | null;
+            /**
+             * Limit
+             * @default 20
+             */
+            limit: number;
+            /** @default planned */
+            state: components["schemas"]["TripState"];
+        };
+        /** TripPage */
+        TripPage: {
+            /** Items */
+            items: components["schemas"]["TripWithMatches"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** TravellerQuery */
+        TravellerQuery: {
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor: string | null;
+            /**
+             * Limit
+             * @default 20
+             */
+            limit: number;
+            /**
+             * Startdate
+             * @default null
+             */
+            startDate: string | null;
+            /**
+             * Enddate
+             * @default null
+             */
+            endDate: string | null;
+            /**
+             * Platforms
+             * @default []
+             */
+            platforms: components["schemas"]["Platform"][];
+        };
+        /** TravellerPage */
+        TravellerPage: {
+            /** Items */
+            items: components["schemas"]["Traveller"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** BrandPage */
+        BrandPage: {
+            /** Items */
+            items: components["schemas"]["BrandDetail"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
         /** ApprovalQuery */
         ApprovalQuery: {
             /**
@@ -1350,6 +1880,71 @@ export interface components {
         UnreadNotificationCount: {
             /** Count */
             count: number;
+        };
+        /** TripInput */
+        TripInput: {
+            /** City */
+            city: string;
+            country: components["schemas"]["CountryCode"];
+            /**
+             * Lat
+             * @default null
+             */
+            lat: number | null;
+            /**
+             * Lng
+             * @default null
+             */
+            lng: number | null;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+            /**
+             * Notes
+             * @default null
+             */
+            notes: string | null;
+        };
+        /**
+         * TripView
+         * @description Only its creator sees this. `destination` is the text that filters Discover to the trip.
+         */
+        TripView: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** City */
+            city: string;
+            /** Country */
+            country: string;
+            /** Destination */
+            destination: string;
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+            /** Notes */
+            notes: string | null;
+            state: components["schemas"]["TripState"];
         };
         /** UploadView */
         UploadView: {
@@ -1931,6 +2526,244 @@ export interface components {
             ownTurnCount: number;
         };
         /**
+         * CampaignSort
+         * @enum {string}
+         */
+        CampaignSort: "newest" | "starting_soonest" | "ending_soonest";
+        /** CampaignCard */
+        CampaignCard: {
+            /** Issaved */
+            isSaved: boolean;
+            /** Ineligibilityreasons */
+            ineligibilityReasons: components["schemas"]["IneligibilityReason"][];
+            collaboration: components["schemas"]["CurrentCollaboration"] | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            /** Offer */
+            offer: string;
+            /** Services */
+            services: components["schemas"]["Service"][];
+            /** Platforms */
+            platforms: components["schemas"]["Platform"][];
+            /** Destinationcity */
+            destinationCity: string;
+            /** Country */
+            country: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+            /** Slots */
+            slots: number;
+            /** Slotsused */
+            slotsUsed: number;
+            /** Minfollowers */
+            minFollowers: number;
+            state: components["schemas"]["CampaignState"];
+            cover: components["schemas"]["Image"] | null;
+            brand: components["schemas"]["BrandSummary"];
+        };
+        /** CurrentCollaboration */
+        CurrentCollaboration: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            state: components["schemas"]["CollaborationState"];
+            origin: components["schemas"]["CollaborationOrigin"];
+        };
+        /**
+         * IneligibilityCode
+         * @enum {string}
+         */
+        IneligibilityCode: "unavailable" | "already_collaborating" | "campaign_full" | "campaign_closed" | "campaign_ended" | "platform_missing" | "too_few_followers";
+        /** IneligibilityReason */
+        IneligibilityReason: {
+            code: components["schemas"]["IneligibilityCode"];
+            /** Message */
+            message: string;
+        };
+        /** RouteStop */
+        RouteStop: {
+            trip: components["schemas"]["TripView"];
+            /** Campaigns */
+            campaigns: components["schemas"]["CampaignCard"][];
+        };
+        /**
+         * TripState
+         * @enum {string}
+         */
+        TripState: "planned" | "past";
+        /**
+         * DestinationSuggestion
+         * @description `label` is the destination filter that finds these campaigns. A country has no city.
+         */
+        DestinationSuggestion: {
+            /** Count */
+            count: number;
+            /** Isexact */
+            isExact: boolean;
+            /** Label */
+            label: string;
+            /** City */
+            city: string | null;
+            /** Country */
+            country: string;
+        };
+        /**
+         * OwnCampaign
+         * @description applicant_count counts the applications that await a decision.
+         */
+        OwnCampaign: {
+            /** Offer */
+            offer: string;
+            /** Services */
+            services: components["schemas"]["Service"][];
+            /** Platforms */
+            platforms: components["schemas"]["Platform"][];
+            /** Deliverables */
+            deliverables: components["schemas"]["DeliverableView"][];
+            /** Guestcount */
+            guestCount: number | null;
+            /** Excludedcosts */
+            excludedCosts: string | null;
+            usageRights: components["schemas"]["UsageRights"] | null;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Brandid
+             * Format: uuid
+             */
+            brandId: string;
+            /** Title */
+            title: string;
+            /** Destinationcity */
+            destinationCity: string | null;
+            /** Country */
+            country: string | null;
+            /** Dos */
+            dos: string[];
+            /** Donts */
+            donts: string[];
+            /** Hashtags */
+            hashtags: string[];
+            /** Minfollowers */
+            minFollowers: number;
+            /** Startdate */
+            startDate: string | null;
+            /** Enddate */
+            endDate: string | null;
+            /** Slots */
+            slots: number;
+            /** Slotsused */
+            slotsUsed: number;
+            cover: components["schemas"]["Image"] | null;
+            state: components["schemas"]["CampaignState"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /** Applicantcount */
+            applicantCount: number;
+        };
+        /** CampaignPreview */
+        CampaignPreview: {
+            cover: components["schemas"]["Image"] | null;
+            /** Services */
+            services: components["schemas"]["Service"][];
+        };
+        /** TripWithMatches */
+        TripWithMatches: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** City */
+            city: string;
+            /** Country */
+            country: string;
+            /** Destination */
+            destination: string;
+            /** Lat */
+            lat: number | null;
+            /** Lng */
+            lng: number | null;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+            /** Notes */
+            notes: string | null;
+            state: components["schemas"]["TripState"];
+            /** Matchcount */
+            matchCount: number;
+            /** Ismatchcountexact */
+            isMatchCountExact: boolean;
+            /** Matchpreviews */
+            matchPreviews: components["schemas"]["CampaignPreview"][];
+        };
+        /**
+         * MatchReason
+         * @enum {string}
+         */
+        MatchReason: "same_city" | "nearby" | "same_country" | "same_city_name";
+        /**
+         * Traveller
+         * @description A planned trip as a brand sees it, without coordinates. `id` is the trip's.
+         */
+        Traveller: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            creator: components["schemas"]["CreatorSummary"];
+            /** Socialprofiles */
+            socialProfiles: components["schemas"]["SocialProfileView"][];
+            /** Completedcount */
+            completedCount: number;
+            /** City */
+            city: string;
+            /** Country */
+            country: string;
+            /**
+             * Startdate
+             * Format: date
+             */
+            startDate: string;
+            /**
+             * Enddate
+             * Format: date
+             */
+            endDate: string;
+            /** Notes */
+            notes: string | null;
+            matchReason: components["schemas"]["MatchReason"];
+        };
+        /**
          * NotificationTarget
          * @description The kind of record that ref_id identifies.
          * @enum {string}
@@ -2290,6 +3123,38 @@ export interface operations {
             "4XX": components["responses"]["Error"];
         };
     };
+    searchCampaigns: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                destination?: string;
+                services?: components["schemas"]["Service"][];
+                platforms?: components["schemas"]["Platform"][];
+                startDate?: string | null;
+                endDate?: string | null;
+                onlyQualified?: boolean;
+                sort?: components["schemas"]["CampaignSort"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignSearchPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
     createCampaign: {
         parameters: {
             query?: never;
@@ -2310,6 +3175,30 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["CampaignView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    getCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignDetail"];
                 };
             };
             503: components["responses"]["Error"];
@@ -2433,6 +3322,132 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["CampaignView"];
                 };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listTrips: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                state?: components["schemas"]["TripState"];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TripPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    createTrip: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TripInput"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TripView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    getTrip: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                trip_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TripView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    updateTrip: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                trip_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["TripInput"];
+            };
+        };
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TripView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    deleteTrip: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                trip_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             503: components["responses"]["Error"];
             "4XX": components["responses"]["Error"];
@@ -3031,6 +4046,324 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["MessagePage"];
                 };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    countCampaigns: {
+        parameters: {
+            query?: {
+                destination?: string;
+                services?: components["schemas"]["Service"][];
+                platforms?: components["schemas"]["Platform"][];
+                startDate?: string | null;
+                endDate?: string | null;
+                onlyQualified?: boolean;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignCount"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listRouteCampaigns: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["RouteView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    suggestDestinations: {
+        parameters: {
+            query?: {
+                text?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DestinationSuggestions"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    getBrand: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                brand_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BrandDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listBrandCampaigns: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                brand_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignCardPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listOwnCampaigns: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                state?: components["schemas"]["CampaignState"] | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OwnCampaignPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listTravellers: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                startDate?: string | null;
+                endDate?: string | null;
+                platforms?: components["schemas"]["Platform"][];
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TravellerPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listSavedCampaigns: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CampaignCardPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    saveCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    unsaveCampaign: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                campaign_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listSavedBrands: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BrandPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    saveBrand: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                brand_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    unsaveBrand: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                brand_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             503: components["responses"]["Error"];
             "4XX": components["responses"]["Error"];

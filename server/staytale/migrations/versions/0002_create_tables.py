@@ -24,9 +24,8 @@ def upgrade() -> None:
         "destinations",
         ["city_key"],
         unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"city_key": "gin_trgm_ops"},
-        postgresql_with={"fastupdate": "off"},
+        postgresql_using="gist",
+        postgresql_ops={"city_key": "gist_trgm_ops"},
     )
     op.create_index(op.f("ix_destinations_country"), "destinations", ["country"], unique=False)
     op.create_index(
@@ -118,6 +117,13 @@ def upgrade() -> None:
         ["role", "submitted_at", "id"],
         unique=False,
         postgresql_where=sa.text("status = 'pending' AND deleted_at IS NULL"),
+    )
+    op.create_index(
+        "ix_users_suspended",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'suspended'"),
     )
     op.create_table(
         "auth_sessions",
@@ -260,6 +266,8 @@ def upgrade() -> None:
         sa.Column("creator_id", sa.Uuid(), nullable=False),
         sa.Column("city", sa.Text(), nullable=False),
         sa.Column("country", sa.Text(), nullable=False),
+        sa.Column("city_key", sa.Text(), nullable=False),
+        sa.Column("destination_key", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("start_date", sa.Date(), nullable=False),
@@ -271,10 +279,32 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
     )
     op.create_index(
+        op.f("ix_trips_city_key_country_start_date_id_end_date"),
+        "trips",
+        ["city_key", "country", "start_date", "id", "end_date"],
+        unique=False,
+        postgresql_include=["creator_id"],
+    )
+    op.create_index(
+        op.f("ix_trips_country_start_date_id_end_date"),
+        "trips",
+        ["country", "start_date", "id", "end_date"],
+        unique=False,
+        postgresql_include=["creator_id", "city_key", "lat", "lng"],
+    )
+    op.create_index(
         op.f("ix_trips_creator_id_start_date_id"),
         "trips",
         ["creator_id", "start_date", "id"],
         unique=False,
+    )
+    op.create_index(
+        op.f("ix_trips_lat_lng_end_date"),
+        "trips",
+        ["lat", "lng", "end_date"],
+        unique=False,
+        postgresql_include=["id", "creator_id", "start_date", "destination_key"],
+        postgresql_where=sa.text("lat IS NOT NULL"),
     )
     op.create_table(
         "uploads",
@@ -622,6 +652,21 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'open'"),
     )
     op.create_table(
+        "saved_brands",
+        sa.Column("brand_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["brand_id"], ["brands.id"], name=op.f("fk_saved_brands_brand_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_brands_user_id")),
+        sa.PrimaryKeyConstraint("brand_id", "user_id", name=op.f("pk_saved_brands")),
+    )
+    op.create_index(
+        op.f("ix_saved_brands_user_id_created_at_brand_id"),
+        "saved_brands",
+        ["user_id", "created_at", "brand_id"],
+        unique=False,
+    )
+    op.create_table(
         "social_profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -767,6 +812,23 @@ def upgrade() -> None:
         postgresql_where=sa.text(
             "state NOT IN ('declined', 'withdrawn', 'completed', 'cancelled')"
         ),
+    )
+    op.create_table(
+        "saved_campaigns",
+        sa.Column("campaign_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["campaign_id"], ["campaigns.id"], name=op.f("fk_saved_campaigns_campaign_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_saved_campaigns_user_id")),
+        sa.PrimaryKeyConstraint("campaign_id", "user_id", name=op.f("pk_saved_campaigns")),
+    )
+    op.create_index(
+        op.f("ix_saved_campaigns_user_id_created_at_campaign_id"),
+        "saved_campaigns",
+        ["user_id", "created_at", "campaign_id"],
+        unique=False,
     )
     op.create_table(
         "brief_versions",
@@ -994,8 +1056,10 @@ def downgrade() -> None:
     op.drop_table("conversations")
     op.drop_table("collaboration_transitions")
     op.drop_table("brief_versions")
+    op.drop_table("saved_campaigns")
     op.drop_table("collaborations")
     op.drop_table("social_profiles")
+    op.drop_table("saved_brands")
     op.drop_table("campaigns")
     op.drop_table("reports")
     op.drop_table("creator_profiles")

@@ -1,0 +1,107 @@
+"""Loads campaign cards with the signed-in creator's status on each."""
+
+from collections.abc import Sequence
+from datetime import date
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, exists, select
+from sqlalchemy.orm import Bundle
+
+from staytale.auth.models import User
+from staytale.campaigns.models import Campaign
+from staytale.collaborations.eligibility import (
+    FOLLOWER_COUNT,
+    IS_CURRENT_COLLABORATION,
+    build_ineligibility_reasons,
+)
+from staytale.collaborations.models import Collaboration
+from staytale.core.database import db
+from staytale.discovery.listing import USER_ID, get_viewer_parameters
+from staytale.discovery.models import SavedCampaign
+from staytale.discovery.schemas import CampaignCard, CurrentCollaboration
+from staytale.profiles.models import Brand
+from staytale.profiles.summaries import build_brand_summary
+from staytale.uploads.schemas import build_image
+
+AnyRow = Row[*tuple[Any, ...]]
+
+# Columns instead of entities, because creating ORM objects would cost more than the query.
+BRAND_COLUMNS: Bundle[Any] = Bundle(
+    "brand",
+    Brand.id,
+    Brand.owner_user_id,
+    Brand.name,
+    Brand.type,
+    Brand.city,
+    Brand.country,
+    Brand.logo_key,
+    Brand.is_deleted,
+)
+SELECT_CREATOR_STATUS = (
+    select(
+        exists()
+        .where(SavedCampaign.campaign_id == Campaign.id, SavedCampaign.user_id == USER_ID)
+        .label("is_saved"),
+        FOLLOWER_COUNT,
+        Collaboration.id.label("collaboration_id"),
+        Collaboration.state.label("collaboration_state"),
+        Collaboration.origin.label("collaboration_origin"),
+    )
+    .select_from(Campaign)
+    .join(Brand)
+    .outerjoin(Collaboration, IS_CURRENT_COLLABORATION)
+)
+SELECT_CARDS = SELECT_CREATOR_STATUS.add_columns(
+    Campaign.id,
+    Campaign.title,
+    Campaign.offer,
+    Campaign.services,
+    Campaign.platforms,
+    Campaign.destination_city,
+    Campaign.country,
+    Campaign.start_date,
+    Campaign.end_date,
+    Campaign.slots,
+    Campaign.slots_used,
+    Campaign.min_followers,
+    Campaign.state,
+    Campaign.cover_key,
+    BRAND_COLUMNS,
+).where(Campaign.id == any_(bindparam("campaign_ids", type_=ARRAY(Uuid))))
+
+
+def build_creator_status(campaign: Any, row: AnyRow, today: date) -> dict[str, Any]:
+    """Return the fields of CreatorStatus from a row of SELECT_CREATOR_STATUS."""
+    collaboration = row.collaboration_id and CurrentCollaboration(
+        id=row.collaboration_id, state=row.collaboration_state, origin=row.collaboration_origin
+    )
+    reasons = build_ineligibility_reasons(
+        campaign,
+        today,
+        follower_count=row.follower_count,
+        has_collaboration=collaboration is not None,
+    )
+    return {
+        "is_saved": row.is_saved,
+        "ineligibility_reasons": reasons,
+        "collaboration": collaboration,
+    }
+
+
+def build_card(row: AnyRow, today: date) -> CampaignCard:
+    return CampaignCard.model_validate(
+        row._asdict()
+        | build_creator_status(row, row, today)
+        | {"cover": build_image(row.cover_key), "brand": build_brand_summary(row.brand)}
+    )
+
+
+def load_cards(user: User, campaign_ids: Sequence[UUID]) -> list[CampaignCard]:
+    """Return the cards of published campaigns that `user` may see, in the given order."""
+    if not campaign_ids:
+        return []
+    parameters = get_viewer_parameters(user) | {"campaign_ids": campaign_ids}
+    rows = db.session.execute(SELECT_CARDS, parameters).all()
+    card_by_id = {row.id: build_card(row, parameters["today"]) for row in rows}
+    return [card_by_id[campaign_id] for campaign_id in campaign_ids]

@@ -1,0 +1,161 @@
+"""Planned trips that match a brand's location, closest kind of match first."""
+
+from collections import defaultdict
+from datetime import date
+from functools import cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Integer,
+    Uuid,
+    and_,
+    any_,
+    bindparam,
+    exists,
+    literal_column,
+    select,
+    union_all,
+)
+
+from staytale.auth.models import User
+from staytale.collaborations.queries import select_completed_count
+from staytale.core.clock import get_today
+from staytale.core.database import db
+from staytale.core.pagination import (
+    ROW_LIMIT,
+    AnySelect,
+    PagedStatement,
+    build_cursor_condition,
+)
+from staytale.core.place_names import build_destination_key, build_name_key
+from staytale.core.schemas import check_date_order
+from staytale.discovery.distance import IS_NEARBY, build_nearby_parameters
+from staytale.discovery.listing import HIDDEN_USER_IDS
+from staytale.discovery.schemas import MatchReason, Traveller, TravellerPage, TravellerQuery
+from staytale.profiles.models import CreatorProfile, SocialProfile
+from staytale.profiles.queries import get_own_brand
+from staytale.profiles.summaries import CreatorSummary, SocialProfileView
+from staytale.trips.models import Trip
+from staytale.uploads.schemas import build_image
+
+HAS_CITY_NAME = Trip.city_key == bindparam("city_key")
+HAS_COUNTRY = Trip.country == bindparam("country")
+IS_DISTANT = IS_NEARBY.is_not(True)
+
+# The conditions exclude one another. Rows are ordered by tier, then by start date.
+TIER_AND_CONDITION_BY_REASON = {
+    MatchReason.SAME_CITY: (0, and_(HAS_CITY_NAME, HAS_COUNTRY)),
+    MatchReason.NEARBY: (0, and_(IS_NEARBY, Trip.destination_key != bindparam("destination_key"))),
+    MatchReason.SAME_COUNTRY: (1, and_(HAS_COUNTRY, ~HAS_CITY_NAME, IS_DISTANT)),
+    MatchReason.SAME_CITY_NAME: (2, and_(HAS_CITY_NAME, ~HAS_COUNTRY, IS_DISTANT)),
+}
+IS_IN_DATE_RANGE = and_(
+    Trip.end_date >= bindparam("first_date"), Trip.start_date <= bindparam("last_date")
+)
+HAS_PLATFORM = exists().where(
+    SocialProfile.user_id == Trip.creator_id,
+    SocialProfile.platform
+    == any_(bindparam("platforms", type_=ARRAY(SocialProfile.platform.type))),
+)
+SELECT_SOCIAL_PROFILES = (
+    select(SocialProfile.__table__)
+    .where(SocialProfile.user_id == any_(bindparam("creator_ids", type_=ARRAY(Uuid))))
+    .order_by(SocialProfile.platform)
+)
+
+
+def select_matches(
+    reason: MatchReason, conditions: list[ColumnElement[bool]], has_cursor: bool
+) -> AnySelect:
+    """Select the next page of one kind of match, so that each kind can use its own index."""
+    tier, condition = TIER_AND_CONDITION_BY_REASON[reason]
+    tier_column = literal_column(str(tier), Integer)
+    if has_cursor:
+        sort_columns = (tier_column, Trip.start_date, Trip.id)
+        condition &= build_cursor_condition(sort_columns, descending=False)
+    return (
+        select(
+            literal_column(f"'{reason}'").label("match_reason"),
+            tier_column.label("tier"),
+            Trip.start_date,
+            Trip.id,
+        )
+        .where(condition, *conditions)
+        .order_by(Trip.start_date, Trip.id)
+        .limit(ROW_LIMIT)
+    )
+
+
+@cache
+def build_travellers_statement(has_platforms: bool, has_cursor: bool) -> PagedStatement:
+    conditions = [IS_IN_DATE_RANGE, Trip.creator_id.not_in(HIDDEN_USER_IDS)]
+    if has_platforms:
+        conditions.append(HAS_PLATFORM)
+    matches = (
+        union_all(*(select_matches(reason, conditions, has_cursor) for reason in MatchReason))
+        .order_by("tier", "start_date", "id")
+        .limit(ROW_LIMIT)
+        .subquery()
+    )
+    return PagedStatement(
+        select(
+            matches.c.match_reason,
+            Trip.id,
+            Trip.creator_id,
+            Trip.city,
+            Trip.country,
+            Trip.start_date,
+            Trip.end_date,
+            Trip.notes,
+            CreatorProfile.display_name,
+            CreatorProfile.avatar_key,
+            select_completed_count(Trip.creator_id).label("completed_count"),
+        )
+        .join_from(matches, Trip, Trip.id == matches.c.id)
+        .join(CreatorProfile, CreatorProfile.user_id == Trip.creator_id),
+        (matches.c.tier, matches.c.start_date, matches.c.id),
+    )
+
+
+def load_social_profiles(creator_ids: list[UUID]) -> dict[UUID, list[SocialProfileView]]:
+    profiles_by_creator = defaultdict(list)
+    for row in db.session.execute(SELECT_SOCIAL_PROFILES, {"creator_ids": creator_ids}).mappings():
+        profiles_by_creator[row["user_id"]].append(SocialProfileView.model_validate(dict(row)))
+    return profiles_by_creator
+
+
+def build_parameters(user: User, query: TravellerQuery) -> dict[str, Any]:
+    brand = get_own_brand(user)
+    return build_nearby_parameters(brand.lat, brand.lng) | {
+        "user_id": user.id,
+        "country": brand.country,
+        "city_key": build_name_key(brand.city),
+        "destination_key": build_destination_key(brand.city, brand.country),
+        "first_date": max(get_today(), query.start_date or date.min),
+        "last_date": query.end_date or date.max,
+        "platforms": query.platforms,
+    }
+
+
+def list_travellers(user: User, query: TravellerQuery) -> TravellerPage:
+    check_date_order(query.start_date, query.end_date, "endDate")
+    statement = build_travellers_statement(bool(query.platforms), bool(query.cursor))
+    rows, next_cursor = statement.fetch_page(query, **build_parameters(user, query))
+    profiles_by_creator = load_social_profiles([row.creator_id for row in rows])
+    items = [
+        Traveller(
+            **row._asdict(),
+            creator=CreatorSummary(
+                id=row.creator_id,
+                display_name=row.display_name,
+                avatar=build_image(row.avatar_key),
+                is_deleted=False,
+            ),
+            social_profiles=profiles_by_creator[row.creator_id],
+        )
+        for row in rows
+    ]
+    return TravellerPage(items=items, next_cursor=next_cursor)
