@@ -1,0 +1,35 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { Chip, ChipRow } from '../../components';
+import { formatCount, formatNumber } from '../../lib';
+import { spacing } from '../../theme';
+
+/** One chip per campaign, scrolled so that the selected one is in view. */
+export function CampaignChips({ campaigns, selectedId, onSelect }) {
+  const rowRef = useRef(null);
+  const [offsetsById, setOffsetsById] = useState({});
+  const selectedOffset = offsetsById[selectedId] ?? 0;
+
+  useEffect(() => {
+    rowRef.current?.scrollTo({ x: Math.max(0, selectedOffset - spacing.xxl), animated: false });
+  }, [selectedOffset]);
+
+  return (
+    <ChipRow ref={rowRef} role="radiogroup" aria-label="Campaign">
+      {campaigns.map(({ id, title, applicantCount }) => (
+        <Chip
+          key={id}
+          role="radio"
+          label={title}
+          count={applicantCount > 0 ? formatNumber(applicantCount) : undefined}
+          aria-label={`${title}, ${formatCount(applicantCount, 'applicant')}`}
+          selected={id === selectedId}
+          onPress={() => onSelect(id)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetsById((offsets) => ({ ...offsets, [id]: layout.x }))
+          }
+        />
+      ))}
+    </ChipRow>
+  );
+}

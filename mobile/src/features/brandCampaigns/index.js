@@ -1,0 +1,1 @@
+export { SlotProgress } from './SlotProgress';

@@ -1,0 +1,3 @@
+export { CreatorCardSkeleton } from './CreatorCardSkeleton';
+export { CreatorHeader } from './CreatorHeader';
+export { formatCompletedCount } from './formatCompletedCount';
