@@ -1,0 +1,1 @@
+export { CreatorScreen as default } from '../../../src/features/creators/CreatorScreen';
