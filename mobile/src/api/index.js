@@ -11,5 +11,5 @@ export {
   useInvalidatePaths,
   usePaginatedQuery,
 } from './queries';
-export { getLimit, getSchema } from './schemas';
+export { getLimit, getSchema, getSchemaExtension } from './schemas';
 export { useUploadFile } from './uploads';

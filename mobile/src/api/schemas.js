@@ -32,3 +32,10 @@ export function getLimit(name, fieldPath, keyword = 'maxLength') {
   }
   return schema[keyword];
 }
+
+/** Returns the value of an `x-` extension `keyword` on the input schema `name`. */
+export function getSchemaExtension(name, keyword) {
+  const value = inputSchemas[name]?.[keyword];
+  if (value === undefined) throw new Error(`Input schema ${name} has no ${keyword}`);
+  return value;
+}

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from staytale.campaigns.fields import (
     Deliverables,
@@ -17,6 +17,18 @@ from staytale.core.countries import CountryCode
 from staytale.core.schemas import CalendarDate, CityName, InputModel, RequiredText, Text, ViewModel
 from staytale.profiles.models import Platform
 from staytale.uploads.schemas import Image, StorageKey
+
+# The message for each field that is empty on publishing. The app's editor reads it from OpenAPI.
+REQUIRED_TO_PUBLISH = {
+    "offer": "Describe what the creator gets.",
+    "services": "Choose at least one service.",
+    "destinationCity": "Enter the city.",
+    "country": "Choose the country.",
+    "platforms": "Choose at least one platform.",
+    "deliverables": "Add at least one piece of content.",
+    "startDate": "Choose the first day.",
+    "endDate": "Choose the last day.",
+}
 
 
 class CampaignInput(InputModel):
@@ -41,6 +53,8 @@ class CampaignInput(InputModel):
     usage_rights: UsageRights | None = None
     cover_key: StorageKey | None = None
     publish: bool = False
+
+    model_config = ConfigDict(json_schema_extra={"x-required-to-publish": {**REQUIRED_TO_PUBLISH}})
 
 
 class CampaignTerms(ViewModel):

@@ -1,23 +1,20 @@
 """The rules that a campaign must meet before creators see it."""
 
+from pydantic.alias_generators import to_snake
+
 from staytale.campaigns.models import Campaign
+from staytale.campaigns.schemas import REQUIRED_TO_PUBLISH
 from staytale.core.clock import get_today
 from staytale.core.errors import InvalidInputError
 from staytale.profiles.models import PLATFORM_NAMES
 
 
 def list_missing_fields(campaign: Campaign) -> dict[str, str]:
-    required_fields = [
-        ("offer", campaign.offer, "Describe what the creator gets."),
-        ("services", campaign.services, "Choose at least one service."),
-        ("destinationCity", campaign.destination_city, "Enter the city."),
-        ("country", campaign.country, "Choose the country."),
-        ("platforms", campaign.platforms, "Choose at least one platform."),
-        ("deliverables", campaign.deliverables, "Add at least one piece of content."),
-        ("startDate", campaign.start_date, "Choose the first day."),
-        ("endDate", campaign.end_date, "Choose the last day."),
-    ]
-    return {field: message for field, value, message in required_fields if not value}
+    return {
+        field: message
+        for field, message in REQUIRED_TO_PUBLISH.items()
+        if not getattr(campaign, to_snake(field))
+    }
 
 
 def check_complete(campaign: Campaign, *, allow_past_end: bool = False) -> None:

@@ -7,9 +7,10 @@ import { Touchable } from './Touchable';
 
 /**
  * A 36 pt pill in a 44 pt touch target. With `selected` set it is a checkbox, or a radio with
- * `role="radio"`. With `removable` it shows a cross and is named "Remove LABEL".
+ * `role="radio"`. With `removable` it shows a cross and is named "Remove LABEL". A `count` stays
+ * visible when a long label is truncated.
  */
-export function Chip({ label, icon, trailingIcon, selected, removable = false, ...props }) {
+export function Chip({ label, count, icon, trailingIcon, selected, removable = false, ...props }) {
   const styles = useStyles();
   const isFilled = selected || removable;
   const color = isFilled ? 'background' : 'onSurface';
@@ -27,6 +28,11 @@ export function Chip({ label, icon, trailingIcon, selected, removable = false, .
         <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
+        {count ? (
+          <Text variant="label" color={color}>
+            · {count}
+          </Text>
+        ) : null}
         {endIcon && <Icon name={endIcon} size={16} color={color} />}
       </View>
     </Touchable>

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { Chip, ChipRow } from '../../components';
-import { formatCount, formatNumber } from '../../lib';
+import { formatCount } from '../../lib';
 import { spacing } from '../../theme';
 
 /** One chip per campaign, scrolled so that the selected one is in view. */
@@ -21,7 +21,7 @@ export function CampaignChips({ campaigns, selectedId, onSelect }) {
           key={id}
           role="radio"
           label={title}
-          count={applicantCount > 0 ? formatNumber(applicantCount) : undefined}
+          count={applicantCount}
           aria-label={`${title}, ${formatCount(applicantCount, 'applicant')}`}
           selected={id === selectedId}
           onPress={() => onSelect(id)}
