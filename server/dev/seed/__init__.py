@@ -1,6 +1,7 @@
 """Demo data, dated relative to today."""
 
 from dev.seed.brands import seed_brands
+from dev.seed.collaborations import seed_collaborations
 from dev.seed.conversations import seed_conversations
 from dev.seed.creators import seed_creators
 from dev.seed.users import seed_reviewer
@@ -11,6 +12,7 @@ STEPS = (
     seed_reviewer,
     seed_creators,
     seed_brands,
+    seed_collaborations,
     seed_conversations,
 )
 
