@@ -1,0 +1,1 @@
+export { SharedFilesScreen as default } from '../../../../src/features/chat/attachments/SharedFilesScreen';

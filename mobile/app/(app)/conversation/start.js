@@ -1,0 +1,1 @@
+export { StartConversationScreen as default } from '../../../src/features/chat/StartConversationScreen';

@@ -1,0 +1,95 @@
+import { useEffect, useRef, useState } from 'react';
+
+import { useAdapters } from '../../../adapters';
+import { ApiError, useIsOnline, useResolveUrl } from '../../../api';
+import { useAccount } from '../../../auth';
+import { useToast } from '../../../components';
+import { useChatEngine } from '../ChatContext';
+
+const REMOVED_ERROR = { status: 404, code: 'not_found', message: 'This file has been removed.' };
+
+/** Downloads a stored message's file, unless it is cached, and opens it in the system viewer. */
+function useDownload(message) {
+  const engine = useChatEngine();
+  const { fileStore } = useAdapters();
+  const { id: userId } = useAccount();
+  const isOnline = useIsOnline();
+  const resolveUrl = useResolveUrl();
+  const toast = useToast();
+  const controllerRef = useRef(null);
+  const [progress, setProgress] = useState(null);
+
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
+  /** The message's own URL may have expired. */
+  async function getUrl() {
+    setProgress(0);
+    const attachment = await engine.refreshAttachment(message);
+    if (!attachment) throw new ApiError(REMOVED_ERROR);
+    return resolveUrl(attachment.url);
+  }
+
+  function reportFailure(error) {
+    if (!isOnline) toast.error('You’re offline. This file will open once you reconnect.');
+    else if (error instanceof ApiError) toast.error(error);
+    else toast.error('That file couldn’t be opened.', { label: 'Retry', onPress: openFile });
+  }
+
+  async function openFile() {
+    controllerRef.current?.abort();
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    const { storageKey, name, mime } = message.attachment;
+    try {
+      const uri = await fileStore.downloadFile(
+        userId,
+        { storageKey, name, getUrl },
+        { signal, onProgress: (fraction) => !signal.aborted && setProgress(fraction) },
+      );
+      if (signal.aborted) return;
+      setProgress(null);
+      await fileStore.openFile(uri, { name, mime });
+    } catch (error) {
+      if (signal.aborted) return;
+      setProgress(null);
+      reportFailure(error);
+    }
+  }
+
+  function cancelDownload() {
+    controllerRef.current.abort();
+    setProgress(null);
+  }
+
+  return { progress, openFile, cancelDownload };
+}
+
+/**
+ * Returns what a tap on `message`'s attachment does now: open it, or cancel its transfer. A queued
+ * attachment that is not uploading has no `onPress`.
+ *
+ * @returns {{label: string, onPress?: () => void, transfer?: {label: string, progress: number}}}
+ */
+export function useAttachmentAction(message) {
+  const engine = useChatEngine();
+  const download = useDownload(message);
+  const { kind, name } = message.attachment;
+  const subject = kind === 'image' ? `photo ${name}` : name;
+
+  if (typeof message.uploadProgress === 'number') {
+    return {
+      label: `Cancel upload of ${subject}`,
+      onPress: () => engine.cancelUpload(message.clientId),
+      transfer: { label: 'Uploading', progress: message.uploadProgress },
+    };
+  }
+  if (message.status) return { label: `Unsent ${subject}` };
+  if (download.progress !== null) {
+    return {
+      label: `Cancel download of ${subject}`,
+      onPress: download.cancelDownload,
+      transfer: { label: 'Downloading', progress: download.progress },
+    };
+  }
+  return { label: `Open ${subject}`, onPress: download.openFile };
+}

@@ -1,0 +1,66 @@
+import * as Haptics from 'expo-haptics';
+import { router } from 'expo-router';
+
+import { Button, Footer, Text, useToast } from '../../../components';
+import { AttachButton } from '../attachments/AttachButton';
+import { useChatEngine, useChatState } from '../ChatContext';
+import { selectDraft } from '../engine';
+import { MessageInput } from './MessageInput';
+
+const RESTRICTION_MESSAGES = {
+  blocked_by_you: 'You’ve blocked this account. Unblock it to send messages.',
+  unavailable: 'This account can’t receive messages at the moment.',
+  deleted: 'This account has been deleted. You can still read your messages.',
+};
+
+function RestrictionNotice({ restriction }) {
+  return (
+    <Footer>
+      <Text variant="bodySmall" muted align="center">
+        {RESTRICTION_MESSAGES[restriction]}
+      </Text>
+      {restriction === 'blocked_by_you' && (
+        <Button
+          label="Blocked accounts"
+          variant="secondary"
+          compact
+          onPress={() => router.push('/blocked')}
+        />
+      )}
+    </Footer>
+  );
+}
+
+/** The only component that subscribes to the draft, so typing re-renders nothing else. */
+export function Composer({ conversationId, restriction }) {
+  const engine = useChatEngine();
+  const toast = useToast();
+  const draft = useChatState((state) => selectDraft(state, conversationId));
+
+  async function sendDraft() {
+    Haptics.selectionAsync();
+    try {
+      await engine.sendDraft(conversationId);
+    } catch {
+      toast.error('Your message couldn’t be saved for sending. Free up some space and try again.');
+    }
+  }
+
+  if (restriction) return <RestrictionNotice restriction={restriction} />;
+  return (
+    <Footer>
+      <MessageInput
+        label="Message"
+        value={draft}
+        canSend={Boolean(draft.trim())}
+        leading={
+          <AttachButton
+            onSend={({ file, text }) => engine.sendMessage({ conversationId, file, text })}
+          />
+        }
+        onChangeText={(text) => engine.setDraft(conversationId, text)}
+        onSend={sendDraft}
+      />
+    </Footer>
+  );
+}

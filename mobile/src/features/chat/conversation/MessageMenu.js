@@ -1,0 +1,58 @@
+import { ActionSheet } from '../../../components';
+import { findLinks } from './links';
+
+const MAX_LINK_COUNT = 3;
+
+/** A screen reader cannot reach a link inside a bubble, so the menu lists them too. */
+function listLinkActions(text, actions) {
+  const hrefsByText = new Map(findLinks(text).map(({ value, href }) => [value, href]));
+  return [...hrefsByText].slice(0, MAX_LINK_COUNT).map(([value, href]) => ({
+    label: `Open ${value}`,
+    icon: 'open-in-new',
+    onPress: () => actions.openLink(href),
+  }));
+}
+
+/** Lists the menu entries of a thread row. */
+function listMenuActions({ message, isOwn, status }, actions) {
+  const isDeletable = status === 'queued' || status === 'failed';
+  return [
+    message.text && {
+      label: 'Copy text',
+      icon: 'content-copy',
+      onPress: () => actions.copyText(message),
+    },
+    ...listLinkActions(message.text, actions),
+    message.errorMessage && {
+      label: 'Retry',
+      icon: 'refresh',
+      onPress: () => actions.retryMessage(message),
+    },
+    isDeletable && {
+      label: 'Delete',
+      icon: 'trash-can-outline',
+      destructive: true,
+      onPress: () => actions.deleteMessage(message),
+    },
+    !isOwn && {
+      label: 'Report message',
+      icon: 'flag-outline',
+      destructive: true,
+      requiresConnection: true,
+      onPress: () => actions.reportMessage(message),
+    },
+  ].filter(Boolean);
+}
+
+/** The long-press menu of `row`; hidden without one, or when nothing applies to it. */
+export function MessageMenu({ row, actions, onClose }) {
+  const menuActions = row ? listMenuActions(row, actions) : [];
+  return (
+    <ActionSheet
+      visible={menuActions.length > 0}
+      title="Message options"
+      actions={menuActions}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { CampaignCover, CollaborationStateChip, Text, Touchable } from '../../../components';
+import { spacing } from '../../../theme';
+
+export function PinnedCollaboration({ collaboration: { id, title, state, cover, services } }) {
+  return (
+    <Touchable
+      accessibilityHint="Opens the collaboration"
+      onPress={() => router.push(`/collaboration/${id}`)}
+      style={styles.bar}
+    >
+      <CampaignCover cover={cover} services={services} size={40} />
+      <Text variant="label" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      <CollaborationStateChip state={state} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  title: { flex: 1 },
+});

@@ -1,0 +1,70 @@
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+/** Within this distance of the newest message, the list follows new ones. */
+export const FOLLOW_THRESHOLD = 160;
+const SCROLL_RETRY_DELAY_MS = 50;
+
+/** Drives the inverted list of `rows`, where offset 0 is the newest message. */
+export function useThreadScroll(rows) {
+  const listRef = useRef(null);
+  const retryTimerRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
+  // The newest stored message when the user scrolled away from it; null while it is in view.
+  const [seenSequenceNumber, setSeenSequenceNumber] = useState(null);
+
+  const cancelRetry = useCallback(() => clearTimeout(retryTimerRef.current), []);
+
+  const scrollToLatest = useCallback(() => {
+    cancelRetry();
+    listRef.current?.scrollToOffset({ offset: 0, animated: !isMotionReduced });
+  }, [cancelRetry, isMotionReduced]);
+
+  function scrollToRow(rowIndex) {
+    const index = Math.min(rowIndex, rows.length - 1);
+    // In an inverted list, view position 1 is the top of the screen.
+    listRef.current?.scrollToIndex({ index, viewPosition: 1, animated: false });
+  }
+
+  /** The row has not been measured yet. Scrolling to the last measured one renders more rows. */
+  function handleScrollToIndexFailed({ index, highestMeasuredFrameIndex }) {
+    if (highestMeasuredFrameIndex > 0) scrollToRow(highestMeasuredFrameIndex);
+    retryTimerRef.current = setTimeout(() => scrollToRow(index), SCROLL_RETRY_DELAY_MS);
+  }
+
+  function handleScroll({ nativeEvent }) {
+    const isAway = nativeEvent.contentOffset.y > FOLLOW_THRESHOLD;
+    const newestStoredRow = rows.find(({ message }) => message.sequenceNumber);
+    const newestSequenceNumber = newestStoredRow?.message.sequenceNumber ?? 0;
+    setSeenSequenceNumber((current) => (isAway ? (current ?? newestSequenceNumber) : null));
+  }
+
+  const dividerIndex = rows.findIndex(({ unreadCount }) => unreadCount > 0);
+  const hasDivider = dividerIndex !== -1;
+  const scrollToDivider = useEffectEvent(() => scrollToRow(dividerIndex));
+  useEffect(() => {
+    if (hasDivider) scrollToDivider();
+    return cancelRetry;
+  }, [hasDivider, cancelRetry]);
+
+  // Sending a message returns to the newest row. A message queued before opening does not.
+  const queuedKey = rows[0].message.status ? rows[0].key : null;
+  const initialQueuedKeyRef = useRef(queuedKey);
+  useEffect(() => {
+    if (queuedKey && queuedKey !== initialQueuedKeyRef.current) scrollToLatest();
+  }, [queuedKey, scrollToLatest]);
+
+  return {
+    listProps: {
+      ref: listRef,
+      onScroll: handleScroll,
+      onScrollBeginDrag: cancelRetry,
+      onScrollToIndexFailed: handleScrollToIndexFailed,
+    },
+    isAwayFromLatest: seenSequenceNumber !== null,
+    newMessageCount: rows.filter(
+      ({ isOwn, message }) => !isOwn && message.sequenceNumber > (seenSequenceNumber ?? Infinity),
+    ).length,
+    scrollToLatest,
+  };
+}
