@@ -1,14 +1,18 @@
+import { expect } from '@playwright/test';
+
 import { API_PORT, API_URL } from './settings';
 
 const BLANK_PATH = '/blank.html';
+/** The prefix of the Socket.IO packet with which the server accepts a connection. */
+const CONNECT_PACKET_PREFIX = '40';
 
-/** Connection state by browser context: `{isOffline, sockets}`. */
+/** Connection state by browser context: `{isOffline, hasConnected, sockets}`. */
 const connections = new WeakMap();
 const stalledRequests = new WeakSet();
 
 /** Points the app in `context` at the API under test, through routes that setOffline can cut. */
 export async function prepareContext(context) {
-  const connection = { isOffline: false, sockets: [] };
+  const connection = { isOffline: false, hasConnected: false, sockets: [] };
   connections.set(context, connection);
   await context.addInitScript((port) => {
     globalThis.STAYTALE_API_PORT = port;
@@ -18,9 +22,22 @@ export async function prepareContext(context) {
     connection.isOffline ? route.abort('internetdisconnected') : route.fallback(),
   );
   await context.routeWebSocket(/\/socket\.io\//, (socket) => {
-    if (connection.isOffline) socket.close();
-    else connection.sockets.push(socket, socket.connectToServer());
+    if (connection.isOffline) {
+      socket.close();
+      return;
+    }
+    const server = socket.connectToServer();
+    connection.sockets.push(socket, server);
+    server.onMessage((message) => {
+      connection.hasConnected ||= String(message).startsWith(CONNECT_PACKET_PREFIX);
+      socket.send(message);
+    });
   });
+}
+
+/** Waits for the page's first socket connection. Events sent before it are not delivered. */
+export function waitForSocket(page) {
+  return expect.poll(() => connections.get(page.context()).hasConnected).toBe(true);
 }
 
 /** Cuts or restores the page's HTTP and socket connections to the API. Reloading still works. */

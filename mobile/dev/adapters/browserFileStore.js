@@ -47,10 +47,11 @@ export const browserFileStore = {
     });
   },
 
-  async downloadFile(userId, { url, storageKey }, { onProgress, signal } = {}) {
+  async downloadFile(userId, { getUrl, storageKey }, { onProgress, signal } = {}) {
     const path = `/users/${userId}/${storageKey}`;
     const cache = await openCache();
-    if (!(await cache.match(path))) await cache.put(path, await fetchOk(url, { signal }));
+    if (!(await cache.match(path)))
+      await cache.put(path, await fetchOk(await getUrl(), { signal }));
     onProgress?.(1);
     return createObjectUrl(await cache.match(path));
   },

@@ -4,11 +4,19 @@ import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 const MAX_DOWNLOAD_CACHE_BYTES = 200 * 1024 * 1024;
+const MAX_FILE_NAME_BYTES = 255;
 
 const getUserPath = (userId) => `users/${userId}`;
 
-/** Replaces the characters that a path or file URI would interpret. */
-const sanitizeFileName = (name) => name.replace(/^\.+|[/\\:*?"<>|#%[\]{}^`]/g, '_');
+/** Replaces the characters that a path or file URI would interpret, and shortens a long stem. */
+function sanitizeFileName(name) {
+  const safeName = name.replace(/^\.+|[/\\:*?"<>|#%[\]{}^`]/g, '_');
+  const extension = Paths.extname(safeName);
+  const stem = [...safeName.slice(0, safeName.length - extension.length)];
+  const encoder = new TextEncoder();
+  while (encoder.encode(stem.join('') + extension).length > MAX_FILE_NAME_BYTES) stem.pop();
+  return stem.join('') + extension;
+}
 
 function createDirectory(...segments) {
   const directory = new Directory(...segments);
@@ -73,13 +81,14 @@ export const fileStore = {
     });
   },
 
-  /** Resolves with the URI of a cached copy named `name`, downloading it on a cache miss. */
-  async downloadFile(userId, { url, storageKey, name }, { onProgress, signal } = {}) {
+  /** Resolves with the URI of a cached copy named `name`. Only a cache miss awaits `getUrl()`. */
+  async downloadFile(userId, { getUrl, storageKey, name }, { onProgress, signal } = {}) {
     const cacheDirectory = createDirectory(Paths.cache, getUserPath(userId));
     const directory = createDirectory(cacheDirectory, sanitizeFileName(storageKey));
     const file = new File(directory, sanitizeFileName(name));
     if (file.exists) return file.uri;
 
+    const url = await getUrl();
     // Android streams into the destination, so an interrupted download must not use the final name.
     const partialFile = await File.downloadFileAsync(url, new File(directory, '.partial'), {
       idempotent: true,

@@ -54,6 +54,10 @@ export function NotificationReceiver() {
   if (notification && isOnScreen(notification, pathname)) dismissBanner();
   if (!notification) return null;
   return (
-    <NotificationBanner notification={notification} onPress={handlePress} onDismiss={dismissBanner} />
+    <NotificationBanner
+      notification={notification}
+      onPress={handlePress}
+      onDismiss={dismissBanner}
+    />
   );
 }

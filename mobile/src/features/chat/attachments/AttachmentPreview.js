@@ -119,7 +119,9 @@ export function AttachmentPreview({ selections, onChange, onSend }) {
   }
 
   function handleCaptionChange(text) {
-    onChange(selections.map((selection) => (selection === active ? { ...active, text } : selection)));
+    onChange(
+      selections.map((selection) => (selection === active ? { ...active, text } : selection)),
+    );
   }
 
   function handleRemove() {

@@ -52,7 +52,11 @@ const renderPhotoRow = ({ item: { messages } }) => (
   <GridRow
     renderCell={(column) =>
       messages[column] && (
-        <PhotoAttachment key={messages[column].id} message={messages[column]} style={styles.photo} />
+        <PhotoAttachment
+          key={messages[column].id}
+          message={messages[column]}
+          style={styles.photo}
+        />
       )
     }
   />

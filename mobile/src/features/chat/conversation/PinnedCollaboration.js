@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 import { CampaignCover, CollaborationStateChip, Text, Touchable } from '../../../components';
 import { spacing } from '../../../theme';
 
-export function PinnedCollaboration({ collaboration: { id, title, state, cover, services } }) {
+export function PinnedCollaboration({ collaboration: { id, title, state, cover } }) {
   return (
     <Touchable
       accessibilityHint="Opens the collaboration"
       onPress={() => router.push(`/collaboration/${id}`)}
       style={styles.bar}
     >
-      <CampaignCover cover={cover} services={services} size={40} />
+      <CampaignCover cover={cover} size={40} />
       <Text variant="label" numberOfLines={2} style={styles.title}>
         {title}
       </Text>

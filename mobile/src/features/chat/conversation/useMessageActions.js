@@ -31,7 +31,8 @@ export function useMessageActions() {
           destructive: true,
         });
         if (!isConfirmed) return;
-        const isUnsent = () => engine.store.getState().queue.some((queued) => queued.clientId === clientId);
+        const isUnsent = () =>
+          engine.store.getState().queue.some((queued) => queued.clientId === clientId);
         const wasUnsent = isUnsent();
         engine.deleteMessage(clientId);
         // The connection may have returned while the dialog was open.

@@ -21,7 +21,7 @@ export const InboxRow = memo(function InboxRow({ conversation }) {
   const hasUnread = unreadCount > 0;
   const color = textColor ?? (hasUnread ? 'onSurface' : 'onSurfaceVariant');
   const text = [...summary.text.replace(/\s+/g, ' ')].slice(0, MAX_PREVIEW_LENGTH).join('');
-  const time = formatListTime(timestamp);
+  const time = timestamp && formatListTime(timestamp);
   const labelParts = [
     conversation.peer.name,
     hasUnread && `${unreadCount} unread`,

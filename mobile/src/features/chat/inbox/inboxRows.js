@@ -41,7 +41,7 @@ function selectPreview(state, { conversationId, lastMessage, hasUnread, userId }
 /**
  * Combines the server's inbox row with what only this phone knows.
  *
- * @returns {{text: string, textColor?: string, icon?: string, prefix?: string, prefixColor?: string, timestamp: string, unreadCount: number}}
+ * @returns {{text: string, textColor?: string, icon?: string, prefix?: string, prefixColor?: string, timestamp?: string, unreadCount: number}}
  */
 export function selectInboxSummary(state, conversation, userId) {
   const conversationId = conversation.id;
@@ -52,24 +52,27 @@ export function selectInboxSummary(state, conversation, userId) {
   const latestMessage = selectQueuedMessages(state, conversationId).at(-1) ?? lastMessage;
   return {
     ...selectPreview(state, { conversationId, lastMessage, hasUnread: unreadCount > 0, userId }),
-    timestamp: latestMessage?.createdAt ?? conversation.lastMessageAt,
+    timestamp: latestMessage?.createdAt,
     unreadCount,
   };
 }
 
+/** A conversation that has only a draft comes first; one without even that has no time. */
+function selectActivityTime(state, conversation) {
+  const messages = [
+    getLastStoredMessage(selectHistory(state, conversation.id), conversation),
+    selectQueuedMessages(state, conversation.id).at(-1),
+  ].filter(Boolean);
+  if (messages.length > 0)
+    return Math.max(...messages.map(({ createdAt }) => Date.parse(createdAt)));
+  return selectDraft(state, conversation.id).trim() ? Number.MAX_SAFE_INTEGER : null;
+}
+
 /** Orders by latest activity, queued messages included, and hides untouched conversations. */
 export function selectInboxRows(state, conversations) {
-  const getLastQueuedMessage = ({ id }) => selectQueuedMessages(state, id).at(-1);
-  const getActivityTime = (row) =>
-    Math.max(
-      Date.parse(row.lastMessageAt),
-      new Date(getLastQueuedMessage(row)?.createdAt ?? 0).getTime(),
-    );
-  const hasContent = (row) =>
-    getLastStoredMessage(selectHistory(state, row.id), row) ||
-    getLastQueuedMessage(row) ||
-    selectDraft(state, row.id).trim();
   return conversations
-    .filter(hasContent)
-    .sort((first, second) => getActivityTime(second) - getActivityTime(first));
+    .map((conversation) => ({ conversation, timeMs: selectActivityTime(state, conversation) }))
+    .filter(({ timeMs }) => timeMs !== null)
+    .sort((first, second) => second.timeMs - first.timeMs)
+    .map(({ conversation }) => conversation);
 }

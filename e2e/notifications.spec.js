@@ -1,0 +1,73 @@
+import {
+  createCampaign,
+  expect,
+  getDateFromToday,
+  setOffline,
+  signIn,
+  test,
+  waitForSocket,
+} from './support';
+import { createConversation, sendMessages } from './support/chat';
+
+const getBell = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function createApplication(creator, brand) {
+  const campaign = await createCampaign(brand);
+  return creator.request('POST', `/campaigns/${campaign.id}/applications`, {
+    proposedStart: getDateFromToday(10),
+    proposedEnd: getDateFromToday(12),
+    message: 'I would love to film the terrace.',
+  });
+}
+
+test('a message shows a banner that opens its conversation', async ({ page }) => {
+  const { id, path, creator, brand } = await createConversation();
+  await signIn(page, creator, '/notifications');
+  await waitForSocket(page);
+
+  await sendMessages(brand, id, ['Your suite is ready.']);
+  await page.getByTestId('notification-banner').getByText('Your suite is ready.').click();
+
+  await expect(page).toHaveURL(path);
+});
+
+test('the bell counts notifications until they are all marked as read', async ({ page }) => {
+  const { id, creator, brand } = await createConversation();
+  await sendMessages(brand, id, ['Welcome!', 'Your suite is ready.']);
+  await signIn(page, creator, '/inbox');
+
+  // The account's approval, and one for both messages.
+  await getBell(page, 'Notifications, 2 unread').click();
+  await page.getByRole('button', { name: 'Mark all read' }).click();
+
+  await expect(page.getByRole('button', { name: /^Unread/ })).toHaveCount(0);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(getBell(page, 'Notifications')).toBeVisible();
+});
+
+test('a decision refreshes the open screen and opens its collaboration', async ({ page }) => {
+  const { path, creator, brand } = await createConversation();
+  const { id: collaborationId } = await createApplication(creator, brand);
+  await creator.request('POST', '/conversations', { brandId: brand.brand.id, collaborationId });
+  await signIn(page, creator, path);
+  await expect(page.getByText('Applied', { exact: true })).toBeVisible();
+  await waitForSocket(page);
+
+  await brand.request('POST', `/collaborations/${collaborationId}/accept`);
+
+  await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
+  await page.getByTestId('notification-banner').getByRole('button').first().click();
+  await expect(page).toHaveURL(`/collaboration/${collaborationId}`);
+});
+
+test('a notification that was missed offline is counted after reconnecting', async ({ page }) => {
+  const { creator, brand } = await createConversation();
+  await signIn(page, brand, '/inbox');
+  await expect(getBell(page, 'Notifications, 1 unread')).toBeVisible();
+  await setOffline(page, true);
+  await createApplication(creator, brand);
+
+  await setOffline(page, false);
+
+  await expect(getBell(page, 'Notifications, 2 unread')).toBeVisible();
+});
