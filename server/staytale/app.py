@@ -5,6 +5,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 import staytale.chat.events  # noqa: F401  Registers the socket's event handlers.
 from staytale import health
+from staytale.account import legal
 from staytale.account import routes as account_routes
 from staytale.auth import commands as reviewer_commands
 from staytale.auth import pages as sign_in_pages
@@ -20,7 +21,9 @@ from staytale.core.logs import init_logging
 from staytale.core.mail import init_mail
 from staytale.core.rate_limits import init_rate_limits
 from staytale.core.realtime import init_realtime
+from staytale.discovery import creators as creator_pages
 from staytale.discovery import routes as discovery_routes
+from staytale.moderation import review_routes
 from staytale.moderation import routes as moderation_routes
 from staytale.notifications import routes as notification_routes
 from staytale.profiles import routes as profile_routes
@@ -40,8 +43,11 @@ BLUEPRINTS = [
     collaboration_routes.blueprint,
     chat_routes.blueprint,
     discovery_routes.blueprint,
+    creator_pages.blueprint,
     moderation_routes.blueprint,
+    review_routes.blueprint,
     account_routes.blueprint,
+    legal.blueprint,
 ]
 
 

@@ -1,7 +1,7 @@
 from flask import Blueprint
 
-from staytale.account import service
-from staytale.account.schemas import AccountInput, AccountView
+from staytale.account import deletion, service
+from staytale.account.schemas import AccountInput, AccountView, DeletionPreview
 from staytale.auth.access import Access
 from staytale.auth.endpoint import endpoint
 from staytale.auth.models import User
@@ -43,3 +43,17 @@ def update_brand(user: User, json: BrandInput) -> AccountView:
 def resubmit_account(user: User) -> AccountView:
     """Return a rejected account to the review queue, from resubmitOn onwards."""
     return service.resubmit_account(user)
+
+
+@blueprint.get("/me/deletion-preview")
+@endpoint(Access.SIGNED_IN)
+def get_deletion_preview(user: User) -> DeletionPreview:
+    """List the collaborations that deleting the account would cancel."""
+    return deletion.get_deletion_preview(user)
+
+
+@blueprint.delete("/me")
+@endpoint(Access.SIGNED_IN, status=204)
+def delete_account(user: User) -> None:
+    """Cancel the caller's collaborations, erase their data and revoke every token."""
+    deletion.delete_account(user)

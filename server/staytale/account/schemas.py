@@ -3,6 +3,7 @@ from uuid import UUID
 
 from staytale.auth.models import AccountStatus, Role, Theme
 from staytale.core.schemas import InputModel, ViewModel
+from staytale.moderation.schemas import CancellationPreview
 from staytale.profiles.schemas import BrandProfileView, CreatorProfileView
 
 
@@ -24,3 +25,7 @@ class AccountView(ViewModel):
     resubmit_on: date | None = None
     creator_profile: CreatorProfileView | None = None
     brand: BrandProfileView | None = None
+
+
+class DeletionPreview(CancellationPreview):
+    pass

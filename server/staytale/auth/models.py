@@ -43,6 +43,12 @@ class User(Base):
             "id",
             postgresql_where=text("status = 'pending' AND deleted_at IS NULL"),
         ),
+        Index(
+            "ix_users_suspended",
+            "suspended_at",
+            "id",
+            postgresql_where=text("suspended_at IS NOT NULL"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -55,6 +61,7 @@ class User(Base):
     submitted_at: Mapped[datetime | None]
     status: Mapped[AccountStatus] = mapped_column(default=AccountStatus.PENDING)
     rejected_at: Mapped[datetime | None]
+    suspended_at: Mapped[datetime | None]
     reviewer_note: Mapped[str | None]
     theme: Mapped[Theme] = mapped_column(default=Theme.SYSTEM)
     created_at: Mapped[CreationTime]

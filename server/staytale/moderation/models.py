@@ -58,7 +58,7 @@ class DecisionType(enum.StrEnum):
     APPROVED = "approved"
     REJECTED = "rejected"
     SOCIAL_PROFILE_VERIFIED = "social_profile_verified"
-    SOCIAL_PROFILE_NOT_VERIFIED = "social_profile_not_verified"
+    SOCIAL_PROFILE_DECLINED = "social_profile_declined"
     REPORT_DISMISSED = "report_dismissed"
     SUSPENDED = "suspended"
     REINSTATED = "reinstated"
@@ -68,7 +68,7 @@ class Decision(Base):
     """What a reviewer decided about an account, and when."""
 
     __tablename__ = "decisions"
-    __table_args__ = (Index(None, "user_id", "created_at", "id"),)
+    __table_args__ = (Index(None, "user_id", "created_at"), Index(None, "created_at", "id"))
 
     id: Mapped[UuidPrimaryKey]
     user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"))

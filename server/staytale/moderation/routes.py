@@ -1,3 +1,5 @@
+"""Reporting and blocking, for creators and brands."""
+
 from uuid import UUID
 
 from flask import Blueprint
@@ -5,21 +7,43 @@ from flask import Blueprint
 from staytale.auth.access import Access
 from staytale.auth.endpoint import endpoint
 from staytale.auth.models import User
-from staytale.moderation import account_reviews
-from staytale.moderation.schemas import ApprovalQuery, ReviewerNoteInput
+from staytale.core.pagination import PageQuery
+from staytale.moderation import blocks, reports
+from staytale.moderation.schemas import BlockPage, BlockPreview, ReportInput, ReportReceipt
 
 blueprint = Blueprint("moderation", __name__)
 
 
-@blueprint.post("/reviews/accounts/<uuid:user_id>/approve")
-@endpoint(Access.REVIEWER, status=204)
-def approve_account(user: User, user_id: UUID, query: ApprovalQuery) -> None:
-    """Approve a pending account and verify its social profiles."""
-    account_reviews.approve_account(user, user_id, query.changed_at)
+@blueprint.post("/reports")
+@endpoint(Access.MEMBER, status=201)
+def create_report(user: User, json: ReportInput) -> ReportReceipt:
+    """Report a campaign, brand, creator or message to the reviewers."""
+    return reports.create_report(user, json)
 
 
-@blueprint.post("/reviews/accounts/<uuid:user_id>/reject")
-@endpoint(Access.REVIEWER, status=204)
-def reject_account(user: User, user_id: UUID, json: ReviewerNoteInput) -> None:
-    """Reject a pending account with a note for the applicant."""
-    account_reviews.reject_account(user, user_id, json.note)
+@blueprint.get("/blocks")
+@endpoint(Access.MEMBER)
+def list_blocks(user: User, query: PageQuery) -> BlockPage:
+    """List the accounts that the caller has blocked, newest first."""
+    return blocks.list_blocks(user, query)
+
+
+@blueprint.get("/blocks/<uuid:user_id>/preview")
+@endpoint(Access.MEMBER)
+def get_block_preview(user: User, user_id: UUID) -> BlockPreview:
+    """List the collaborations that blocking an account would cancel."""
+    return blocks.get_block_preview(user, user_id)
+
+
+@blueprint.put("/blocks/<uuid:user_id>")
+@endpoint(Access.MEMBER, status=204)
+def block_account(user: User, user_id: UUID) -> None:
+    """Block an account and cancel the shared collaborations before content_posted."""
+    blocks.block_account(user, user_id)
+
+
+@blueprint.delete("/blocks/<uuid:user_id>")
+@endpoint(Access.MEMBER, status=204)
+def unblock_account(user: User, user_id: UUID) -> None:
+    """Remove the caller's block. Cancelled collaborations stay cancelled."""
+    blocks.unblock_account(user, user_id)

@@ -2,7 +2,7 @@ import enum
 import uuid
 from datetime import datetime
 
-from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from staytale.auth.models import User
@@ -35,6 +35,12 @@ class SocialProfile(Base):
     __table_args__ = (
         UniqueConstraint("user_id", "platform"),
         CheckConstraint("followers >= 0", name="followers_not_negative"),
+        Index(
+            "ix_social_profiles_review_queue",
+            "changed_at",
+            "id",
+            postgresql_where=text("verified_at IS NULL AND declined_at IS NULL"),
+        ),
     )
 
     id: Mapped[UuidPrimaryKey]
@@ -46,7 +52,12 @@ class SocialProfile(Base):
     url: Mapped[str]
     followers: Mapped[int]
     verified_at: Mapped[datetime | None]
+    # Set when a reviewer could not verify the current values.
+    declined_at: Mapped[datetime | None]
     changed_at: Mapped[CreationTime]
+    # The last verified values, which reviewers compare with a change.
+    previous_handle: Mapped[str | None]
+    previous_followers: Mapped[int | None]
 
 
 class CreatorProfile(Base):

@@ -13,11 +13,14 @@ from staytale.uploads.service import check_own_image
 def merge_social_profile(stored: SocialProfile | None, values: SocialProfileInput) -> SocialProfile:
     """Apply `values`; any change clears the verification."""
     row = stored or SocialProfile(platform=values.platform)
+    if (row.handle, row.url, row.followers) == (values.handle, values.url, values.followers):
+        return row
+    if row.verified_at:
+        row.previous_handle, row.previous_followers = row.handle, row.followers
     for name, value in values.model_dump(by_alias=False).items():
-        if getattr(row, name) != value:
-            setattr(row, name, value)
-            row.verified_at = None
-            row.changed_at = get_now()
+        setattr(row, name, value)
+    row.verified_at = row.declined_at = None
+    row.changed_at = get_now()
     return row
 
 

@@ -825,6 +825,211 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/creators/{creator_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a creator's profile. A creator can get only their own. */
+        get: operations["getCreator"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report a campaign, brand, creator or message to the reviewers. */
+        post: operations["createReport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/blocks": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the accounts that the caller has blocked, newest first. */
+        get: operations["listBlocks"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/blocks/{user_id}/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the collaborations that blocking an account would cancel. */
+        get: operations["getBlockPreview"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/blocks/{user_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Block an account and cancel the shared collaborations before content_posted. */
+        put: operations["blockAccount"];
+        post?: never;
+        /** Remove the caller's block. Cancelled collaborations stay cancelled. */
+        delete: operations["unblockAccount"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count the items in each queue. */
+        get: operations["countQueueItems"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/creators": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List pending creators, oldest first. */
+        get: operations["listPendingCreators"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/brands": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List pending brands, oldest first. */
+        get: operations["listPendingBrands"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/social-profiles": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List approved creators' social profiles that await verification, oldest first. */
+        get: operations["listChangedSocialProfiles"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List open reports, oldest first. */
+        get: operations["listOpenReports"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/suspended-accounts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List or search suspended accounts, newest first. */
+        get: operations["listSuspendedAccounts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/decisions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List every reviewer's decisions, newest first. */
+        get: operations["listDecisions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/reviews/accounts/{user_id}/approve": {
         parameters: {
             query?: never;
@@ -859,6 +1064,108 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/reviews/accounts/{user_id}/suspend": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Suspend an approved account with a note for its owner. */
+        post: operations["suspendAccount"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/accounts/{user_id}/reinstate": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Lift a suspension. */
+        post: operations["reinstateAccount"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/social-profiles/{social_profile_id}/verify": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mark a changed social profile as verified. */
+        post: operations["verifySocialProfile"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/social-profiles/{social_profile_id}/decline": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Leave a changed social profile unverified, with a note for the creator. */
+        post: operations["declineSocialProfile"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/reports/{report_id}/dismiss": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Close a report without action. */
+        post: operations["dismissReport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/reviews/reports/{report_id}/suspend": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Suspend the reported account and close every open report about it. */
+        post: operations["suspendReportedAccount"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me": {
         parameters: {
             query?: never;
@@ -870,7 +1177,8 @@ export interface paths {
         get: operations["getAccount"];
         put?: never;
         post?: never;
-        delete?: never;
+        /** Cancel the caller's collaborations, erase their data and revoke every token. */
+        delete: operations["deleteAccount"];
         options?: never;
         head?: never;
         /** Store the caller's appearance setting. */
@@ -928,6 +1236,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/me/deletion-preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the collaborations that deleting the account would cancel. */
+        get: operations["getDeletionPreview"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/legal/{document}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the terms, the privacy notice or the support page, with the operator's details. */
+        get: operations["getLegalDocument"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -951,6 +1293,26 @@ export interface components {
             fieldErrors: {
                 [key: string]: string;
             };
+        };
+        /** LegalDocument */
+        LegalDocument: {
+            /** Title */
+            title: string;
+            /**
+             * Updatedon
+             * Format: date
+             */
+            updatedOn: string;
+            /** Summary */
+            summary: string;
+            /** Sections */
+            sections: components["schemas"]["LegalSection"][];
+            /** Operatorname */
+            operatorName: string;
+            /** Operatoraddress */
+            operatorAddress: string;
+            /** Supportemail */
+            supportEmail: string;
         };
         /**
          * AccountView
@@ -1030,6 +1392,13 @@ export interface components {
              * @default null
              */
             logoKey: string | null;
+        };
+        /** DeletionPreview */
+        DeletionPreview: {
+            /** Collaborations */
+            collaborations: components["schemas"]["AffectedCollaboration"][];
+            /** Totalcount */
+            totalCount: number;
         };
         /** SessionInput */
         SessionInput: {
@@ -1553,6 +1922,30 @@ export interface components {
             /** Reason */
             reason: string;
         };
+        /** CreatorDetail */
+        CreatorDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Displayname */
+            displayName: string;
+            /** Bio */
+            bio: string;
+            /** Homecountry */
+            homeCountry: string;
+            avatar: components["schemas"]["Image"] | null;
+            /** Socialprofiles */
+            socialProfiles: components["schemas"]["SocialProfileView"][];
+            /** Completedcollaborationcount */
+            completedCollaborationCount: number;
+            /**
+             * Membersince
+             * Format: date-time
+             */
+            memberSince: string;
+        };
         /** CampaignSearchQuery */
         CampaignSearchQuery: {
             /**
@@ -1855,11 +2248,83 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
-        /** ApprovalQuery */
-        ApprovalQuery: {
+        /** ReviewCounts */
+        ReviewCounts: {
+            /** Creators */
+            creators: number;
+            /** Brands */
+            brands: number;
+            /** Socialprofiles */
+            socialProfiles: number;
+            /** Reports */
+            reports: number;
+        };
+        /** PendingCreatorPage */
+        PendingCreatorPage: {
+            /** Items */
+            items: components["schemas"]["PendingCreator"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** PendingBrandPage */
+        PendingBrandPage: {
+            /** Items */
+            items: components["schemas"]["PendingBrand"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** ChangedSocialProfilePage */
+        ChangedSocialProfilePage: {
+            /** Items */
+            items: components["schemas"]["ChangedSocialProfile"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** ReportPage */
+        ReportPage: {
+            /** Items */
+            items: components["schemas"]["ReportView"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** SuspendedAccountQuery */
+        SuspendedAccountQuery: {
+            /**
+             * Cursor
+             * @default null
+             */
+            cursor: string | null;
+            /**
+             * Limit
+             * @default 20
+             */
+            limit: number;
+            /**
+             * Search
+             * @description A name or email address.
+             * @default
+             */
+            search: string;
+        };
+        /** SuspendedAccountPage */
+        SuspendedAccountPage: {
+            /** Items */
+            items: components["schemas"]["SuspendedAccount"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** DecisionPage */
+        DecisionPage: {
+            /** Items */
+            items: components["schemas"]["DecisionView"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** SeenVersionQuery */
+        SeenVersionQuery: {
             /**
              * Changedat
-             * @description The queue item's changedAt. Social profiles changed later stay unverified.
+             * @description The queue item's changedAt. A social profile changed later is not decided.
              * @default null
              */
             changedAt: string | null;
@@ -1868,6 +2333,44 @@ export interface components {
         ReviewerNoteInput: {
             /** Note */
             note: string;
+        };
+        /** ReportInput */
+        ReportInput: {
+            targetType: components["schemas"]["ReportTarget"];
+            /**
+             * Targetid
+             * Format: uuid
+             */
+            targetId: string;
+            reason: components["schemas"]["ReportReason"];
+            /**
+             * Comment
+             * @default
+             */
+            comment: string;
+        };
+        /** ReportReceipt */
+        ReportReceipt: {
+            reportedAccount: components["schemas"]["AccountSummary"];
+            /** Canblock */
+            canBlock: boolean;
+        };
+        /** BlockPage */
+        BlockPage: {
+            /** Items */
+            items: components["schemas"]["BlockView"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+        };
+        /** BlockPreview */
+        BlockPreview: {
+            /** Collaborations */
+            collaborations: components["schemas"]["AffectedCollaboration"][];
+            /** Totalcount */
+            totalCount: number;
+            account: components["schemas"]["AccountSummary"];
+            /** Isblocked */
+            isBlocked: boolean;
         };
         /** NotificationPage */
         NotificationPage: {
@@ -1978,6 +2481,21 @@ export interface components {
              * @enum {string}
              */
             variant: "original" | "thumbnail";
+        };
+        /** LegalSection */
+        LegalSection: {
+            /** Heading */
+            heading: string;
+            /**
+             * Text
+             * @default
+             */
+            text: string;
+            /**
+             * Items
+             * @default []
+             */
+            items: string[];
         };
         /**
          * AccountStatus
@@ -2097,6 +2615,24 @@ export interface components {
             /** Followers */
             followers: number;
         };
+        /** AffectedCollaboration */
+        AffectedCollaboration: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Title */
+            title: string;
+            /** Otherpartyname */
+            otherPartyName: string;
+            state: components["schemas"]["CollaborationState"];
+        };
+        /**
+         * CollaborationState
+         * @enum {string}
+         */
+        CollaborationState: "applied" | "requested" | "declined" | "withdrawn" | "accepted" | "briefed" | "in_revision" | "approved" | "content_posted" | "completed" | "cancelled";
         /**
          * ContentFormat
          * @enum {string}
@@ -2151,11 +2687,6 @@ export interface components {
             /** Thumbnailurl */
             thumbnailUrl: string | null;
         };
-        /**
-         * CollaborationState
-         * @enum {string}
-         */
-        CollaborationState: "applied" | "requested" | "declined" | "withdrawn" | "accepted" | "briefed" | "in_revision" | "approved" | "content_posted" | "completed" | "cancelled";
         /** MessageView */
         MessageView: {
             /**
@@ -2762,6 +3293,171 @@ export interface components {
             /** Notes */
             notes: string | null;
             matchReason: components["schemas"]["MatchReason"];
+        };
+        /** PendingCreator */
+        PendingCreator: {
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Email */
+            email: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /** Lastrejectionnote */
+            lastRejectionNote: string | null;
+            profile: components["schemas"]["CreatorProfileView"];
+            /**
+             * Changedat
+             * Format: date-time
+             */
+            changedAt: string;
+        };
+        /** PendingBrand */
+        PendingBrand: {
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Email */
+            email: string;
+            /**
+             * Submittedat
+             * Format: date-time
+             */
+            submittedAt: string;
+            /** Lastrejectionnote */
+            lastRejectionNote: string | null;
+            brand: components["schemas"]["BrandProfileView"];
+        };
+        /**
+         * AccountSummary
+         * @description A creator or brand, identified by its user.
+         */
+        AccountSummary: {
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            role: components["schemas"]["Role"] | null;
+            /** Name */
+            name: string;
+            image: components["schemas"]["Image"] | null;
+            /** Brandid */
+            brandId: string | null;
+            /** Isdeleted */
+            isDeleted: boolean;
+        };
+        /**
+         * ChangedSocialProfile
+         * @description The previous values are null for a profile that has never been verified.
+         */
+        ChangedSocialProfile: {
+            account: components["schemas"]["AccountSummary"];
+            socialProfile: components["schemas"]["SocialProfileView"];
+            /** Previoushandle */
+            previousHandle: string | null;
+            /** Previousfollowers */
+            previousFollowers: number | null;
+            /**
+             * Changedat
+             * Format: date-time
+             */
+            changedAt: string;
+        };
+        /**
+         * ReportReason
+         * @enum {string}
+         */
+        ReportReason: "scam" | "misleading" | "harassment" | "inappropriate" | "spam" | "other";
+        /**
+         * ReportTarget
+         * @enum {string}
+         */
+        ReportTarget: "campaign" | "brand" | "creator" | "message";
+        /** ReportView */
+        ReportView: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            targetType: components["schemas"]["ReportTarget"];
+            /**
+             * Targetid
+             * Format: uuid
+             */
+            targetId: string;
+            reason: components["schemas"]["ReportReason"];
+            /** Comment */
+            comment: string;
+            /** Contenttext */
+            contentText: string;
+            contentFile: components["schemas"]["UploadView"] | null;
+            reporter: components["schemas"]["AccountSummary"];
+            reportedAccount: components["schemas"]["AccountSummary"];
+            /**
+             * Reportcount
+             * @description All reports about the account, this one included.
+             */
+            reportCount: number;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** SuspendedAccount */
+        SuspendedAccount: {
+            account: components["schemas"]["AccountSummary"];
+            /** Email */
+            email: string | null;
+            /** Note */
+            note: string | null;
+            /**
+             * Suspendedat
+             * Format: date-time
+             */
+            suspendedAt: string;
+        };
+        /**
+         * DecisionType
+         * @enum {string}
+         */
+        DecisionType: "approved" | "rejected" | "social_profile_verified" | "social_profile_declined" | "report_dismissed" | "suspended" | "reinstated";
+        /** DecisionView */
+        DecisionView: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            type: components["schemas"]["DecisionType"];
+            /** Note */
+            note: string | null;
+            account: components["schemas"]["AccountSummary"];
+            /** Revieweremail */
+            reviewerEmail: string | null;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** BlockView */
+        BlockView: {
+            account: components["schemas"]["AccountSummary"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
         };
         /**
          * NotificationTarget
@@ -4369,10 +5065,327 @@ export interface operations {
             "4XX": components["responses"]["Error"];
         };
     };
+    getCreator: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                creator_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CreatorDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    createReport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReportInput"];
+            };
+        };
+        responses: {
+            /** @description Created */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReportReceipt"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listBlocks: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BlockPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    getBlockPreview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BlockPreview"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    blockAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    unblockAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    countQueueItems: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReviewCounts"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listPendingCreators: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PendingCreatorPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listPendingBrands: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PendingBrandPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listChangedSocialProfiles: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChangedSocialProfilePage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listOpenReports: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReportPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listSuspendedAccounts: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+                /** @description A name or email address. */
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SuspendedAccountPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    listDecisions: {
+        parameters: {
+            query?: {
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DecisionPage"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
     approveAccount: {
         parameters: {
             query?: {
-                /** @description The queue item's changedAt. Social profiles changed later stay unverified. */
+                /** @description The queue item's changedAt. A social profile changed later is not decided. */
                 changedAt?: string | null;
             };
             header?: never;
@@ -4420,6 +5433,156 @@ export interface operations {
             "4XX": components["responses"]["Error"];
         };
     };
+    suspendAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReviewerNoteInput"];
+            };
+        };
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    reinstateAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                user_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    verifySocialProfile: {
+        parameters: {
+            query?: {
+                /** @description The queue item's changedAt. A social profile changed later is not decided. */
+                changedAt?: string | null;
+            };
+            header?: never;
+            path: {
+                social_profile_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    declineSocialProfile: {
+        parameters: {
+            query?: {
+                /** @description The queue item's changedAt. A social profile changed later is not decided. */
+                changedAt?: string | null;
+            };
+            header?: never;
+            path: {
+                social_profile_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReviewerNoteInput"];
+            };
+        };
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    dismissReport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                report_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    suspendReportedAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                report_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["ReviewerNoteInput"];
+            };
+        };
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
     getAccount: {
         parameters: {
             query?: never;
@@ -4437,6 +5600,26 @@ export interface operations {
                 content: {
                     "application/json": components["schemas"]["AccountView"];
                 };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    deleteAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description No Content */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             503: components["responses"]["Error"];
             "4XX": components["responses"]["Error"];
@@ -4536,6 +5719,52 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["AccountView"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    getDeletionPreview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DeletionPreview"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
+    getLegalDocument: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                document: "terms" | "privacy" | "support";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LegalDocument"];
                 };
             };
             503: components["responses"]["Error"];

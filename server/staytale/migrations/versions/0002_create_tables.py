@@ -87,6 +87,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("rejected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("reviewer_note", sa.Text(), nullable=True),
         sa.Column(
             "theme",
@@ -172,7 +173,7 @@ def upgrade() -> None:
                 "approved",
                 "rejected",
                 "social_profile_verified",
-                "social_profile_not_verified",
+                "social_profile_declined",
                 "report_dismissed",
                 "suspended",
                 "reinstated",
@@ -193,9 +194,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_decisions")),
     )
     op.create_index(
-        op.f("ix_decisions_user_id_created_at_id"),
+        op.f("ix_decisions_created_at_id"), "decisions", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_decisions_user_id_created_at"),
         "decisions",
-        ["user_id", "created_at", "id"],
+        ["user_id", "created_at"],
         unique=False,
     )
     op.create_table(
@@ -687,7 +691,10 @@ def upgrade() -> None:
         sa.Column("url", sa.Text(), nullable=False),
         sa.Column("followers", sa.Integer(), nullable=False),
         sa.Column("verified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("declined_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("previous_handle", sa.Text(), nullable=True),
+        sa.Column("previous_followers", sa.Integer(), nullable=True),
         sa.CheckConstraint(
             "followers >= 0", name=op.f("ck_social_profiles_followers_not_negative")
         ),
@@ -701,6 +708,13 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "user_id", "platform", name=op.f("uq_social_profiles_user_id_platform")
         ),
+    )
+    op.create_index(
+        "ix_social_profiles_review_queue",
+        "social_profiles",
+        ["changed_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("verified_at IS NULL AND declined_at IS NULL"),
     )
     op.create_table(
         "collaborations",

@@ -1,0 +1,50 @@
+"""A creator's page, for brands and reviewers."""
+
+from datetime import datetime
+from uuid import UUID
+
+from flask import Blueprint
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from staytale.auth.access import Access
+from staytale.auth.endpoint import endpoint
+from staytale.auth.models import Role, User
+from staytale.collaborations.queries import select_completed_count
+from staytale.core.database import db
+from staytale.core.errors import ForbiddenError, NotFoundError
+from staytale.profiles.models import CreatorProfile
+from staytale.profiles.queries import IS_ACTIVE_USER, build_blocked_condition
+from staytale.profiles.schemas import CreatorProfileView, build_creator_profile_view
+
+blueprint = Blueprint("creators", __name__)
+
+
+class CreatorDetail(CreatorProfileView):
+    completed_collaboration_count: int
+    member_since: datetime
+
+
+@blueprint.get("/creators/<uuid:creator_id>")
+@endpoint(Access.APPROVED)
+def get_creator(user: User, creator_id: UUID) -> CreatorDetail:
+    """Get a creator's profile. A creator can get only their own."""
+    if user.role is Role.CREATOR and user.id != creator_id:
+        raise ForbiddenError()
+    statement = (
+        select(CreatorProfile, User.created_at, select_completed_count(creator_id))
+        .join(CreatorProfile.user)
+        .where(CreatorProfile.user_id == creator_id)
+        .options(joinedload(CreatorProfile.social_profiles))
+    )
+    if user.role is Role.BRAND:
+        statement = statement.where(IS_ACTIVE_USER, ~build_blocked_condition(user.id, creator_id))
+    row = db.session.execute(statement).unique().one_or_none()
+    if row is None:
+        raise NotFoundError("This profile isn’t available.")
+    profile, created_at, completed_count = row
+    return CreatorDetail(
+        **dict(build_creator_profile_view(profile)),
+        completed_collaboration_count=completed_count,
+        member_since=created_at,
+    )
