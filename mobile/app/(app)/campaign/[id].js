@@ -1,0 +1,1 @@
+export { CampaignScreen as default } from '../../../src/features/discover/campaign/CampaignScreen';

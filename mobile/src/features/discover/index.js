@@ -1,0 +1,1 @@
+export { useOpenTripInDiscover } from './search/useOpenTripInDiscover';

@@ -1,0 +1,49 @@
+// Each input has its own query key, so an outdated response can never replace a newer one.
+import { keepPreviousData } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useApiQuery } from '../../../api';
+import { formatCount, formatNumber } from '../../../lib';
+import { toQueryParameters } from './filters';
+
+const TYPING_DELAY_MS = 200;
+
+// Results for half-typed input are not worth keeping for offline use.
+const TRANSIENT = { gcTime: 60_000, meta: { persist: false } };
+
+function useDebouncedText(text) {
+  const [debouncedText, setDebouncedText] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedText(text), TYPING_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return debouncedText;
+}
+
+/** Reads the destinations that match `text`, or the popular ones when it is blank. */
+export function useDestinationSuggestions(text) {
+  const query = { text: useDebouncedText(text.trim()) };
+  return useApiQuery(
+    '/destinations',
+    { query },
+    { ...TRANSIENT, placeholderData: keepPreviousData },
+  );
+}
+
+export function useCampaignCount(filters, options) {
+  return useApiQuery('/campaigns/count', { query: toQueryParameters(filters) }, options);
+}
+
+/** Counts the campaigns of filters that are still being edited. */
+export function useDraftCount(filters) {
+  const destination = useDebouncedText(filters.destination);
+  return useCampaignCount(
+    { ...filters, destination },
+    { ...TRANSIENT, placeholderData: keepPreviousData },
+  );
+}
+
+/** Formats "14 campaigns", or "1,000+ campaigns" when the server stopped counting. */
+export function formatCampaignCount({ count, isExact }) {
+  return isExact ? formatCount(count, 'campaign') : `${formatNumber(count)}+ campaigns`;
+}
