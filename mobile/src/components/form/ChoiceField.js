@@ -13,11 +13,13 @@ function ChoiceTile({ label, icon, selected, basis, ...props }) {
     <Touchable
       aria-label={label}
       aria-checked={selected}
-      style={[styles.tile, { minWidth: basis }, selected && styles.selectedTile]}
+      style={[styles.tile, { flexBasis: basis }, selected && styles.selectedTile]}
       {...props}
     >
       <Icon name={icon} size={26} />
-      <Text variant="label">{label}</Text>
+      <Text variant="label" numberOfLines={label.includes(' ') ? 2 : 1} adjustsFontSizeToFit>
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -65,7 +67,7 @@ export function ChoiceGroup({
         return variant === 'tiles' ? (
           <ChoiceTile
             key={option.value}
-            basis={options.length === 3 ? '31%' : '47%'}
+            basis={options.length === 3 ? '30%' : '45%'}
             {...choiceProps}
           />
         ) : (
@@ -117,11 +119,17 @@ const useStyles = createStyles((colors) => ({
   tile: {
     flexGrow: 1,
     gap: spacing.sm,
-    padding: spacing.md,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
-  selectedTile: { borderWidth: 2, padding: spacing.md - 1, borderColor: colors.onSurface },
+  selectedTile: {
+    borderWidth: 2,
+    paddingVertical: spacing.md - 1,
+    paddingLeft: spacing.md - 1,
+    borderColor: colors.onSurface,
+  },
 }));

@@ -43,7 +43,7 @@ export function useAppForm({ schema, onSubmit, confirmLeave = true, ...formOptio
       try {
         await submitValues(values);
         // The submitted values become the baseline, so the form no longer counts as edited.
-        form.reset(form.getValues());
+        form.reset(form.getValues(), { keepDirtyValues: false });
       } catch (error) {
         showServerError(error);
       }

@@ -39,7 +39,7 @@ function DestinationFilter({ initialText, onChange }) {
         icon="map-marker-outline"
         placeholder="Anywhere"
         value={text}
-        maxLength={getLimit('CampaignQuery', 'destination')}
+        maxLength={getLimit('CampaignFilterQuery', 'destination')}
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={handleChange}

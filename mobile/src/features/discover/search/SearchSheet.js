@@ -86,6 +86,13 @@ function Suggestions({ text, onSelect }) {
   return (
     <>
       {!text && data.items.length > 0 && <GroupTitle title="Popular now" />}
+      {data.didYouMean ? (
+        <DestinationRow
+          icon="map-marker-question-outline"
+          title={`Did you mean ${data.didYouMean}?`}
+          onPress={() => onSelect(data.didYouMean)}
+        />
+      ) : null}
       {data.items.map((suggestion) => (
         <DestinationRow
           key={suggestion.label}
@@ -111,7 +118,7 @@ function DestinationSearch({ inputRef, initialText, onSelect }) {
         label="Destination"
         placeholder="City or country"
         value={text}
-        maxLength={getLimit('CampaignQuery', 'destination')}
+        maxLength={getLimit('CampaignFilterQuery', 'destination')}
         selectTextOnFocus
         onChangeText={setText}
         onSubmitEditing={() => onSelect(text)}
