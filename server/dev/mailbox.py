@@ -19,7 +19,8 @@ class ReceivedMail:
 
 
 class Mailbox:
-    def __init__(self) -> None:
+    def __init__(self, *, print_subjects: bool = True) -> None:
+        self.print_subjects = print_subjects
         self.messages: list[ReceivedMail] = []
         self.port = find_free_port()
         self.controller = Controller(self, hostname="127.0.0.1", port=self.port)
@@ -29,7 +30,8 @@ class Mailbox:
         message = parser.parsebytes(envelope.original_content or b"")
         mail = ReceivedMail(envelope.rcpt_tos[0], str(message["Subject"]), message.get_content())
         self.messages.append(mail)
-        print(f"Mail to {mail.recipient}: {mail.subject}", flush=True)
+        if self.print_subjects:
+            print(f"Mail to {mail.recipient}: {mail.subject}", flush=True)
         return "250 OK"
 
     def list_messages(self, recipient: str) -> list[ReceivedMail]:

@@ -34,7 +34,7 @@ class Destination(Base):
     publication_count: Mapped[int] = mapped_column(index=True)
 
 
-def record_publication(connection: Connection, city: str, country: str) -> None:
+def record_publication(connection: Connection, city: str, country: str, count: int = 1) -> None:
     names = [city, *list_country_names(country)]
     terms = [term for name in names for term in list_search_terms(name)]
     connection.execute(
@@ -45,10 +45,10 @@ def record_publication(connection: Connection, city: str, country: str) -> None:
             city_key=build_name_key(city),
             country=country,
             search_terms=func.array_to_tsvector(terms),
-            publication_count=1,
+            publication_count=count,
         )
         .on_conflict_do_update(
             index_elements=[Destination.key],
-            set_={"publication_count": Destination.publication_count + 1},
+            set_={"publication_count": Destination.publication_count + count},
         )
     )
