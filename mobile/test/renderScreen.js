@@ -42,7 +42,7 @@ async function renderRoutes(routes, url, options) {
     ...options.adapters,
   };
   const session = { state: { account }, version: SESSION_STORAGE_VERSION };
-  await AsyncStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+  if (account) await AsyncStorage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
   onlineManager.setOnline(isOnline);
 
   render(

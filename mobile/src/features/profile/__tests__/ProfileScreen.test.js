@@ -1,0 +1,85 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import {
+  createBrandAccount,
+  createCreatorAccount,
+  createReviewerAccount,
+  renderApp,
+  renderScreen,
+  setOnline,
+} from '../../../../test';
+import { useSignOutWarning } from '../../../auth';
+import { useAppearanceStore } from '../../../theme';
+import { ProfileScreen } from '../ProfileScreen';
+
+const pressButton = (name) => userEvent.press(screen.getAllByRole('button', { name }).at(-1));
+
+beforeEach(() => useAppearanceStore.setState({ appearance: 'system' }));
+
+it('shows a creator’s social profiles with their verification', async () => {
+  await renderScreen(<ProfileScreen />);
+
+  expect(screen.getByRole('link', { name: '@maya.travels' })).toHaveTextContent(
+    /Instagram · 48\.2K followers.*Verified/,
+  );
+});
+
+it('shows a brand’s type and place in words', async () => {
+  await renderScreen(<ProfileScreen />, { account: createBrandAccount() });
+
+  expect(screen.getByText('Hotel · Oia, Greece')).toBeVisible();
+});
+
+it('offers a reviewer no profile to edit', async () => {
+  await renderScreen(<ProfileScreen />, { account: createReviewerAccount() });
+
+  expect(screen.getByText('Community team')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Edit profile' })).toBeNull();
+});
+
+it('offers a pending creator no saved items or blocked accounts', async () => {
+  await renderApp('/account', { account: createCreatorAccount({ status: 'pending' }) });
+
+  expect(await screen.findByRole('button', { name: 'Edit profile' })).toBeVisible();
+  expect(screen.queryByText(/^Saved|^Blocked/)).toBeNull();
+});
+
+it('applies an appearance offline and stores it on the account after reconnecting', async () => {
+  const { api } = await renderScreen(<ProfileScreen />, {
+    isOnline: false,
+    api: { 'PATCH /me': createCreatorAccount({ theme: 'dark' }) },
+  });
+  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
+
+  setOnline(true);
+
+  await waitFor(() =>
+    expect(api.getRequests('PATCH /me')).toMatchObject([{ body: { theme: 'dark' } }]),
+  );
+});
+
+it('shows a feature’s warning before signing out', async () => {
+  function ProfileWithWarning() {
+    useSignOutWarning('2 messages haven’t been sent.');
+    return <ProfileScreen />;
+  }
+  await renderScreen(<ProfileWithWarning />);
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('2 messages haven’t been sent.')).toBeOnTheScreen();
+});
+
+it('signs out even when the server cannot be reached', async () => {
+  const failRequest = () => Promise.reject(new TypeError('Network request failed'));
+  const { adapters } = await renderApp('/profile', {
+    api: { 'DELETE /auth/session': failRequest },
+  });
+  await pressButton('Sign out');
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText('Trade your stories for stays')).toBeVisible();
+  expect(await adapters.tokenStore.getToken()).toBeNull();
+});
