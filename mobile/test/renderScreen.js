@@ -51,6 +51,8 @@ async function renderRoutes(routes, url, options) {
     </ServiceProviders>,
   );
   await screen.findByTestId('router-location', { includeHiddenElements: true });
+  // Lets the query cache finish restoring.
+  await act(async () => {});
   return { api, socket, adapters };
 }
 
