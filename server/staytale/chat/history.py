@@ -24,8 +24,8 @@ from staytale.chat.schemas import (
     MessageView,
 )
 from staytale.core.database import db
-from staytale.core.pagination import fetch_page
-from staytale.uploads.models import Upload
+from staytale.core.pagination import PagedStatement
+from staytale.uploads.models import Upload, UploadKind
 from staytale.uploads.schemas import build_upload_view
 
 # build_message_view reads these; they need Upload outer-joined to Message.
@@ -51,6 +51,15 @@ SELECT_MESSAGE_RANGE = SELECT_MESSAGES.where(
     Message.conversation_id == bindparam("conversation_id"),
     Message.sequence_number.between(bindparam("first"), bindparam("last")),
 ).order_by(Message.sequence_number)
+ATTACHMENT_PAGES = PagedStatement(
+    SELECT_MESSAGES.where(
+        Message.conversation_id == bindparam("conversation_id"),
+        Message.attachment_key.is_not(None),
+        Upload.kind.in_(bindparam("kinds")),
+    ),
+    [Message.sequence_number],
+    descending=True,
+)
 SELECT_POSITIONS = (
     select(
         Conversation.last_sequence_number,
@@ -109,10 +118,6 @@ def list_messages(user: User, conversation_id: UUID, query: HistoryQuery) -> His
 
 def list_attachments(user: User, conversation_id: UUID, query: AttachmentQuery) -> MessagePage:
     get_membership(user, conversation_id)
-    statement = SELECT_MESSAGES.where(
-        Message.conversation_id == conversation_id, Message.attachment_key.is_not(None)
-    )
-    if query.kind:
-        statement = statement.where(Upload.kind == query.kind)
-    rows, next_cursor = fetch_page(statement, [Message.sequence_number], query, descending=True)
+    kinds = [query.kind] if query.kind else list(UploadKind)
+    rows, next_cursor = ATTACHMENT_PAGES.fetch_page(query, conversation_id=conversation_id, kinds=kinds)
     return MessagePage(items=[build_message_view(row) for row in rows], next_cursor=next_cursor)

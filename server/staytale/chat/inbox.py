@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, func, select
+from sqlalchemy import ColumnElement, Text, and_, any_, bindparam, func, select
 
 from staytale.auth.models import User
 from staytale.campaigns.models import Campaign
@@ -29,16 +29,38 @@ from staytale.chat.schemas import (
 )
 from staytale.collaborations.models import Collaboration
 from staytale.core.database import db
-from staytale.core.pagination import fetch_page
+from staytale.core.pagination import AnySelect, PagedStatement
 from staytale.profiles.models import Brand, CreatorProfile
 from staytale.profiles.summaries import DELETED_ACCOUNT_NAME
 from staytale.uploads.models import Upload
 from staytale.uploads.schemas import build_image
 
-# The peer has either a brand or a creator profile, and neither once deleted.
 PEER_NAME = func.coalesce(Brand.name, CreatorProfile.display_name)
 
-SELECT_CONVERSATIONS = (
+
+def join_peer_profile(statement: AnySelect) -> AnySelect:
+    """The peer has either a brand or a creator profile, and neither once deleted."""
+    peer_user_id = ConversationMember.peer_user_id
+    return statement.outerjoin(
+        Brand, and_(Brand.owner_user_id == peer_user_id, ~Brand.is_deleted)
+    ).outerjoin(CreatorProfile, CreatorProfile.user_id == peer_user_id)
+
+
+def fold_text(text: Any) -> ColumnElement[str]:
+    return func.lower(func.unaccent(text))
+
+
+INBOX_ORDER = [ConversationMember.listed_at, ConversationMember.conversation_id]
+SELECT_LISTED_IDS = select(ConversationMember.conversation_id).where(
+    ConversationMember.user_id == bindparam("user_id"), ConversationMember.listed_at.is_not(None)
+)
+SELECT_MATCHING_IDS = join_peer_profile(SELECT_LISTED_IDS).where(
+    func.strpos(fold_text(PEER_NAME), fold_text(bindparam("search", type_=Text))) > 0
+)
+LISTED_ID_PAGES = PagedStatement(SELECT_LISTED_IDS, INBOX_ORDER, descending=True)
+MATCHING_ID_PAGES = PagedStatement(SELECT_MATCHING_IDS, INBOX_ORDER, descending=True)
+
+SELECT_CONVERSATIONS = join_peer_profile(
     select(
         *MESSAGE_COLUMNS,
         ConversationMember.conversation_id.label("member_conversation_id"),
@@ -56,10 +78,6 @@ SELECT_CONVERSATIONS = (
     )
     .join_from(ConversationMember, Conversation)
     .join(PeerMember, IS_PEER_MEMBER)
-    .outerjoin(
-        Brand, and_(Brand.owner_user_id == ConversationMember.peer_user_id, ~Brand.is_deleted)
-    )
-    .outerjoin(CreatorProfile, CreatorProfile.user_id == ConversationMember.peer_user_id)
     .outerjoin(
         Message,
         and_(
@@ -81,6 +99,10 @@ SELECT_CONVERSATION = (
     .outerjoin(Campaign, Campaign.id == Collaboration.campaign_id)
     .where(IS_REQUESTED_MEMBER)
 )
+SELECT_INBOX_ROWS = SELECT_CONVERSATIONS.where(
+    ConversationMember.user_id == bindparam("user_id"),
+    ConversationMember.conversation_id == any_(bindparam("conversation_ids")),
+).order_by(*(column.desc() for column in INBOX_ORDER))
 SELECT_UNREAD_COUNT = select(func.coalesce(func.sum(ConversationMember.unread_count), 0)).where(
     ConversationMember.user_id == bindparam("user_id"), ConversationMember.unread_count > 0
 )
@@ -127,18 +149,12 @@ def get_conversation(user: User, conversation_id: UUID) -> ConversationView:
     )
 
 
-def fold_text(text: Any) -> ColumnElement[str]:
-    return func.lower(func.unaccent(text))
-
-
 def list_conversations(user: User, query: InboxQuery) -> ConversationPage:
-    statement = SELECT_CONVERSATIONS.where(
-        ConversationMember.user_id == user.id, ConversationMember.listed_at.is_not(None)
-    )
-    if query.search:
-        statement = statement.where(func.strpos(fold_text(PEER_NAME), fold_text(query.search)) > 0)
-    sort_columns = [ConversationMember.listed_at, ConversationMember.conversation_id]
-    rows, next_cursor = fetch_page(statement, sort_columns, query, descending=True)
+    # Choosing the page before the joins keeps their cost independent of the inbox's size.
+    pages = MATCHING_ID_PAGES if query.search else LISTED_ID_PAGES
+    id_rows, next_cursor = pages.fetch_page(query, user_id=user.id, search=query.search)
+    parameters = {"user_id": user.id, "conversation_ids": [row[0] for row in id_rows]}
+    rows = db.session.connection().execute(SELECT_INBOX_ROWS, parameters)
     items = [build_conversation_summary(row) for row in rows]
     return ConversationPage(items=items, next_cursor=next_cursor)
 

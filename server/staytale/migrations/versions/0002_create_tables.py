@@ -122,9 +122,9 @@ def upgrade() -> None:
     op.create_index(
         "ix_users_suspended",
         "users",
-        ["id"],
+        ["suspended_at", "id"],
         unique=False,
-        postgresql_where=sa.text("status = 'suspended'"),
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
     )
     op.create_table(
         "auth_sessions",
