@@ -119,5 +119,7 @@ def list_messages(user: User, conversation_id: UUID, query: HistoryQuery) -> His
 def list_attachments(user: User, conversation_id: UUID, query: AttachmentQuery) -> MessagePage:
     get_membership(user, conversation_id)
     kinds = [query.kind] if query.kind else list(UploadKind)
-    rows, next_cursor = ATTACHMENT_PAGES.fetch_page(query, conversation_id=conversation_id, kinds=kinds)
+    rows, next_cursor = ATTACHMENT_PAGES.fetch_page(
+        query, conversation_id=conversation_id, kinds=kinds
+    )
     return MessagePage(items=[build_message_view(row) for row in rows], next_cursor=next_cursor)

@@ -54,8 +54,10 @@ INBOX_ORDER = [ConversationMember.listed_at, ConversationMember.conversation_id]
 SELECT_LISTED_IDS = select(ConversationMember.conversation_id).where(
     ConversationMember.user_id == bindparam("user_id"), ConversationMember.listed_at.is_not(None)
 )
+# As a subquery it is evaluated once instead of once per row.
+FOLDED_SEARCH = select(fold_text(bindparam("search", type_=Text))).scalar_subquery()
 SELECT_MATCHING_IDS = join_peer_profile(SELECT_LISTED_IDS).where(
-    func.strpos(fold_text(PEER_NAME), fold_text(bindparam("search", type_=Text))) > 0
+    func.strpos(fold_text(PEER_NAME), FOLDED_SEARCH) > 0
 )
 LISTED_ID_PAGES = PagedStatement(SELECT_LISTED_IDS, INBOX_ORDER, descending=True)
 MATCHING_ID_PAGES = PagedStatement(SELECT_MATCHING_IDS, INBOX_ORDER, descending=True)

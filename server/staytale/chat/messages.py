@@ -2,11 +2,12 @@
 
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, case, func, insert, select, update
+from sqlalchemy import bindparam, case, func, select, update
+from sqlalchemy.dialects.postgresql import insert
 
 from staytale.auth.models import User
 from staytale.chat.history import SELECT_MESSAGES, build_attachment_view, build_message_view
-from staytale.chat.membership import check_can_send, lock_membership
+from staytale.chat.membership import AnyRow, check_can_send, lock_membership
 from staytale.chat.models import Conversation, ConversationMember, Message
 from staytale.chat.schemas import (
     AttachmentView,
@@ -17,6 +18,7 @@ from staytale.chat.schemas import (
 )
 from staytale.core.clock import get_now
 from staytale.core.database import db
+from staytale.core.errors import ApiError, ConflictError
 from staytale.core.realtime import emit_to_users
 from staytale.notifications.models import Notification, NotificationTarget, NotificationType
 from staytale.notifications.service import create_notification, mark_notifications_read
@@ -32,6 +34,7 @@ SELECT_SENT_MESSAGE = SELECT_MESSAGES.where(
 NEW_MESSAGE = (
     insert(Message)
     .values({column: bindparam(f"message_{column.name}") for column in Message.__table__.columns})
+    .on_conflict_do_nothing(index_elements=["sender_user_id", "client_id"])
     .returning(
         Message.conversation_id, Message.sequence_number, Message.sender_user_id, Message.created_at
     )
@@ -88,14 +91,15 @@ def get_attachment(user: User, data: MessageInput) -> AttachmentView | None:
 
 
 def store_message(message: MessageView) -> None:
-    """The caller holds the conversation's row lock."""
+    """Raise ConflictError for a repeated client_id. The caller holds the conversation's lock."""
     values = {
         **dict(message),
         "has_attachment": message.attachment is not None,
         "attachment_key": message.attachment.storage_key if message.attachment else None,
     }
     parameters = {f"message_{column.name}": values[column.name] for column in Message.__table__.c}
-    db.session.connection().execute(STORE_MESSAGE, parameters)
+    if db.session.connection().execute(STORE_MESSAGE, parameters).rowcount == 0:
+        raise ConflictError()
 
 
 def format_preview(message: MessageView) -> str:
@@ -104,15 +108,8 @@ def format_preview(message: MessageView) -> str:
     return "Sent a photo" if message.attachment.kind is UploadKind.IMAGE else "Sent a document"
 
 
-def send_message(user: User, data: MessageInput) -> MessageView:
-    """Store the message, or return the stored one if `user` has already sent data.client_id."""
-    membership = lock_membership(user, data.conversation_id)
-    # Looking up after the lock sees a concurrent attempt's commit. It precedes the other checks
-    # because a stored message must be acknowledged even if it could no longer be sent.
-    if original := find_sent_message(user, data.client_id):
-        return original
+def create_message(user: User, data: MessageInput, membership: AnyRow) -> MessageView:
     check_can_send(membership.send_restriction)
-
     message = MessageView(
         id=uuid4(),
         conversation_id=data.conversation_id,
@@ -136,6 +133,18 @@ def send_message(user: User, data: MessageInput) -> MessageView:
         body=format_preview(message),
     )
     return message
+
+
+def send_message(user: User, data: MessageInput) -> MessageView:
+    """Store the message, or return the stored one if `user` has already sent data.client_id."""
+    membership = lock_membership(user, data.conversation_id)
+    try:
+        return create_message(user, data, membership)
+    except ApiError:
+        # A stored message is acknowledged again even if it could no longer be sent.
+        if original := find_sent_message(user, data.client_id):
+            return original
+        raise
 
 
 def mark_read(user: User, data: ReadInput) -> None:
