@@ -10,6 +10,7 @@ from staytale.uploads import service
 from staytale.uploads.schemas import FileQuery, UploadView, build_upload_view
 from staytale.uploads.signing import EXPIRY_INTERVAL_SECONDS, check_file_signature
 from staytale.uploads.storage import get_file_path
+from staytale.uploads.streams import CooperativeStream
 
 MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
@@ -24,6 +25,7 @@ def create_upload(user: User) -> UploadView:
     commit_transaction()
     request.max_content_length = service.MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES
     try:
+        request.stream = CooperativeStream(request.stream)  # type: ignore[assignment]
         file = request.files.get("file")
     except RequestEntityTooLarge:
         raise TooLargeError(service.TOO_LARGE_MESSAGE) from None

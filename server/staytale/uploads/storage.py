@@ -3,6 +3,8 @@
 import os
 from pathlib import Path
 
+import gevent
+
 from staytale.core.config import get_settings
 from staytale.core.errors import UnavailableError
 from staytale.core.logs import log_exception
@@ -23,7 +25,8 @@ def write_files(storage_key: str, content_by_variant: dict[str, bytes]) -> None:
             with path.open("wb") as file:
                 file.write(content)
                 file.flush()
-                os.fsync(file.fileno())
+                # Syncing waits for the disk, which would hold up every other request.
+                gevent.get_hub().threadpool.apply(os.fsync, (file.fileno(),))
     except OSError as error:
         log_exception("upload_write_failed", error)
         raise UnavailableError("We couldn’t store your file. Please try again shortly.") from error

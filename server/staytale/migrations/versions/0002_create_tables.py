@@ -122,9 +122,9 @@ def upgrade() -> None:
     op.create_index(
         "ix_users_suspended",
         "users",
-        ["suspended_at", "id"],
+        ["id"],
         unique=False,
-        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+        postgresql_where=sa.text("status = 'suspended'"),
     )
     op.create_table(
         "auth_sessions",
