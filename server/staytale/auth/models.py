@@ -35,7 +35,7 @@ class User(Base):
     __tablename__ = "users"
     __table_args__ = (
         CheckConstraint("(email IS NULL) = (deleted_at IS NOT NULL)", name="email_until_deleted"),
-        Index("ix_users_suspended", "id", postgresql_where=text("status = 'suspended'")),
+        Index("ix_users_suspended_ids", "id", postgresql_where=text("status = 'suspended'")),
         Index(
             "ix_users_review_queue",
             "role",

@@ -8,6 +8,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from staytale.campaigns.destinations import record_publication
+from staytale.campaigns.masks import create_mask_column
 from staytale.core.database import Base, CreationTime, UuidPrimaryKey, create_enum_type
 from staytale.core.place_names import build_destination_key
 from staytale.profiles.models import Brand, Platform
@@ -52,8 +53,8 @@ FILTERED_COLUMNS = (
     "brand_id",
     "destination_key",
     "country",
-    "services",
-    "platforms",
+    "service_mask",
+    "platform_mask",
     "start_date",
     "end_date",
     "published_at",
@@ -90,6 +91,7 @@ class Campaign(Base):
         create_search_index("start_date", "id", "end_date"),
         create_search_index("end_date", "id"),
         create_search_index("destination_key", "end_date", "start_date"),
+        create_search_index("service_mask", "platform_mask", "end_date", "start_date"),
         create_search_index("country", "end_date", "start_date"),
     )
 
@@ -107,6 +109,8 @@ class Campaign(Base):
     platforms: Mapped[list[Platform]] = mapped_column(
         ARRAY(create_enum_type(Platform, has_constraint=False)), default=list
     )
+    service_mask: Mapped[int] = mapped_column(create_mask_column("services", Service))
+    platform_mask: Mapped[int] = mapped_column(create_mask_column("platforms", Platform))
     # Each item is {"platform": Platform, "format": ContentFormat, "count": int}.
     deliverables: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, default=list)
     dos: Mapped[list[str]] = mapped_column(default=list)

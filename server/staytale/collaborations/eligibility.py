@@ -7,16 +7,17 @@ import enum
 from datetime import date
 from typing import Any
 
-from sqlalchemy import and_, any_, bindparam, exists, func, literal_column, select
+from sqlalchemy import Case, and_, bindparam, case, exists, func, literal_column, select
 
 from staytale.auth.models import User
+from staytale.campaigns.masks import get_bit
 from staytale.campaigns.models import Campaign, CampaignState
 from staytale.collaborations.models import FINAL_STATES, Collaboration, CollaborationOrigin
 from staytale.core.clock import get_today
 from staytale.core.database import db
 from staytale.core.errors import ConflictError
 from staytale.core.schemas import ViewModel
-from staytale.profiles.models import PLATFORM_NAMES, Brand, SocialProfile
+from staytale.profiles.models import PLATFORM_NAMES, Brand, Platform, SocialProfile
 from staytale.profiles.queries import IS_AVAILABLE_USER
 
 
@@ -57,30 +58,31 @@ BRAND_MESSAGES = CREATOR_MESSAGES | {
     IneligibilityCode.PLATFORM_MISSING: "This creator has no profile on {platforms}.",
 }
 
-IS_PROFILE_ON_CAMPAIGN_PLATFORM = and_(
-    SocialProfile.user_id == bindparam("user_id"),
-    SocialProfile.platform == any_(Campaign.platforms),
-)
+
+def build_follower_count(platform: Platform) -> Case[int]:
+    """The creator's followers on `platform` if the campaign uses it. PostgreSQL runs the
+    uncorrelated subquery once per statement instead of once per campaign."""
+    follower_count = select(SocialProfile.followers).where(
+        SocialProfile.user_id == bindparam("user_id"),
+        SocialProfile.platform == literal_column(f"'{platform}'"),
+    )
+    uses_platform = Campaign.platform_mask.bitwise_and(get_bit(platform)) != 0
+    return case((uses_platform, follower_count.scalar_subquery()))
+
+
+# The creator's largest audience on the campaign's platforms; null without a profile on any.
+FOLLOWER_COUNT = func.greatest(*map(build_follower_count, Platform)).label("follower_count")
 # The states are literals so that a prepared plan can use the partial unique index.
-IS_CURRENT_COLLABORATION = and_(
+IS_OWN_AND_NOT_FINAL = and_(
     Collaboration.creator_id == bindparam("user_id"),
-    Collaboration.campaign_id == Campaign.id,
     Collaboration.state.not_in([literal_column(f"'{state}'") for state in FINAL_STATES]),
 )
-# The creator's largest audience on the campaign's platforms; null without a profile on any.
-FOLLOWER_COUNT = (
-    select(func.max(SocialProfile.followers))
-    .where(IS_PROFILE_ON_CAMPAIGN_PLATFORM)
-    .scalar_subquery()
-    .label("follower_count")
-)
+IS_CURRENT_COLLABORATION = and_(IS_OWN_AND_NOT_FINAL, Collaboration.campaign_id == Campaign.id)
 # For a campaign that Discover lists, this is true exactly when there is no reason.
 IS_QUALIFIED = and_(
     Campaign.slots_used < Campaign.slots,
-    exists().where(
-        IS_PROFILE_ON_CAMPAIGN_PLATFORM, SocialProfile.followers >= Campaign.min_followers
-    ),
-    ~exists().where(IS_CURRENT_COLLABORATION),
+    Campaign.min_followers <= FOLLOWER_COUNT,
+    Campaign.id.not_in(select(Collaboration.campaign_id).where(IS_OWN_AND_NOT_FINAL)),
 )
 SELECT_ELIGIBILITY_FACTS = (
     select(

@@ -3,9 +3,10 @@
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, bindparam, select
+from sqlalchemy import BindParameter, ColumnElement, Select, bindparam, select
 
 from staytale.auth.models import User
+from staytale.campaigns.masks import list_overlapping_masks
 from staytale.campaigns.models import Campaign
 from staytale.collaborations.eligibility import IS_QUALIFIED
 from staytale.core.database import db
@@ -29,17 +30,20 @@ from staytale.discovery.schemas import (
 )
 from staytale.discovery.suggestions import suggest_correction
 
-# The best index depends on how common a destination or date is. literal_execute puts the escaped
-# value in the SQL, so that PostgreSQL does not reuse the plan of a different value.
+
+def bind_literal(name: str) -> BindParameter[Any]:
+    """Put the escaped value in the SQL. The best index depends on how common a value is, so
+    PostgreSQL must not reuse the plan of a different one."""
+    return bindparam(name, literal_execute=True)
+
+
 CONDITION_BY_FILTER: dict[str, ColumnElement[bool]] = {
-    "destination_keys": Campaign.destination_key.in_(
-        bindparam("destination_keys", expanding=True, literal_execute=True)
-    ),
-    "country": Campaign.country == bindparam("country", literal_execute=True),
-    "start_date": Campaign.end_date >= bindparam("start_date", literal_execute=True),
-    "end_date": Campaign.start_date <= bindparam("end_date", literal_execute=True),
-    "services": Campaign.services.overlap(bindparam("services")),
-    "platforms": Campaign.platforms.overlap(bindparam("platforms")),
+    "destination_keys": Campaign.destination_key.in_(bind_literal("destination_keys")),
+    "country": Campaign.country == bind_literal("country"),
+    "start_date": Campaign.end_date >= bind_literal("start_date"),
+    "end_date": Campaign.start_date <= bind_literal("end_date"),
+    "service_masks": Campaign.service_mask.in_(bind_literal("service_masks")),
+    "platform_masks": Campaign.platform_mask.in_(bind_literal("platform_masks")),
     "only_qualified": IS_QUALIFIED,
 }
 SORT_COLUMNS = {
@@ -67,7 +71,14 @@ def build_count_statement(filter_names: tuple[str, ...]) -> Select[int]:
 def resolve_filters(query: CampaignFilterQuery) -> dict[str, Any]:
     """Return the value of each active filter, keyed as in CONDITION_BY_FILTER."""
     check_date_order(query.start_date, query.end_date, "endDate")
-    filters = {name: value for name, value in query if value and name in CONDITION_BY_FILTER}
+    values = {
+        "start_date": query.start_date,
+        "end_date": query.end_date,
+        "service_masks": list_overlapping_masks(query.services),
+        "platform_masks": list_overlapping_masks(query.platforms),
+        "only_qualified": query.only_qualified,
+    }
+    filters = {name: value for name, value in values.items() if value}
     return filters | (resolve_destination(query.destination) if query.destination else {})
 
 

@@ -1,5 +1,7 @@
 """Signed, expiring file URLs, relative to the API's address."""
 
+import hashlib
+import hmac
 import time
 from functools import lru_cache
 
@@ -14,7 +16,9 @@ EXPIRY_INTERVAL_SECONDS = 6 * 60 * 60
 
 @lru_cache(maxsize=1)
 def create_signer(secret_key: str) -> Signer:
-    return Signer(secret_key, salt="file-url", key_derivation="hmac", digest_method="sha256")
+    """Derive the key here, because a Signer would derive it again for each signature."""
+    key = hmac.digest(secret_key.encode(), b"file-url", "sha256")
+    return Signer(key, key_derivation="none", digest_method=hashlib.sha256)
 
 
 def get_signer() -> Signer:
