@@ -9,6 +9,7 @@ import {
   reviewUser,
   signIn,
   test,
+  waitForSocket,
 } from './support';
 
 const PICTURE_PATH = 'mobile/assets/welcome/lisbon.jpg';
@@ -105,11 +106,11 @@ test('a new brand applies with a logo', async ({ page }) => {
 test('the Pending screen shows a rejection as it happens', async ({ page }) => {
   const creator = await createCreator({ status: 'pending' });
   await signIn(page, creator);
-  await expect(getPendingHeading(page)).toBeVisible();
+  await waitForSocket(page);
 
   await reviewUser(creator, 'reject', { note: 'Your profile is private.' });
 
-  await expect(page.getByText('Your profile is private.')).toBeVisible();
+  await expect(page.getByText('Your profile is private.', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Apply again' })).toBeDisabled();
 });
 
@@ -123,4 +124,15 @@ test('a rejected creator edits the profile and resubmits after 30 days', async (
 
   await expect(getPendingHeading(page)).toBeVisible();
   await expect(page.getByText('Noor Haddad')).toBeVisible();
+});
+
+test('a suspension closes the tabs at once', async ({ page }) => {
+  const creator = await createCreator();
+  await signIn(page, creator);
+  await waitForSocket(page);
+
+  await reviewUser(creator, 'suspend', { note: 'Agreed content was never posted.' });
+
+  await expect(page.getByRole('heading', { name: 'Your account is suspended' })).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveCount(0);
 });

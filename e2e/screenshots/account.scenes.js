@@ -3,8 +3,10 @@ import {
   createCreator,
   createResubmittableCreator,
   createUser,
-  setOffline,
+  reviewUser,
+  stubRequests,
 } from '../support';
+import { createStateScenes, goOffline } from './states';
 
 const LONGEST_PROFILE = {
   displayName: 'Maria-Magdalena Wolfeschlegelsteinhausen de la Cruz y Borbón',
@@ -31,17 +33,26 @@ const scrollToText =
   ({ page }) =>
     page.getByText(text, { exact: true }).evaluate((element) => element.scrollIntoView());
 
-async function goOffline({ page }) {
-  await setOffline(page, true);
-  await page.getByText(/^Offline/).waitFor();
+async function createSuspendedCreator() {
+  const creator = await createCreator({ displayName: 'Noor Haddad' });
+  const note = 'Two brands reported that agreed content was never posted.';
+  await reviewUser(creator, 'suspend', { note });
+  return creator;
+}
+
+/** Serves an account that the Profile screen cannot render. */
+function stubMalformedAccount({ page, user }) {
+  return stubRequests(page, '/me', { ...user, creatorProfile: { socialProfiles: null } });
 }
 
 const creatorForm = { login: createUser, path: '/creator-onboarding' };
 const brandForm = { login: createUser, path: '/brand-onboarding' };
 const creatorProfile = { login: 'creator', path: '/profile' };
+const deletion = { login: 'creator', path: '/delete-account' };
 
 export default [
   { name: 'not-found', path: '/no-such-screen' },
+  { ...creatorProfile, name: 'crash', prepare: stubMalformedAccount },
   { name: 'choose-role', login: createUser, path: '/' },
   { ...creatorForm, name: 'creator-onboarding' },
   { ...creatorForm, name: 'creator-onboarding-errors', steps: pressButton('Submit for review') },
@@ -68,6 +79,7 @@ export default [
     login: () => createResubmittableCreator({ displayName: 'Noor Haddad' }),
     path: '/',
   },
+  { name: 'status-suspended', login: createSuspendedCreator, path: '/' },
   { ...creatorProfile, name: 'profile-creator' },
   { ...creatorProfile, name: 'profile-settings', steps: scrollToText('Appearance') },
   { ...creatorProfile, name: 'profile-offline', steps: goOffline },
@@ -87,4 +99,9 @@ export default [
       await page.getByRole('button', { name: 'Back' }).click();
     },
   },
+  ...createStateScenes({ ...deletion, name: 'delete-account' }, '/me/deletion-preview', {
+    emptyBody: { collaborations: [], totalCount: 0 },
+  }),
+  { ...deletion, name: 'delete-account-confirmation', steps: pressButton('Delete my account') },
+  { ...deletion, name: 'delete-account-suspended', login: createSuspendedCreator },
 ];

@@ -1,5 +1,16 @@
 import { failRequests, setOffline, stallRequests, stubRequests } from '../support';
 
+/** A scene step that cuts the connection once the screen has loaded, and waits for the banner. */
+export async function goOffline({ page, waitUntilIdle }) {
+  await waitUntilIdle();
+  await setOffline(page, true);
+  await page
+    .getByText(/^Offline/)
+    .filter({ visible: true })
+    .first()
+    .waitFor();
+}
+
 /**
  * Returns `scene` followed by its loading, error, offline and empty variants. `apiPath` is the
  * screen's main read; pass `emptyBody: null` for a screen that has no empty state.
@@ -21,13 +32,7 @@ export function createStateScenes(
     name: `${scene.name}-offline`,
     async steps(context) {
       await scene.steps?.(context);
-      await context.waitUntilIdle();
-      await setOffline(context.page, true);
-      await context.page
-        .getByText(/^Offline/)
-        .filter({ visible: true })
-        .first()
-        .waitFor();
+      await goOffline(context);
     },
   };
   const emptyScene = createVariant('empty', ({ page }) => stubRequests(page, apiPath, emptyBody));

@@ -43,7 +43,7 @@ export function getDemoUser(role) {
   return createUser(`${role}@staytale.test`);
 }
 
-/** Has the demo reviewer approve or reject the pending `user`. */
+/** Has the demo reviewer approve, reject or suspend `user`. */
 export async function reviewUser(user, decision, body) {
   const reviewer = await getDemoUser('reviewer');
   await reviewer.request('POST', `/reviews/accounts/${user.id}/${decision}`, body);
