@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 
 import { useApiMutation, usePaginatedQuery } from '../../api';
+import { CAMPAIGN_PATHS } from '../brandCampaigns';
 
-const AFFECTED_PATHS = ['/applicants', '/campaigns', '/collaborations', '/me/campaigns'];
+const AFFECTED_PATHS = [...CAMPAIGN_PATHS, '/collaborations'];
 
 /** Reads every page, since any of the campaigns may be the selected one. */
 export function useApplicantCampaigns() {

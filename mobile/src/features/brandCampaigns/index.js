@@ -1,1 +1,2 @@
+export { CAMPAIGN_PATHS } from './queries';
 export { SlotProgress } from './SlotProgress';

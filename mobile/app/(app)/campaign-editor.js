@@ -1,0 +1,1 @@
+export { CampaignEditorScreen as default } from '../../src/features/campaignEditor/CampaignEditorScreen';

@@ -1,0 +1,42 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+
+import { useEditableRecord } from '../../api';
+import { useAccount } from '../../auth';
+import { QueryState, Skeleton, SkeletonGroup, StackScreen } from '../../components';
+import { radius, spacing } from '../../theme';
+import { CampaignEditor } from './CampaignEditor';
+import { buildDuplicateCampaign, buildNewCampaign } from './campaignValues';
+
+function EditorSkeleton() {
+  return (
+    <SkeletonGroup style={{ gap: spacing.lg }}>
+      <Skeleton height={210} borderRadius={radius.card} />
+      <Skeleton height={340} borderRadius={radius.card} />
+    </SkeletonGroup>
+  );
+}
+
+function StoredCampaignEditor({ id, isDuplicate, brand }) {
+  const query = useEditableRecord('/campaigns/{campaign_id}', { path: { campaign_id: id } });
+  const title = isDuplicate ? 'New campaign' : 'Edit campaign';
+  if (!query.data) {
+    return (
+      <StackScreen title={title}>
+        <QueryState query={query} skeleton={<EditorSkeleton />} />
+      </StackScreen>
+    );
+  }
+  const campaign = isDuplicate ? buildDuplicateCampaign(query.data) : query.data;
+  return <CampaignEditor title={title} campaign={campaign} brand={brand} />;
+}
+
+/** Edits the campaign `id`, a copy of the campaign `duplicateId`, or a blank one. */
+export function CampaignEditorScreen() {
+  const { id, duplicateId } = useLocalSearchParams();
+  const brand = useAccount()?.brand;
+  if (!brand) return <Redirect href="/" />;
+  if (id || duplicateId) {
+    return <StoredCampaignEditor id={id ?? duplicateId} isDuplicate={!id} brand={brand} />;
+  }
+  return <CampaignEditor isBlank title="New campaign" campaign={buildNewCampaign(brand)} brand={brand} />;
+}

@@ -1,0 +1,35 @@
+import { CountryField, DateRangeField, StepperField, TextField } from '../../../components';
+import { getToday, joinDetails } from '../../../lib';
+import { getCampaignLimit } from '../campaignValues';
+
+export function AvailabilityStep({ form: { control }, campaign: { slotsUsed, startDate } }) {
+  const today = getToday();
+  return (
+    <>
+      <TextField
+        control={control}
+        name="destinationCity"
+        label="City"
+        autoCapitalize="words"
+        textContentType="addressCity"
+        enterKeyHint="done"
+        maxLength={getCampaignLimit('destinationCity')}
+      />
+      <CountryField control={control} name="country" />
+      <DateRangeField
+        control={control}
+        hint="Creators propose their own dates inside this window."
+        // A campaign that is under way can keep its first day.
+        minDate={startDate && startDate < today ? startDate : today}
+      />
+      <StepperField
+        control={control}
+        name="slots"
+        label="Slots"
+        hint={joinDetails('How many creators you’ll host', slotsUsed > 0 && `${slotsUsed} filled`)}
+        min={slotsUsed || 1}
+        max={getCampaignLimit('slots', 'maximum')}
+      />
+    </>
+  );
+}
