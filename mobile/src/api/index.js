@@ -8,6 +8,7 @@ export {
   createPathFilter,
   useApiMutation,
   useApiQuery,
+  useCompleteList,
   useInvalidatePaths,
   usePaginatedQuery,
 } from './queries';

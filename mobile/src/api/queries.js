@@ -1,5 +1,5 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { use, useCallback, useMemo } from 'react';
+import { use, useCallback, useEffect, useMemo } from 'react';
 
 import { ApiContext, useApiClient } from './ApiContext';
 
@@ -37,6 +37,16 @@ export function usePaginatedQuery(path, params = {}, options = {}) {
   const { data } = result;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items) ?? [], [data]);
   return { ...result, items };
+}
+
+/** Like usePaginatedQuery, but loads every page. For the options of a picker. */
+export function useCompleteList(path, params, options) {
+  const query = usePaginatedQuery(path, params, options);
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  return query;
 }
 
 /** Returns the query filter for reads whose path template starts with one of `pathPrefixes`. */

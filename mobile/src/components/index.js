@@ -32,6 +32,7 @@ export * from './form/TextField';
 export * from './form/useAppForm';
 export * from './form/useField';
 export * from './form/useLeaveGuard';
+export { getFieldErrorMessage } from './form/validationMessages';
 export * from './layout/Footer';
 export * from './layout/navigateBack';
 export * from './layout/OfflineBanner';

@@ -76,3 +76,10 @@ export function formatRelativeDay(value) {
   const now = new Date();
   return formatDistanceStrict(addDays(now, dayCount), now, { addSuffix: true });
 }
+
+/** Formats when a trip is: "in 3 weeks", "there now" or "2 months ago". */
+export function formatTripTiming({ startDate, endDate }) {
+  const today = getToday();
+  if (startDate > today) return formatRelativeDay(startDate);
+  return endDate < today ? formatRelativeDay(endDate) : 'there now';
+}

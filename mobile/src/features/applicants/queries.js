@@ -1,18 +1,10 @@
-import { useEffect } from 'react';
-
-import { useApiMutation, usePaginatedQuery } from '../../api';
+import { useApiMutation, useCompleteList, usePaginatedQuery } from '../../api';
 import { CAMPAIGN_PATHS } from '../brandCampaigns';
 
 const AFFECTED_PATHS = [...CAMPAIGN_PATHS, '/collaborations'];
 
-/** Reads every page, since any of the campaigns may be the selected one. */
 export function useApplicantCampaigns() {
-  const query = usePaginatedQuery('/applicants/campaigns');
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-  return query;
+  return useCompleteList('/applicants/campaigns');
 }
 
 export function useApplicants(campaignId) {

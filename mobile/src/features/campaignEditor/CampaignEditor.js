@@ -15,7 +15,9 @@ export function CampaignEditor({ title, campaign, brand, isBlank = false }) {
   const isOnline = useIsOnline();
   const form = useCampaignForm(campaign);
   const { step, stepIndex, isSequential, ...navigation } = useStepNavigation(isBlank);
-  const [cover, setCover] = useState(campaign.cover);
+  // Undefined until the cover is changed; null once it is removed.
+  const [editedCover, setEditedCover] = useState(undefined);
+  const cover = editedCover === undefined ? campaign.cover : editedCover;
   const [isPreviewing, setIsPreviewing] = useState(false);
   const mainAction = {
     draft: { label: 'Publish', onPress: form.publish },
@@ -70,7 +72,12 @@ export function CampaignEditor({ title, campaign, brand, isBlank = false }) {
             <Text variant="headline">{step.heading}</Text>
             <Text muted>{step.description}</Text>
           </Column>
-          <step.Fields form={form} campaign={campaign} cover={cover} onCoverChange={setCover} />
+          <step.Fields
+            form={form}
+            campaign={campaign}
+            cover={cover}
+            onCoverChange={setEditedCover}
+          />
         </>
       ) : (
         <CampaignOverview

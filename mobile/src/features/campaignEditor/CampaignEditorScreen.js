@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
-import { useEditableRecord } from '../../api';
+import { useApiQuery } from '../../api';
 import { useAccount } from '../../auth';
 import { QueryState, Skeleton, SkeletonGroup, StackScreen } from '../../components';
 import { radius, spacing } from '../../theme';
@@ -17,7 +17,11 @@ function EditorSkeleton() {
 }
 
 function StoredCampaignEditor({ id, isDuplicate, brand }) {
-  const query = useEditableRecord('/campaigns/{campaign_id}', { path: { campaign_id: id } });
+  const query = useApiQuery(
+    '/campaigns/{campaign_id}',
+    { path: { campaign_id: id } },
+    { staleTime: 0 },
+  );
   const title = isDuplicate ? 'New campaign' : 'Edit campaign';
   if (!query.data) {
     return (
@@ -38,5 +42,7 @@ export function CampaignEditorScreen() {
   if (id || duplicateId) {
     return <StoredCampaignEditor id={id ?? duplicateId} isDuplicate={!id} brand={brand} />;
   }
-  return <CampaignEditor isBlank title="New campaign" campaign={buildNewCampaign(brand)} brand={brand} />;
+  return (
+    <CampaignEditor isBlank title="New campaign" campaign={buildNewCampaign(brand)} brand={brand} />
+  );
 }

@@ -18,7 +18,9 @@ export function useCampaignForm(campaign) {
   const params = { path: { campaign_id: campaign.id } };
   const form = useAppForm({
     schema: campaignSchema,
-    defaultValues: buildCampaignValues(campaign),
+    // A cached campaign opens at once, and its refetch updates the fields that are not edited.
+    values: buildCampaignValues(campaign),
+    resetOptions: { keepDirtyValues: true },
     // Steps are validated before any submit, and their errors must clear while typing.
     mode: 'onChange',
     onSubmit: handleSave,

@@ -1,0 +1,1 @@
+export { TravellersScreen as default } from '../../../src/features/travellers/TravellersScreen';

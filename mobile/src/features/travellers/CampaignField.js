@@ -1,0 +1,54 @@
+import { CampaignCover, Field, Icon, ListGroup, ListRow, useField } from '../../components';
+import { formatCount, formatDateRange, joinDetails, PLATFORMS } from '../../lib';
+
+/** Returns why `traveller` cannot be invited to `campaign`, or null. */
+function getRestriction({ platforms }, { socialProfiles }) {
+  if (socialProfiles.some(({ platform }) => platforms.includes(platform))) return null;
+  return `They aren’t on ${platforms.map((platform) => PLATFORMS[platform].label).join(' or ')}`;
+}
+
+function formatAvailability({ startDate, endDate, slots, slotsUsed }, traveller) {
+  const isOverlapping = startDate <= traveller.endDate && endDate >= traveller.startDate;
+  return joinDetails(
+    isOverlapping ? formatDateRange(startDate, endDate) : 'Outside their dates',
+    `${formatCount(slots - slotsUsed, 'slot')} left`,
+  );
+}
+
+/** Chooses which of `campaigns` to invite `traveller` to. */
+export function CampaignField({ control, name, campaigns, traveller }) {
+  const { value, onChange, error, frameRef } = useField({ control, name });
+  return (
+    <Field ref={frameRef} label="Campaign" error={error}>
+      <ListGroup>
+        {campaigns.map((campaign) => {
+          const restriction = getRestriction(campaign, traveller);
+          const isSelected = campaign.id === value;
+          return (
+            <ListRow
+              key={campaign.id}
+              role="radio"
+              aria-checked={isSelected}
+              disabled={Boolean(restriction)}
+              leading={
+                <CampaignCover cover={campaign.cover} services={campaign.services} size={48} />
+              }
+              title={campaign.title}
+              subtitle={restriction ?? formatAvailability(campaign, traveller)}
+              trailing={
+                restriction ? null : (
+                  <Icon
+                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+                    size={24}
+                    color={isSelected ? 'accentText' : 'outline'}
+                  />
+                )
+              }
+              onPress={() => onChange(campaign.id)}
+            />
+          );
+        })}
+      </ListGroup>
+    </Field>
+  );
+}

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import { z } from 'zod';
+
+import { getLimit, getSchema, useApiMutation, useCompleteList } from '../../api';
+import {
+  Button,
+  EmptyState,
+  QueryState,
+  Sheet,
+  SkeletonList,
+  TextField,
+  useAppForm,
+  useToast,
+} from '../../components';
+import { getToday } from '../../lib';
+import { CampaignField } from './CampaignField';
+
+const requestSchema = z.object({
+  campaignId: z.string('Choose a campaign.'),
+  message: getSchema('CollaborationRequestInput').shape.message,
+});
+
+/** Invites `traveller` to an open campaign, then calls `onSent(collaboration)`. */
+export function RequestSheet({ visible, traveller, onSent, onClose }) {
+  const toast = useToast();
+  const { id: creatorId, displayName } = traveller.creator;
+  const query = useCompleteList('/me/campaigns', { query: { state: 'open' } });
+  const campaigns = query.items.filter(({ endDate }) => endDate >= getToday());
+  const sendRequest = useApiMutation('post', '/campaigns/{campaign_id}/requests', {
+    invalidates: ['/collaborations', '/me/campaigns'],
+  });
+  const form = useAppForm({
+    schema: requestSchema,
+    defaultValues: { campaignId: null, message: '' },
+    confirmLeave: false,
+    async onSubmit({ campaignId, message }) {
+      const collaboration = await sendRequest.mutateAsync({
+        params: { path: { campaign_id: campaignId } },
+        body: { creatorId, message },
+      });
+      toast.success(`Request sent to ${displayName}`);
+      form.reset();
+      onSent(collaboration);
+    },
+  });
+
+  return (
+    <Sheet
+      visible={visible}
+      title={`Invite ${displayName}`}
+      footer={
+        campaigns.length > 0 && (
+          <Button
+            requiresConnection
+            label="Send request"
+            loading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        )
+      }
+      onClose={onClose}
+    >
+      <QueryState query={query} skeleton={<SkeletonList count={3} imageSize={48} />}>
+        {() =>
+          campaigns.length > 0 ? (
+            <>
+              <CampaignField
+                control={form.control}
+                name="campaignId"
+                campaigns={campaigns}
+                traveller={traveller}
+              />
+              <TextField
+                multiline
+                optional
+                control={form.control}
+                name="message"
+                label="Message"
+                placeholder="Say what you like about their work, and why it suits you."
+                maxLength={getLimit('CollaborationRequestInput', 'message')}
+              />
+            </>
+          ) : (
+            <EmptyState
+              icon="bullhorn-outline"
+              title="Publish a campaign first"
+              message="A request invites a creator to one of your open campaigns."
+              actionLabel="Create a campaign"
+              onAction={() => router.push('/campaign-editor')}
+            />
+          )
+        }
+      </QueryState>
+    </Sheet>
+  );
+}

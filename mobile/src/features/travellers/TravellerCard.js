@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
+
+import { Button, Card, Column, Icon, Row, SocialStats, StatusChip, Text } from '../../components';
+import { formatDateRange, formatPlace, formatTripTiming, joinDetails } from '../../lib';
+import { CreatorHeader, formatCompletedCount } from '../creators';
+
+const MATCH_REASONS = {
+  same_city: { label: 'In your city', tone: 'success' },
+  nearby: { label: 'Within 50 km', tone: 'success' },
+  same_country: { label: 'In your country', tone: 'info' },
+  same_city_name: { label: 'Same name, other country', tone: 'neutral' },
+};
+
+/** `sentRequestId` is the collaboration that this creator was just invited to, if any. */
+export function TravellerCard({ traveller, sentRequestId, onRequest }) {
+  const { creator, city, country, startDate, endDate, notes } = traveller;
+  return (
+    <Card role="group" aria-label={creator.displayName}>
+      <CreatorHeader creator={creator} details={formatCompletedCount(traveller.completedCount)} />
+      <Row align="flex-start">
+        <Icon name="map-marker-outline" size={22} color="onSurfaceVariant" />
+        <Column flex={1}>
+          <Row wrap justify="space-between" style={styles.destination}>
+            <Text variant="bodyStrong">{formatPlace(city, country)}</Text>
+            <StatusChip {...MATCH_REASONS[traveller.matchReason]} />
+          </Row>
+          <Text variant="caption" muted>
+            {joinDetails(formatDateRange(startDate, endDate), formatTripTiming(traveller))}
+          </Text>
+        </Column>
+      </Row>
+      {notes ? <Text>{notes}</Text> : null}
+      <SocialStats profiles={traveller.socialProfiles} />
+      <Row wrap align="flex-start">
+        {sentRequestId && (
+          <Button
+            variant="secondary"
+            label="View request"
+            onPress={() => router.push(`/collaboration/${sentRequestId}`)}
+            style={styles.action}
+          />
+        )}
+        <Button
+          requiresConnection
+          variant={sentRequestId ? 'secondary' : 'primary'}
+          label={sentRequestId ? 'Send another' : 'Send request'}
+          onPress={onRequest}
+          style={styles.action}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ destination: { rowGap: 0 }, action: { flexGrow: 1 } });
