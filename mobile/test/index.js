@@ -1,3 +1,4 @@
+export * from './brandFactories';
 export * from './factories';
 export { createFakeAdapters, createFakePushGateway } from './fakeAdapters';
 export { API_URL, createErrorResponse, installFakeApi } from './fakeApi';

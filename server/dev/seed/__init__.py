@@ -4,6 +4,7 @@ from dev.seed.brands import seed_brands
 from dev.seed.collaborations import seed_collaborations
 from dev.seed.conversations import seed_conversations
 from dev.seed.creators import seed_creators
+from dev.seed.saved import seed_saved_items
 from dev.seed.users import seed_reviewer
 from staytale.core.database import db
 
@@ -12,6 +13,7 @@ STEPS = (
     seed_reviewer,
     seed_creators,
     seed_brands,
+    seed_saved_items,
     seed_collaborations,
     seed_conversations,
 )

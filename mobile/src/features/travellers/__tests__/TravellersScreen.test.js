@@ -1,0 +1,106 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createBrandAccount,
+  createErrorResponse,
+  createOwnCampaign,
+  createPage,
+  createTraveller,
+  renderScreen,
+} from '../../../../test';
+import { addDaysToDate, getToday } from '../../../lib';
+import { TravellersScreen } from '../TravellersScreen';
+
+const REQUEST_ROUTE = 'POST /campaigns/campaign-1/requests';
+
+function renderTravellers(api) {
+  return renderScreen(<TravellersScreen />, {
+    account: createBrandAccount(),
+    api: {
+      'GET /travellers': ({ query }) => createPage(query.platforms ? [] : [createTraveller()]),
+      'GET /me/campaigns': createPage([
+        createOwnCampaign(),
+        createOwnCampaign({ id: 'campaign-2', title: 'Catamaran day', platforms: ['youtube'] }),
+      ]),
+      [REQUEST_ROUTE]: { id: 'collaboration-1' },
+      ...api,
+    },
+  });
+}
+
+const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const pressSend = () =>
+  fireEvent.press(screen.getAllByRole('button', { name: 'Send request' }).at(-1));
+
+async function fillRequest() {
+  await pressButton('Send request');
+  fireEvent.press(await screen.findByRole('radio', { name: /Caldera suite/ }));
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Come and stay.');
+}
+
+it.each([
+  ['same_city', 'In your city'],
+  ['nearby', 'Within 50 km'],
+  ['same_country', 'In your country'],
+  ['same_city_name', 'Same name, other country'],
+])('explains the match reason %s', async (matchReason, expectedText) => {
+  await renderTravellers({ 'GET /travellers': createPage([createTraveller({ matchReason })]) });
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+it('clears a platform filter that matches no one', async () => {
+  await renderTravellers();
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'YouTube' }));
+  await pressButton('Clear filters');
+  expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
+});
+
+it('filters by a date preset', async () => {
+  const { api } = await renderTravellers();
+  await pressButton('Any dates');
+  await pressButton('Next 30 days');
+  const expectedQuery = { startDate: getToday(), endDate: addDaysToDate(getToday(), 30) };
+  await waitFor(() =>
+    expect(api.getRequests('GET /travellers').at(-1).query).toEqual(expectedQuery),
+  );
+});
+
+it('sends a request with the chosen campaign and message', async () => {
+  const { api } = await renderTravellers();
+  await fillRequest();
+  pressSend();
+  expect(await screen.findByRole('button', { name: 'View request' })).toBeOnTheScreen();
+  expect(api.getRequests(REQUEST_ROUTE)[0].body).toEqual({
+    creatorId: 'creator-1',
+    message: 'Come and stay.',
+  });
+});
+
+it('requires a campaign', async () => {
+  await renderTravellers();
+  await pressButton('Send request');
+  await screen.findByRole('radio', { name: /Caldera suite/ });
+  pressSend();
+  expect(await screen.findByText('Choose a campaign.')).toBeOnTheScreen();
+});
+
+it('disables a campaign on a platform that the creator lacks', async () => {
+  await renderTravellers();
+  await pressButton('Send request');
+  expect(await screen.findByRole('radio', { name: /They aren’t on YouTube/ })).toBeDisabled();
+});
+
+it('keeps the message after a 409', async () => {
+  const message = 'You already have a collaboration on this campaign.';
+  await renderTravellers({ [REQUEST_ROUTE]: createErrorResponse(409, { message }) });
+  await fillRequest();
+  pressSend();
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Come and stay.');
+});
+
+it('asks a brand without an open campaign to publish one', async () => {
+  await renderTravellers({ 'GET /me/campaigns': createPage() });
+  await pressButton('Send request');
+  expect(await screen.findByText('Publish a campaign first')).toBeOnTheScreen();
+});
