@@ -72,6 +72,8 @@ function MountedSheet({ isOpen, onClose, initialFocusRef, ...contentProps }) {
         animatedIndex={animatedIndex}
         animationConfigs={ANIMATION}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         enableContentPanningGesture={false}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}

@@ -11,7 +11,7 @@ import {
   useAppForm,
   useToast,
 } from '../../../components';
-import { formatDateRange, formatDeliverable, getToday } from '../../../lib';
+import { formatDateRange, formatDeliverable, getToday, joinDetails } from '../../../lib';
 import { DISCOVERY_PATHS } from '../cache';
 import { getAllowedDates, getProposedDates } from './applicationDates';
 
@@ -40,7 +40,7 @@ export function ApplySheet({ campaign, visible, onClose }) {
       application.mutateAsync({ params: { path: { campaign_id: campaign.id } }, body }),
   });
 
-  const windowHint = `Choose dates within ${formatDateRange(allowedDates.minDate, allowedDates.maxDate)}.`;
+  const windowHint = `Available ${formatDateRange(allowedDates.minDate, allowedDates.maxDate)}`;
   const footer = (
     <Button
       requiresConnection
@@ -69,7 +69,7 @@ export function ApplySheet({ campaign, visible, onClose }) {
         endName="proposedEnd"
         label="Your dates"
         hint={
-          matchingTrip ? `Suggested from your ${matchingTrip.city} trip. ${windowHint}` : windowHint
+          matchingTrip ? joinDetails(`From your ${matchingTrip.city} trip`, windowHint) : windowHint
         }
         {...allowedDates}
       />

@@ -1,0 +1,56 @@
+import { screen, userEvent } from '@testing-library/react-native';
+
+import { createErrorResponse, createPage, getLocation, renderScreen } from '../../../../test';
+import { createBrandDetail, createCampaignCard } from '../../../../test/campaignFactories';
+import { BrandScreen } from '../brand/BrandScreen';
+
+const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
+
+function renderBrand(handlers) {
+  return renderScreen(<BrandScreen />, {
+    params: { id: 'brand-1' },
+    api: {
+      'GET /brands/brand-1': createBrandDetail(),
+      'GET /brands/brand-1/campaigns': createPage([createCampaignCard()]),
+      'PUT /saved/brands/brand-1': null,
+      ...handlers,
+    },
+  });
+}
+
+it('shows the profile and its open campaigns', async () => {
+  await renderBrand();
+  expect(await screen.findByText('Caldera suite')).toBeOnTheScreen();
+  expect(screen.getByText('Hotel · Oia, Greece')).toBeOnTheScreen();
+});
+
+it('saves the brand', async () => {
+  await renderBrand();
+  await pressControl('checkbox', 'Save Kyma Caves');
+  await screen.findByText('Added to Saved');
+  expect(screen.getByRole('checkbox', { name: 'Save Kyma Caves' })).toBeChecked();
+});
+
+it('starts a conversation', async () => {
+  await renderBrand();
+  await pressControl('button', 'Message');
+  expect(getLocation()).toMatchObject({
+    pathname: '/conversation/start',
+    params: { brandId: 'brand-1' },
+  });
+});
+
+it.each([
+  ['Report brand', '/report', { targetType: 'brand', targetId: 'brand-1' }],
+  ['Block brand', '/block', { userId: 'brand-owner-1', name: 'Kyma Caves' }],
+])('opens %s', async (action, pathname, params) => {
+  await renderBrand();
+  await pressControl('button', 'More options');
+  await pressControl('button', action);
+  expect(getLocation()).toMatchObject({ pathname, params });
+});
+
+it('says that a hidden brand is not available', async () => {
+  await renderBrand({ 'GET /brands/brand-1': createErrorResponse(404) });
+  expect(await screen.findByText('Not available')).toBeOnTheScreen();
+});
