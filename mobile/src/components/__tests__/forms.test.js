@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import * as z from 'zod';
 
 import { createLocalFile, getLocation, renderScreen } from '../../../test';
@@ -28,11 +28,7 @@ function TestForm({ onSubmit = jest.fn(), field: ExtraField, fieldProps }) {
   );
 }
 
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
-
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 /** Renders a form with `field`. Returns `submitForm`, which resolves with the submitted values. */

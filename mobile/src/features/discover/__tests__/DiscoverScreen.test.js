@@ -190,11 +190,14 @@ describe('filters', () => {
 
 describe('saving', () => {
   it('shows the campaign as saved before the server answers', async () => {
-    await renderDiscover({ 'PUT /saved/campaigns/campaign-1': () => new Promise(() => {}) });
+    let resolveRequest;
+    const response = new Promise((resolve) => (resolveRequest = resolve));
+    await renderDiscover({ 'PUT /saved/campaigns/campaign-1': () => response });
     await pressControl('checkbox', 'Save Caldera suite');
     expect(
       await screen.findByRole('checkbox', { name: 'Save Caldera suite', checked: true }),
     ).toBeOnTheScreen();
+    await act(async () => resolveRequest(null));
   });
 
   it('rolls back when the server refuses', async () => {
