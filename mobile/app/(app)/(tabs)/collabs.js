@@ -1,0 +1,1 @@
+export { CollabsScreen as default } from '../../../src/features/collaborations/list/CollabsScreen';

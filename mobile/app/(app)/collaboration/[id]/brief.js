@@ -1,0 +1,1 @@
+export { BriefEditorScreen as default } from '../../../../src/features/collaborations/briefs/BriefEditorScreen';

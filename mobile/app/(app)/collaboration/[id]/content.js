@@ -1,0 +1,1 @@
+export { ContentScreen as default } from '../../../../src/features/collaborations/content/ContentScreen';

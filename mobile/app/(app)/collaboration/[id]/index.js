@@ -1,0 +1,1 @@
+export { CollaborationScreen as default } from '../../../../src/features/collaborations/detail/CollaborationScreen';

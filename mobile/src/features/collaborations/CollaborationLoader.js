@@ -1,0 +1,38 @@
+import { Card, Column, QueryState, Row, Skeleton, SkeletonGroup, StackScreen } from '../../components';
+import { radius } from '../../theme';
+import { useRouteCollaboration } from './queries';
+
+function CollaborationSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Row gap="md">
+        <Skeleton width={64} height={64} borderRadius={radius.control} />
+        <Column flex={1} gap="sm">
+          <Skeleton width="75%" height={18} />
+          <Skeleton width="50%" />
+        </Column>
+      </Row>
+      {[36, 96, 64].map((height) => (
+        <Card key={height}>
+          <Skeleton width="40%" height={18} />
+          <Skeleton height={height} />
+          <Skeleton width="65%" />
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+/**
+ * Loads the route's collaboration. `children(collaboration, refetch)` returns the whole screen;
+ * until then, a screen named `title` shows the loading, error or offline state.
+ */
+export function CollaborationLoader({ title, children }) {
+  const query = useRouteCollaboration();
+  if (query.data) return children(query.data, query.refetch);
+  return (
+    <StackScreen title={title}>
+      <QueryState query={query} skeleton={<CollaborationSkeleton />} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { View } from 'react-native';
+
+import { Icon, ListGroup, ListRow, StatusChip, Text, Touchable, useOpenLink } from '../../../components';
+import { formatDeliverable, PLATFORMS } from '../../../lib';
+import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../../theme';
+
+function PostLinks({ links }) {
+  const styles = useStyles();
+  const openLink = useOpenLink();
+  if (links.length === 0) return null;
+  return (
+    <View style={styles.links}>
+      {links.map(({ url }) => (
+        <Touchable key={url} role="link" style={styles.link} onPress={() => openLink(url)}>
+          <Text variant="bodySmall" numberOfLines={1} ellipsizeMode="middle" style={styles.url}>
+            {url.replace(/^https:\/\/(www\.)?|\/$/g, '')}
+          </Text>
+          <Icon name="open-in-new" size={18} color="accentText" />
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+function LinkCountChip({ linkCount, expectedCount }) {
+  if (linkCount === 0) return <StatusChip label="No link yet" />;
+  if (linkCount === expectedCount) return <StatusChip label="Linked" icon="check" tone="success" />;
+  return <StatusChip label={`${linkCount} of ${expectedCount}`} tone="warning" />;
+}
+
+/** Each deliverable with the links that the server matched to it, then any other links. */
+export function ContentLinks({ deliverables, postLinks }) {
+  const listLinks = (index) => postLinks.filter((link) => link.deliverableIndex === index);
+  const otherLinks = listLinks(null);
+  return (
+    <ListGroup>
+      {deliverables.map((deliverable, index) => (
+        <View key={index}>
+          <ListRow
+            leading={<Icon name={PLATFORMS[deliverable.platform].icon} size={22} />}
+            title={formatDeliverable(deliverable)}
+            subtitle={PLATFORMS[deliverable.platform].label}
+            trailing={
+              <LinkCountChip linkCount={listLinks(index).length} expectedCount={deliverable.count} />
+            }
+          />
+          <PostLinks links={listLinks(index)} />
+        </View>
+      ))}
+      {otherLinks.length > 0 && (
+        <View>
+          <ListRow leading={<Icon name="link-variant" size={22} />} title="Other posts" />
+          <PostLinks links={otherLinks} />
+        </View>
+      )}
+    </ListGroup>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  links: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.surfaceVariant,
+  },
+  url: { flex: 1 },
+}));

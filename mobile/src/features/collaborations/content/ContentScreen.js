@@ -1,0 +1,120 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { getLimit, getSchema } from '../../../api';
+import { Button, Column, IconButton, navigateBack, Section, StackScreen, Text, TextField, useAppForm, useToast } from '../../../components';
+import { PLATFORMS } from '../../../lib';
+import { CollaborationLoader } from '../CollaborationLoader';
+import { useCollaborationAction } from '../queries';
+import { getUnavailableReason } from '../status';
+import { ContentLinks } from './ContentLinks';
+
+const TITLE = 'Post links';
+const SCHEMA = getSchema('PostedContentInput');
+const MAX_URL_COUNT = getLimit('PostedContentInput', 'postUrls', 'maxItems');
+
+/** Drops blank rows, and takes the URLs out of shared text such as "Watch this https://…". */
+function extractUrls(rows) {
+  const urls = rows.flatMap((row) => row.match(/https?:\/\/\S+/g) ?? row.trim()).filter(Boolean);
+  return urls.length > 0 ? urls : [''];
+}
+
+function ContentForm({ collaboration }) {
+  const { id, terms, postLinks, allowedActions } = collaboration;
+  const toast = useToast();
+  const posting = useCollaborationAction(id, 'post-content');
+  const form = useAppForm({
+    schema: SCHEMA,
+    defaultValues: { postUrls: [...postLinks.map((link) => link.url), ''].slice(0, MAX_URL_COUNT) },
+    async onSubmit(values) {
+      await posting.send(values);
+      toast.success('Links sent');
+      navigateBack();
+    },
+  });
+  const rows = useWatch({ control: form.control, name: 'postUrls' });
+  const platformNames = terms.platforms.map((platform) => PLATFORMS[platform].label).join(' or ');
+
+  function setRows(nextRows) {
+    form.clearErrors();
+    form.setValue('postUrls', nextRows, { shouldDirty: true });
+  }
+
+  // The rows change first, so that the index of each field error names a visible row.
+  function handleSubmit() {
+    setRows(extractUrls(rows));
+    form.submit();
+  }
+
+  return (
+    <StackScreen
+      title={TITLE}
+      footer={
+        <Button
+          label="Send links"
+          loading={form.isSubmitting}
+          disabledReason={
+            allowedActions.includes('post_content') ? undefined : getUnavailableReason(collaboration)
+          }
+          requiresConnection
+          onPress={handleSubmit}
+        />
+      }
+    >
+      <Text muted>
+        Paste the link to each live post on {platformNames}. One is enough for now, and you can add
+        the rest later.
+      </Text>
+      <Column gap="md">
+        {rows.map((_, index) => (
+          <TextField
+            key={index}
+            control={form.control}
+            name={`postUrls.${index}`}
+            label={`Link ${index + 1}`}
+            icon="link-variant"
+            placeholder="Paste a link"
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            enterKeyHint="done"
+            trailing={
+              rows.length > 1 && (
+                <IconButton
+                  icon="minus-circle-outline"
+                  label={`Remove link ${index + 1}`}
+                  variant="plain"
+                  color="onSurfaceVariant"
+                  size={20}
+                  onPress={() => setRows(rows.filter((__, rowIndex) => rowIndex !== index))}
+                />
+              )
+            }
+          />
+        ))}
+        {rows.length < MAX_URL_COUNT && (
+          <Button
+            variant="link"
+            icon="plus"
+            label="Add another link"
+            onPress={() => setRows([...rows, ''])}
+            style={styles.add}
+          />
+        )}
+      </Column>
+      <Section title="What you agreed">
+        <ContentLinks deliverables={terms.deliverables} postLinks={postLinks} />
+      </Section>
+    </StackScreen>
+  );
+}
+
+export function ContentScreen() {
+  return (
+    <CollaborationLoader title={TITLE}>
+      {(collaboration) => <ContentForm collaboration={collaboration} />}
+    </CollaborationLoader>
+  );
+}
+
+const styles = StyleSheet.create({ add: { alignSelf: 'flex-start' } });

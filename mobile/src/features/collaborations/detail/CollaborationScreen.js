@@ -1,0 +1,117 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { useAccount } from '../../../auth';
+import { ActionMenu, Button, CampaignTerms, Column, Divider, Section, StackScreen } from '../../../components';
+import { CollaborationLoader } from '../CollaborationLoader';
+import { ContentLinks } from '../content/ContentLinks';
+import { getOtherParty } from '../parties';
+import { ActionButtons } from './ActionButtons';
+import { BriefAndPlan } from './BriefAndPlan';
+import { CancelSheet } from './CancelSheet';
+import { CollaborationHeader } from './CollaborationHeader';
+import { ProposalCard } from './ProposalCard';
+import { StatusCard } from './StatusCard';
+import { Timeline } from './Timeline';
+import { useActions } from './useActions';
+
+const TITLE = 'Collaboration';
+const FOOTER_ACTION_COUNT = 2;
+
+function openChat(collaborationId, otherParty) {
+  const params = { collaborationId, [`${otherParty.role}Id`]: otherParty.id };
+  router.push({ pathname: '/conversation/start', params });
+}
+
+function listPartyMenuItems({ role, id, isDeleted }) {
+  if (isDeleted) return [];
+  return [
+    {
+      label: `View ${role}`,
+      icon: role === 'brand' ? 'storefront-outline' : 'account-outline',
+      onPress: () => router.push(`/${role}/${id}`),
+    },
+    {
+      label: `Report ${role}`,
+      icon: 'flag-outline',
+      onPress: () => router.push({ pathname: '/report', params: { targetType: role, targetId: id } }),
+    },
+  ];
+}
+
+function CollaborationDetail({ collaboration, onRefresh }) {
+  const { id, state, turn, terms, allowedActions, briefVersions, postLinks } = collaboration;
+  const { role } = useAccount();
+  const otherParty = getOtherParty(collaboration, role);
+  const actions = useActions(collaboration, otherParty.name);
+  const [isCancelling, setIsCancelling] = useState(false);
+  const hasBrief = briefVersions.length > 0;
+
+  const menuItems = [
+    ...actions.slice(FOOTER_ACTION_COUNT).map((action) => ({ ...action, requiresConnection: true })),
+    ...listPartyMenuItems(otherParty),
+    allowedActions.includes('cancel') && {
+      label: 'Cancel collaboration',
+      icon: 'close-circle-outline',
+      destructive: true,
+      requiresConnection: true,
+      onPress: () => setIsCancelling(true),
+    },
+  ].filter(Boolean);
+  const footer = actions.length > 0 && (
+    <ActionButtons
+      actions={actions.slice(0, FOOTER_ACTION_COUNT)}
+      isOwnTurn={turn === role}
+      acceptRestriction={collaboration.acceptRestriction}
+    />
+  );
+
+  return (
+    <StackScreen
+      title={TITLE}
+      actions={menuItems.length > 0 && <ActionMenu title={otherParty.name} actions={menuItems} />}
+      footer={footer}
+      onRefresh={onRefresh}
+    >
+      <Column gap="md">
+        <CollaborationHeader collaboration={collaboration} otherName={otherParty.name} />
+        <StatusCard collaboration={collaboration} role={role} />
+        {!hasBrief && <ProposalCard collaboration={collaboration} />}
+      </Column>
+      {(state === 'approved' || postLinks.length > 0) && (
+        <Section title="Content">
+          <ContentLinks deliverables={terms.deliverables} postLinks={postLinks} />
+        </Section>
+      )}
+      {hasBrief && <BriefAndPlan collaboration={collaboration} />}
+      {!otherParty.isDeleted && (
+        <Button
+          label="Open chat"
+          icon="chat-outline"
+          variant="secondary"
+          onPress={() => openChat(id, otherParty)}
+        />
+      )}
+      <CampaignTerms terms={terms} audience={role === 'creator' ? 'creator' : 'other'} />
+      <Divider />
+      <Timeline collaboration={collaboration} role={role} />
+      {hasBrief && <ProposalCard collaboration={collaboration} />}
+      <CancelSheet
+        collaborationId={id}
+        otherName={otherParty.name}
+        visible={isCancelling}
+        onClose={() => setIsCancelling(false)}
+      />
+    </StackScreen>
+  );
+}
+
+export function CollaborationScreen() {
+  return (
+    <CollaborationLoader title={TITLE}>
+      {(collaboration, refetch) => (
+        <CollaborationDetail collaboration={collaboration} onRefresh={refetch} />
+      )}
+    </CollaborationLoader>
+  );
+}
