@@ -45,6 +45,7 @@ export { useConfirm } from './overlays/ConfirmDialog';
 export * from './overlays/OverlayProvider';
 export * from './overlays/Sheet';
 export { useToast } from './overlays/Toast';
+export * from './overlays/useOpenLink';
 export * from './overlays/useSettingsPrompt';
 export * from './people/Avatar';
 export * from './people/SocialStats';

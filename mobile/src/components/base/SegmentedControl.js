@@ -4,7 +4,10 @@ import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** `options` are `{ value, label, count? }`. Scrolls sideways when the labels do not fit. */
+/**
+ * `options` are `{ value, label, count?, needsAttention? }`; the last adds a dot. Scrolls sideways
+ * when the labels do not fit.
+ */
 export function SegmentedControl({ options, value, onChange, label, style }) {
   const styles = useStyles();
   return (
@@ -24,6 +27,7 @@ export function SegmentedControl({ options, value, onChange, label, style }) {
                 role="tab"
                 aria-selected={isSelected}
                 aria-label={option.count ? `${option.label}, ${option.count}` : option.label}
+                accessibilityHint={option.needsAttention ? 'Needs your attention' : undefined}
                 onPress={() => onChange(option.value)}
                 style={styles.target}
               >
@@ -36,6 +40,7 @@ export function SegmentedControl({ options, value, onChange, label, style }) {
                       {option.count}
                     </Text>
                   )}
+                  {option.needsAttention && !isSelected && <View style={styles.dot} />}
                 </View>
               </Touchable>
             );
@@ -65,4 +70,13 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.control - 3,
   },
   selected: { backgroundColor: colors.onSurface },
+  dot: {
+    position: 'absolute',
+    top: 5,
+    right: 3,
+    width: 6,
+    height: 6,
+    borderRadius: radius.full,
+    backgroundColor: colors.accent,
+  },
 }));

@@ -1,4 +1,12 @@
-import { Card, Column, QueryState, Row, Skeleton, SkeletonGroup, StackScreen } from '../../components';
+import {
+  Card,
+  Column,
+  QueryState,
+  Row,
+  Skeleton,
+  SkeletonGroup,
+  StackScreen,
+} from '../../components';
 import { radius } from '../../theme';
 import { useRouteCollaboration } from './queries';
 

@@ -5,24 +5,45 @@ import { formatPartyName, getPartyByUserId } from './parties';
 /** The next step by state and turn: `own` for the side that acts, `other` for the side that waits. */
 const NEXT_STEPS = {
   applied: {
-    brand: { own: 'Accept or decline this application.', other: 'We’ll tell you when they decide.' },
+    brand: {
+      own: 'Accept or decline this application.',
+      other: 'We’ll tell you when they decide.',
+    },
   },
   requested: {
-    creator: { own: 'Read the offer, then accept or decline.', other: 'We’ll tell you when they decide.' },
+    creator: {
+      own: 'Read the offer, then accept or decline.',
+      other: 'We’ll tell you when they decide.',
+    },
   },
   accepted: {
     brand: { own: 'Send a brief with a deadline.', other: 'They’ll send you a brief next.' },
   },
   briefed: {
-    creator: { own: 'Reply with your dates and content plan.', other: 'They’ll reply with dates and a content plan.' },
-    brand: { own: 'Approve the plan, or ask for changes.', other: 'They’re reviewing your content plan.' },
+    creator: {
+      own: 'Reply with your dates and content plan.',
+      other: 'They’ll reply with dates and a content plan.',
+    },
+    brand: {
+      own: 'Approve the plan, or ask for changes.',
+      other: 'They’re reviewing your content plan.',
+    },
   },
   in_revision: {
-    creator: { own: 'Send a reply that covers their request.', other: 'They have your change request.' },
-    brand: { own: 'Revise the brief to answer their request.', other: 'They have your change request.' },
+    creator: {
+      own: 'Send a reply that covers their request.',
+      other: 'They have your change request.',
+    },
+    brand: {
+      own: 'Revise the brief to answer their request.',
+      other: 'They have your change request.',
+    },
   },
   approved: {
-    creator: { own: 'Post your content, then add the links.', other: 'They’ll add links once the content is live.' },
+    creator: {
+      own: 'Post your content, then add the links.',
+      other: 'They’ll add links once the content is live.',
+    },
   },
   content_posted: {
     brand: { own: 'Open the links, then mark it complete.', other: 'They’re checking your links.' },

@@ -1,6 +1,16 @@
 import { StyleSheet } from 'react-native';
 
-import { AdLabelNotice, Column, Divider, Guideline, Hashtags, Icon, Row, StatusChip, Text } from '../../../components';
+import {
+  AdLabelNotice,
+  Column,
+  Divider,
+  Guideline,
+  Hashtags,
+  Icon,
+  Row,
+  StatusChip,
+  Text,
+} from '../../../components';
 import { formatDate, formatHashtags, joinDetails } from '../../../lib';
 import { useTheme } from '../../../theme';
 import { compareItems } from './history';

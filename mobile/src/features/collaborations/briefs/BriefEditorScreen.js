@@ -1,5 +1,12 @@
 import { getLimit, getSchema } from '../../../api';
-import { AdLabelNotice, DateField, HashtagsField, StringListField, Text, TextField } from '../../../components';
+import {
+  AdLabelNotice,
+  DateField,
+  HashtagsField,
+  StringListField,
+  Text,
+  TextField,
+} from '../../../components';
 import { formatDateRange, getToday } from '../../../lib';
 import { CollaborationLoader } from '../CollaborationLoader';
 import { EntryCard } from './EntryCard';

@@ -13,7 +13,8 @@ const SCHEMA = getSchema('BriefReplyInput');
 
 function getPlanHint({ deliverables }) {
   const descriptions = deliverables.map(
-    (deliverable) => `${formatDeliverable(deliverable)} on ${PLATFORMS[deliverable.platform].label}`,
+    (deliverable) =>
+      `${formatDeliverable(deliverable)} on ${PLATFORMS[deliverable.platform].label}`,
   );
   return `Cover ${descriptions.join(', ')}.`;
 }
@@ -34,7 +35,12 @@ function ReplyForm({ collaboration }) {
   });
 
   return (
-    <EntryFormScreen collaboration={collaboration} form={form} title={TITLE} submitLabel="Send reply">
+    <EntryFormScreen
+      collaboration={collaboration}
+      form={form}
+      title={TITLE}
+      submitLabel="Send reply"
+    >
       {latestEntry?.kind === 'change_request' && (
         <EntryCard collaboration={collaboration} entry={latestEntry} />
       )}

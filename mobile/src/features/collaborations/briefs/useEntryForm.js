@@ -8,7 +8,10 @@ import { getLatestEntryId, listEntriesAfter } from './history';
  * The form of a new history entry. It names the latest entry that the author has seen, so the
  * server refuses it after a newer one. The values stay until the author has read `unseenEntries`.
  */
-export function useEntryForm(collaboration, { action, actionPath, successMessage, ...formOptions }) {
+export function useEntryForm(
+  collaboration,
+  { action, actionPath, successMessage, ...formOptions },
+) {
   const toast = useToast();
   const entries = collaboration.briefVersions;
   const [seenEntryId, setSeenEntryId] = useState(getLatestEntryId(entries));

@@ -1,6 +1,14 @@
 import { View } from 'react-native';
 
-import { Icon, ListGroup, ListRow, StatusChip, Text, Touchable, useOpenLink } from '../../../components';
+import {
+  Icon,
+  ListGroup,
+  ListRow,
+  StatusChip,
+  Text,
+  Touchable,
+  useOpenLink,
+} from '../../../components';
 import { formatDeliverable, PLATFORMS } from '../../../lib';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../../theme';
 
@@ -41,7 +49,10 @@ export function ContentLinks({ deliverables, postLinks }) {
             title={formatDeliverable(deliverable)}
             subtitle={PLATFORMS[deliverable.platform].label}
             trailing={
-              <LinkCountChip linkCount={listLinks(index).length} expectedCount={deliverable.count} />
+              <LinkCountChip
+                linkCount={listLinks(index).length}
+                expectedCount={deliverable.count}
+              />
             }
           />
           <PostLinks links={listLinks(index)} />

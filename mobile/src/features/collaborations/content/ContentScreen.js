@@ -2,7 +2,18 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { getLimit, getSchema } from '../../../api';
-import { Button, Column, IconButton, navigateBack, Section, StackScreen, Text, TextField, useAppForm, useToast } from '../../../components';
+import {
+  Button,
+  Column,
+  IconButton,
+  navigateBack,
+  Section,
+  StackScreen,
+  Text,
+  TextField,
+  useAppForm,
+  useToast,
+} from '../../../components';
 import { PLATFORMS } from '../../../lib';
 import { CollaborationLoader } from '../CollaborationLoader';
 import { useCollaborationAction } from '../queries';
@@ -54,7 +65,9 @@ function ContentForm({ collaboration }) {
           label="Send links"
           loading={form.isSubmitting}
           disabledReason={
-            allowedActions.includes('post_content') ? undefined : getUnavailableReason(collaboration)
+            allowedActions.includes('post_content')
+              ? undefined
+              : getUnavailableReason(collaboration)
           }
           requiresConnection
           onPress={handleSubmit}

@@ -14,7 +14,9 @@ export function ActionButtons({ actions, isOwnTurn, acceptRestriction }) {
       label={label}
       variant={isOwnTurn && index === 0 ? 'primary' : 'secondary'}
       loading={loading}
-      disabled={!isOnline || (isBusy && !loading) || (name === 'accept' && Boolean(acceptRestriction))}
+      disabled={
+        !isOnline || (isBusy && !loading) || (name === 'accept' && Boolean(acceptRestriction))
+      }
       onPress={onPress}
       style={styles.button}
     />

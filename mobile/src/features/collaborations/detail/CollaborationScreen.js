@@ -2,7 +2,15 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { useAccount } from '../../../auth';
-import { ActionMenu, Button, CampaignTerms, Column, Divider, Section, StackScreen } from '../../../components';
+import {
+  ActionMenu,
+  Button,
+  CampaignTerms,
+  Column,
+  Divider,
+  Section,
+  StackScreen,
+} from '../../../components';
 import { CollaborationLoader } from '../CollaborationLoader';
 import { ContentLinks } from '../content/ContentLinks';
 import { getOtherParty } from '../parties';
@@ -34,7 +42,8 @@ function listPartyMenuItems({ role, id, isDeleted }) {
     {
       label: `Report ${role}`,
       icon: 'flag-outline',
-      onPress: () => router.push({ pathname: '/report', params: { targetType: role, targetId: id } }),
+      onPress: () =>
+        router.push({ pathname: '/report', params: { targetType: role, targetId: id } }),
     },
   ];
 }
@@ -48,7 +57,9 @@ function CollaborationDetail({ collaboration, onRefresh }) {
   const hasBrief = briefVersions.length > 0;
 
   const menuItems = [
-    ...actions.slice(FOOTER_ACTION_COUNT).map((action) => ({ ...action, requiresConnection: true })),
+    ...actions
+      .slice(FOOTER_ACTION_COUNT)
+      .map((action) => ({ ...action, requiresConnection: true })),
     ...listPartyMenuItems(otherParty),
     allowedActions.includes('cancel') && {
       label: 'Cancel collaboration',

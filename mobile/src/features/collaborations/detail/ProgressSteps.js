@@ -36,7 +36,9 @@ export function ProgressSteps({ collaboration }) {
         const isLastReached = index === reachedSteps.length - 1;
         return (
           <View key={label} style={styles.step}>
-            {index > 0 && <View style={[styles.line, status !== 'upcoming' && styles.passedLine]} />}
+            {index > 0 && (
+              <View style={[styles.line, status !== 'upcoming' && styles.passedLine]} />
+            )}
             <StepMarker status={status} />
             <Text
               variant={isLastReached ? 'micro' : 'caption'}

@@ -1,6 +1,14 @@
 import { StyleSheet } from 'react-native';
 
-import { Card, CollaborationStateChip, Column, Divider, Notice, Row, Text } from '../../../components';
+import {
+  Card,
+  CollaborationStateChip,
+  Column,
+  Divider,
+  Notice,
+  Row,
+  Text,
+} from '../../../components';
 import { formatDate } from '../../../lib';
 import { getDeadlineAlert } from '../deadline';
 import { getStatus } from '../status';

@@ -2,7 +2,15 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { CampaignCover, Card, CollaborationStateChip, Column, Icon, Row, Text } from '../../../components';
+import {
+  CampaignCover,
+  Card,
+  CollaborationStateChip,
+  Column,
+  Icon,
+  Row,
+  Text,
+} from '../../../components';
 import { formatDate, joinDetails } from '../../../lib';
 import { spacing } from '../../../theme';
 import { getDeadlineAlert } from '../deadline';

@@ -3,7 +3,13 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../../auth';
-import { EmptyState, PaginatedList, SegmentedControl, SkeletonList, TabScreen } from '../../../components';
+import {
+  EmptyState,
+  PaginatedList,
+  SegmentedControl,
+  SkeletonList,
+  TabScreen,
+} from '../../../components';
 import { spacing } from '../../../theme';
 import { useCollaborations, useSegmentCounts } from '../queries';
 import { CollaborationRow, COVER_SIZE } from './CollaborationRow';
