@@ -1,0 +1,54 @@
+import pytest
+from sqlalchemy import Engine, event
+
+from tests.support.factories import BrandFactory, CampaignFactory, TripFactory
+
+ROW_COUNT = 6
+
+
+@pytest.fixture
+def statements():
+    """The SQL statements that have been executed."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(Engine, "before_cursor_execute", record_statement)
+
+
+@pytest.mark.parametrize(
+    ("role", "path"),
+    [
+        ("creator", "/campaigns?"),
+        ("creator", "/campaigns?destination=lisb&services=stay&onlyQualified=true&"),
+        ("creator", "/brands/{brand_id}/campaigns?"),
+        ("creator", "/saved/campaigns?"),
+        ("creator", "/saved/brands?"),
+        ("creator", "/trips?"),
+        ("brand", "/me/campaigns?"),
+        ("brand", "/travellers?"),
+    ],
+)
+def test_query_count_does_not_depend_on_page_size(
+    creator, creator_client, create_client, statements, role, path
+):
+    brand = BrandFactory()
+    for _ in range(ROW_COUNT):
+        CampaignFactory(brand=brand)
+        campaign = CampaignFactory()
+        creator_client.put(f"/saved/campaigns/{campaign.id}")
+        creator_client.put(f"/saved/brands/{campaign.brand_id}")
+        TripFactory()
+        TripFactory(creator_id=creator.id)
+    client = creator_client if role == "creator" else create_client(brand.owner)
+
+    def count_page_queries(limit):
+        statements.clear()
+        page = client.get(f"{path.format(brand_id=brand.id)}limit={limit}").json
+        assert len(page["items"]) == limit
+        return len(statements)
+
+    assert count_page_queries(ROW_COUNT) == count_page_queries(1)
