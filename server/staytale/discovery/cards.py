@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, exists, select
+from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, literal_column, select, true
 from sqlalchemy.orm import Bundle
 
 from staytale.auth.models import User
@@ -38,19 +38,28 @@ BRAND_COLUMNS: Bundle[Any] = Bundle(
     Brand.logo_key,
     Brand.is_deleted,
 )
+# Both subqueries look up one row per card. For EXISTS or a plain join, PostgreSQL would instead
+# read everything that the creator has saved or applied to.
+SAVED_AT = select(SavedCampaign.created_at).where(
+    SavedCampaign.campaign_id == Campaign.id, SavedCampaign.user_id == USER_ID
+)
+CURRENT_COLLABORATION = (
+    select(Collaboration.id, Collaboration.state, Collaboration.origin)
+    .where(IS_CURRENT_COLLABORATION)
+    .limit(literal_column("1"))
+    .lateral()
+)
 SELECT_CREATOR_STATUS = (
     select(
-        exists()
-        .where(SavedCampaign.campaign_id == Campaign.id, SavedCampaign.user_id == USER_ID)
-        .label("is_saved"),
+        SAVED_AT.scalar_subquery().is_not(None).label("is_saved"),
         FOLLOWER_COUNT,
-        Collaboration.id.label("collaboration_id"),
-        Collaboration.state.label("collaboration_state"),
-        Collaboration.origin.label("collaboration_origin"),
+        CURRENT_COLLABORATION.c.id.label("collaboration_id"),
+        CURRENT_COLLABORATION.c.state.label("collaboration_state"),
+        CURRENT_COLLABORATION.c.origin.label("collaboration_origin"),
     )
     .select_from(Campaign)
     .join(Brand)
-    .outerjoin(Collaboration, IS_CURRENT_COLLABORATION)
+    .outerjoin(CURRENT_COLLABORATION, true())
 )
 SELECT_CARDS = SELECT_CREATOR_STATUS.add_columns(
     Campaign.id,

@@ -10,6 +10,7 @@ from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Integer,
+    Text,
     Uuid,
     and_,
     any_,
@@ -41,17 +42,20 @@ from staytale.profiles.summaries import CreatorSummary, SocialProfileView
 from staytale.trips.models import Trip
 from staytale.uploads.schemas import build_image
 
+COUNTRY = bindparam("country", type_=Text)
 HAS_CITY_NAME = Trip.city_key == bindparam("city_key")
-HAS_COUNTRY = Trip.country == bindparam("country")
+HAS_COUNTRY = Trip.country == COUNTRY
 IS_DISTANT = IS_NEARBY.is_not(True)
 
-# The conditions exclude one another. Rows are ordered by tier, then by start date.
-TIER_AND_CONDITION_BY_REASON = {
-    MatchReason.SAME_CITY: (0, and_(HAS_CITY_NAME, HAS_COUNTRY)),
-    MatchReason.NEARBY: (0, and_(IS_NEARBY, Trip.destination_key != bindparam("destination_key"))),
-    MatchReason.SAME_COUNTRY: (1, and_(HAS_COUNTRY, ~HAS_CITY_NAME, IS_DISTANT)),
-    MatchReason.SAME_CITY_NAME: (2, and_(HAS_CITY_NAME, ~HAS_COUNTRY, IS_DISTANT)),
-}
+# Each entry is a tier, a reason and a condition. The conditions exclude one another.
+MATCH_KINDS = [
+    (0, MatchReason.SAME_CITY, HAS_CITY_NAME & HAS_COUNTRY),
+    (0, MatchReason.NEARBY, IS_NEARBY & (Trip.destination_key != bindparam("destination_key"))),
+    (1, MatchReason.SAME_COUNTRY, HAS_COUNTRY & ~HAS_CITY_NAME & IS_DISTANT),
+    # An index can skip the brand's own country for two ranges, but not for `!=`.
+    (2, MatchReason.SAME_CITY_NAME, HAS_CITY_NAME & (Trip.country < COUNTRY) & IS_DISTANT),
+    (2, MatchReason.SAME_CITY_NAME, HAS_CITY_NAME & (Trip.country > COUNTRY) & IS_DISTANT),
+]
 IS_IN_DATE_RANGE = and_(
     Trip.end_date >= bindparam("first_date"), Trip.start_date <= bindparam("last_date")
 )
@@ -68,10 +72,9 @@ SELECT_SOCIAL_PROFILES = (
 
 
 def select_matches(
-    reason: MatchReason, conditions: list[ColumnElement[bool]], has_cursor: bool
+    tier: int, reason: MatchReason, condition: ColumnElement[bool], has_cursor: bool
 ) -> AnySelect:
     """Select the next page of one kind of match, so that each kind can use its own index."""
-    tier, condition = TIER_AND_CONDITION_BY_REASON[reason]
     tier_column = literal_column(str(tier), Integer)
     if has_cursor:
         sort_columns = (tier_column, Trip.start_date, Trip.id)
@@ -83,7 +86,7 @@ def select_matches(
             Trip.start_date,
             Trip.id,
         )
-        .where(condition, *conditions)
+        .where(condition)
         .order_by(Trip.start_date, Trip.id)
         .limit(ROW_LIMIT)
     )
@@ -94,12 +97,11 @@ def build_travellers_statement(has_platforms: bool, has_cursor: bool) -> PagedSt
     conditions = [IS_IN_DATE_RANGE, Trip.creator_id.not_in(HIDDEN_USER_IDS)]
     if has_platforms:
         conditions.append(HAS_PLATFORM)
-    matches = (
-        union_all(*(select_matches(reason, conditions, has_cursor) for reason in MatchReason))
-        .order_by("tier", "start_date", "id")
-        .limit(ROW_LIMIT)
-        .subquery()
-    )
+    branches = [
+        select_matches(tier, reason, and_(condition, *conditions), has_cursor)
+        for tier, reason, condition in MATCH_KINDS
+    ]
+    matches = union_all(*branches).order_by("tier", "start_date", "id").limit(ROW_LIMIT).subquery()
     return PagedStatement(
         select(
             matches.c.match_reason,
