@@ -5,6 +5,7 @@ import { prepareContext, signIn } from './page';
 export { expect } from '@playwright/test';
 export * from './api';
 export * from './collaborations';
+export * from './calendar';
 export * from './page';
 
 export const test = baseTest.extend({

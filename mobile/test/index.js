@@ -3,4 +3,5 @@ export * from './factories';
 export { createFakeAdapters, createFakePushGateway } from './fakeAdapters';
 export { API_URL, createErrorResponse, installFakeApi } from './fakeApi';
 export { FakeSocket } from './FakeSocket';
+export * from './interactions';
 export { getLocation, renderApp, renderScreen, setOnline } from './renderScreen';

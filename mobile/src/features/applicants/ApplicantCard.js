@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Card, Row, SocialStats, Text, useConfirm, useToast } from '../../components';
 import { formatDateRange, joinDetails } from '../../lib';
-import { CreatorHeader, formatCompletedCount } from '../creators';
+import { CreatorHeader } from '../creators';
 import { useDecisionMutation } from './queries';
 
 export function ApplicantCard({ applicant, campaign }) {
@@ -11,7 +11,7 @@ export function ApplicantCard({ applicant, campaign }) {
   const toast = useToast();
   const accept = useDecisionMutation('accept');
   const decline = useDecisionMutation('decline');
-  const { id, creator, proposedStart, proposedEnd, message } = applicant;
+  const { id, creator, proposedStart, proposedEnd, completedCount, message } = applicant;
   const name = creator.displayName;
   const request = { params: { path: { collaboration_id: id } } };
   // A decided card stays inactive until the refetched list removes it.
@@ -53,8 +53,8 @@ export function ApplicantCard({ applicant, campaign }) {
         creator={creator}
         collaborationId={id}
         details={joinDetails(
-          proposedStart && formatDateRange(proposedStart, proposedEnd),
-          formatCompletedCount(applicant.completedCount),
+          `Proposes ${formatDateRange(proposedStart, proposedEnd)}`,
+          completedCount > 0 ? `${completedCount}\u00A0completed` : 'New',
         )}
       />
       <SocialStats profiles={applicant.socialProfiles} />

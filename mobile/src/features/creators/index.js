@@ -1,3 +1,2 @@
 export { CreatorCardSkeleton } from './CreatorCardSkeleton';
 export { CreatorHeader } from './CreatorHeader';
-export { formatCompletedCount } from './formatCompletedCount';

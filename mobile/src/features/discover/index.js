@@ -1,1 +1,2 @@
+export { CampaignSummary } from './campaign/CampaignSummary';
 export { useOpenTripInDiscover } from './search/useOpenTripInDiscover';

@@ -2,8 +2,14 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { Button, Card, Column, Icon, Row, SocialStats, StatusChip, Text } from '../../components';
-import { formatDateRange, formatPlace, formatTripTiming, joinDetails } from '../../lib';
-import { CreatorHeader, formatCompletedCount } from '../creators';
+import {
+  formatCount,
+  formatDateRange,
+  formatPlace,
+  formatTripTiming,
+  joinDetails,
+} from '../../lib';
+import { CreatorHeader } from '../creators';
 
 const MATCH_REASONS = {
   same_city: { label: 'In your city', tone: 'success' },
@@ -12,12 +18,18 @@ const MATCH_REASONS = {
   same_city_name: { label: 'Same name, other country', tone: 'neutral' },
 };
 
+function formatExperience({ completedCount }) {
+  return completedCount > 0
+    ? `${formatCount(completedCount, 'collab')} completed`
+    : 'New to Staytale';
+}
+
 /** `sentRequestId` is the collaboration that this creator was just invited to, if any. */
 export function TravellerCard({ traveller, sentRequestId, onRequest }) {
   const { creator, city, country, startDate, endDate, notes } = traveller;
   return (
     <Card role="group" aria-label={creator.displayName}>
-      <CreatorHeader creator={creator} details={formatCompletedCount(traveller.completedCount)} />
+      <CreatorHeader creator={creator} details={formatExperience(traveller)} />
       <Row align="flex-start">
         <Icon name="map-marker-outline" size={22} color="onSurfaceVariant" />
         <Column flex={1}>

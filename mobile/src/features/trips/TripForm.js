@@ -4,10 +4,12 @@ import { z } from 'zod';
 import { getLimit, getSchema } from '../../api';
 import {
   Button,
+  Column,
   CountryField,
   DateRangeField,
   LocationField,
   StackScreen,
+  Text,
   TextField,
   useAppForm,
   useToast,
@@ -68,12 +70,18 @@ export function TripForm({ title, trip = {} }) {
         <Button requiresConnection label="Save trip" loading={isSubmitting} onPress={submit} />
       }
     >
+      {!trip.id && (
+        <Column gap="xs">
+          <Text variant="headline">Where are you going?</Text>
+          <Text muted>Brands there can see your dates and invite you.</Text>
+        </Column>
+      )}
       <TextField
         control={control}
         name="city"
         label="City"
         icon="map-marker-outline"
-        placeholder="Where are you going?"
+        placeholder="City, town or island"
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="done"

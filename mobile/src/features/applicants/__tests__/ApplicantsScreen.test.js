@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createApplicant,
@@ -7,6 +7,7 @@ import {
   createOwnCampaign,
   createPage,
   getLocation,
+  pressButton,
   renderScreen,
   setOnline,
 } from '../../../../test';
@@ -34,8 +35,6 @@ async function renderApplicants({ campaign, api, params } = {}) {
   await screen.findByText(/^(Maya Okafor|No one is waiting|No applicants yet)$/);
   return result;
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('selects the first campaign that has applicants', async () => {
   await renderApplicants();

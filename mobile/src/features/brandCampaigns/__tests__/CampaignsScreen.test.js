@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createBrandAccount,
@@ -6,6 +6,9 @@ import {
   createOwnCampaign,
   createPage,
   getLocation,
+  pressButton,
+  pressByRole,
+  pressText,
   renderScreen,
 } from '../../../../test';
 import { CampaignsScreen } from '../CampaignsScreen';
@@ -19,8 +22,6 @@ function renderCampaigns(campaignFields, api) {
     api: { 'GET /me/campaigns': listCampaigns, ...api },
   });
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 async function chooseAction(name) {
   await pressButton('Options for Caldera suite');
@@ -44,13 +45,13 @@ it('marks an open campaign whose last day has passed', async () => {
 
 it('filters by state', async () => {
   await renderCampaigns();
-  fireEvent.press(await screen.findByRole('tab', { name: 'Drafts' }));
+  await pressByRole('tab', 'Drafts');
   expect(await screen.findByText('No drafts')).toBeOnTheScreen();
 });
 
 it('links to the waiting applicants', async () => {
   await renderCampaigns({ applicantCount: 4 });
-  fireEvent.press(await screen.findByText('4 applicants waiting'));
+  await pressText('4 applicants waiting');
   expect(getLocation()).toMatchObject({
     pathname: '/applicants',
     params: { campaignId: 'campaign-1' },

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createBrandAccount,
@@ -6,6 +6,7 @@ import {
   createReviewerAccount,
   createSocialProfile,
   getLocation,
+  pressButton,
   renderScreen,
 } from '../../../../test';
 import { CreatorScreen } from '../CreatorScreen';
@@ -31,8 +32,6 @@ function renderCreator({ account = createBrandAccount(), response = creator } = 
     api: { 'GET /creators/creator-1': response },
   });
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('marks which follower counts are verified', async () => {
   await renderCreator();

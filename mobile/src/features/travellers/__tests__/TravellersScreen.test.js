@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createBrandAccount,
@@ -6,7 +6,10 @@ import {
   createOwnCampaign,
   createPage,
   createTraveller,
+  pressButton,
+  pressByRole,
   renderScreen,
+  typeText,
 } from '../../../../test';
 import { addDaysToDate, getToday } from '../../../lib';
 import { TravellersScreen } from '../TravellersScreen';
@@ -28,14 +31,13 @@ function renderTravellers(api) {
   });
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const pressSend = () =>
-  fireEvent.press(screen.getAllByRole('button', { name: 'Send request' }).at(-1));
+  fireEventAsync.press(screen.getAllByRole('button', { name: 'Send request' }).at(-1));
 
 async function fillRequest() {
   await pressButton('Send request');
-  fireEvent.press(await screen.findByRole('radio', { name: /Caldera suite/ }));
-  fireEvent.changeText(screen.getByLabelText('Message'), 'Come and stay.');
+  await pressByRole('radio', /Caldera suite/);
+  await typeText('Message', 'Come and stay.');
 }
 
 it.each([
@@ -50,7 +52,7 @@ it.each([
 
 it('clears a platform filter that matches no one', async () => {
   await renderTravellers();
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'YouTube' }));
+  await pressByRole('checkbox', 'YouTube');
   await pressButton('Clear filters');
   expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
 });
@@ -68,7 +70,7 @@ it('filters by a date preset', async () => {
 it('sends a request with the chosen campaign and message', async () => {
   const { api } = await renderTravellers();
   await fillRequest();
-  pressSend();
+  await pressSend();
   expect(await screen.findByRole('button', { name: 'View request' })).toBeOnTheScreen();
   expect(api.getRequests(REQUEST_ROUTE)[0].body).toEqual({
     creatorId: 'creator-1',
@@ -80,7 +82,7 @@ it('requires a campaign', async () => {
   await renderTravellers();
   await pressButton('Send request');
   await screen.findByRole('radio', { name: /Caldera suite/ });
-  pressSend();
+  await pressSend();
   expect(await screen.findByText('Choose a campaign.')).toBeOnTheScreen();
 });
 
@@ -94,7 +96,7 @@ it('keeps the message after a 409', async () => {
   const message = 'You already have a collaboration on this campaign.';
   await renderTravellers({ [REQUEST_ROUTE]: createErrorResponse(409, { message }) });
   await fillRequest();
-  pressSend();
+  await pressSend();
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Come and stay.');
 });

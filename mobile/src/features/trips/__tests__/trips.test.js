@@ -1,6 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createErrorResponse, createPage, getLocation, renderScreen } from '../../../../test';
+import {
+  createErrorResponse,
+  createPage,
+  getLocation,
+  pressButton,
+  pressByRole,
+  pressText,
+  renderScreen,
+  typeText,
+} from '../../../../test';
 import { addDaysToDate, getToday } from '../../../lib';
 import { TripEditorScreen } from '../TripEditorScreen';
 import { TripsScreen } from '../TripsScreen';
@@ -24,8 +33,6 @@ function createTrip(overrides) {
   };
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
 describe('TripsScreen', () => {
   function renderTrips(trips) {
     const listTrips = ({ query }) => createPage(trips.filter(({ state }) => state === query.state));
@@ -42,7 +49,7 @@ describe('TripsScreen', () => {
 
   it('opens Discover from the match count', async () => {
     await renderTrips([createTrip()]);
-    fireEvent.press(await screen.findByText('14 campaigns on your dates'));
+    await pressText('14 campaigns on your dates');
     expect(getLocation().pathname).toBe('/discover');
   });
 
@@ -53,7 +60,7 @@ describe('TripsScreen', () => {
 
   it('lists past trips in their own segment', async () => {
     await renderTrips([createTrip(), createTrip({ id: 'trip-2', city: 'Porto', state: 'past' })]);
-    fireEvent.press(await screen.findByRole('tab', { name: 'Past' }));
+    await pressByRole('tab', 'Past');
     expect(await screen.findByText('Porto, Portugal')).toBeOnTheScreen();
     expect(screen.queryByText('Lisbon, Portugal')).toBeNull();
   });
@@ -115,14 +122,14 @@ describe('TripEditorScreen', () => {
 
   it('clears the coordinates when the city changes', async () => {
     const { api } = await renderEditor({ trip: createTrip({ lat: 38.72, lng: -9.14 }) });
-    fireEvent.changeText(await screen.findByLabelText('City'), 'Porto');
+    await typeText('City', 'Porto');
     expect(await saveTrip(api)).toMatchObject({ city: 'Porto', lat: null, lng: null });
   });
 
   it('shows a server error on its field and keeps the values', async () => {
     const fieldErrors = { endDate: 'A trip must end within the next 365 days.' };
     await renderEditor({ response: createErrorResponse(422, { fieldErrors }) });
-    fireEvent.changeText(await screen.findByLabelText('Notes'), 'Free on Friday');
+    await typeText('Notes', 'Free on Friday');
     await pressButton('Save trip');
     expect(await screen.findByText(fieldErrors.endDate)).toBeOnTheScreen();
     expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Free on Friday');

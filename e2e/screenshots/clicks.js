@@ -1,0 +1,12 @@
+/** Returns `scene`, named with `suffix`, after clicking the first button of each name in turn. */
+export function createClickScene(scene, suffix, ...buttonNames) {
+  return {
+    ...scene,
+    name: `${scene.name}-${suffix}`,
+    async steps({ page }) {
+      for (const name of buttonNames) {
+        await page.getByRole('button', { name, exact: true }).first().click();
+      }
+    },
+  };
+}

@@ -1,0 +1,18 @@
+// Each helper waits for its element, then for the state updates that its event starts.
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+export async function pressByRole(role, name) {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name) {
+  return pressByRole('button', name);
+}
+
+export async function pressText(text) {
+  await fireEventAsync.press(await screen.findByText(text));
+}
+
+export async function typeText(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
