@@ -16,7 +16,7 @@ from staytale.collaborations.models import (
     CollaborationState,
 )
 from staytale.collaborations.notifications import notify_other_side
-from staytale.collaborations.queries import build_member_condition, select_collaborations
+from staytale.collaborations.queries import IS_MEMBER, SELECT_OWN_COLLABORATIONS
 from staytale.collaborations.schemas import CollaborationSummary
 from staytale.collaborations.state_machine import CANCELLABLE_STATES
 from staytale.collaborations.transitions import perform_action, record_transition
@@ -29,11 +29,13 @@ BLOCK_REASON = "This collaboration is no longer available."
 
 
 def select_for_deletion(user: User) -> Select[Collaboration]:
-    return select_collaborations(user).where(Collaboration.state.not_in(FINAL_STATES))
+    return SELECT_OWN_COLLABORATIONS.params(user_id=user.id).where(
+        Collaboration.state.not_in(FINAL_STATES)
+    )
 
 
 def select_for_block(user: User, other_user_id: UUID) -> Select[Collaboration]:
-    return select_collaborations(user).where(
+    return SELECT_OWN_COLLABORATIONS.params(user_id=user.id).where(
         Collaboration.state.in_(CANCELLABLE_STATES),
         or_(
             Collaboration.creator_id == other_user_id,
@@ -77,7 +79,8 @@ def cancel_collaborations_for_deletion(user: User) -> None:
         )
         notify_other_side(collaboration, transition, is_deletion=True)
     db.session.execute(
-        update(Collaboration).where(build_member_condition(user)).values(post_urls=[])
+        update(Collaboration).where(IS_MEMBER).values(post_urls=[]),
+        {"user_id": user.id},
     )
 
 

@@ -14,7 +14,7 @@ TYPE_AND_TITLE_BY_ACTION: dict[Action | None, tuple[NotificationType, str]] = {
     Action.ACCEPT: (NotificationType.DECISION, "{name} accepted your {origin}"),
     Action.DECLINE: (NotificationType.DECISION, "{name} declined your {origin}"),
     Action.WITHDRAW: (NotificationType.DECISION, "{name} withdrew their application"),
-    Action.ISSUE_BRIEF: (NotificationType.NEW_BRIEF, "{name} sent you a new brief"),
+    Action.ISSUE_BRIEF: (NotificationType.NEW_BRIEF, "New brief from {name}"),
     Action.REPLY: (NotificationType.NEW_BRIEF, "{name} replied to your brief"),
     Action.REQUEST_CHANGES: (NotificationType.NEW_BRIEF, "{name} asked for changes"),
     Action.APPROVE: (NotificationType.DECISION, "{name} approved your content plan"),

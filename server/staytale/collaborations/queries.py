@@ -1,9 +1,12 @@
-"""Look-ups and conditions on collaborations."""
+"""Look-ups and locks.
+
+A transaction locks users, then collaborations, then campaigns, which prevents deadlocks.
+"""
 
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, Select, func, select
+from sqlalchemy import ScalarSelect, Select, Uuid, bindparam, func, or_, select
 from sqlalchemy.orm import aliased, joinedload
 
 from staytale.auth.models import Role, User
@@ -13,29 +16,31 @@ from staytale.core.database import db
 from staytale.core.errors import NotFoundError
 from staytale.profiles.models import Brand
 
+USER_ID = bindparam("user_id", type_=Uuid)
+OWN_BRAND_ID = (
+    select(Brand.id).where(Brand.owner_user_id == USER_ID).correlate(None).scalar_subquery()
+)
+# These take the bound parameter `user_id`.
+IS_MEMBER_BY_ROLE = {
+    Role.CREATOR: Collaboration.creator_id == USER_ID,
+    Role.BRAND: Collaboration.brand_id == OWN_BRAND_ID,
+}
+IS_MEMBER = or_(*IS_MEMBER_BY_ROLE.values())
+SELECT_OWN_COLLABORATIONS = (
+    select(Collaboration)
+    .where(IS_MEMBER)
+    .options(
+        joinedload(Collaboration.campaign, innerjoin=True),
+        joinedload(Collaboration.brand, innerjoin=True),
+        joinedload(Collaboration.creator_profile),
+    )
+)
+SELECT_COLLABORATION = SELECT_OWN_COLLABORATIONS.where(Collaboration.id == bindparam("id"))
+LOCK_COLLABORATION = SELECT_COLLABORATION.with_for_update(of=Collaboration, key_share=True)
+
 
 def get_role(collaboration: Collaboration, user_id: UUID) -> Role:
     return Role.CREATOR if user_id == collaboration.creator_id else Role.BRAND
-
-
-def build_member_condition(user: User) -> ColumnElement[bool]:
-    if user.role is Role.BRAND:
-        brand_id = select(Brand.id).where(Brand.owner_user_id == user.id).scalar_subquery()
-        return Collaboration.brand_id == brand_id
-    return Collaboration.creator_id == user.id
-
-
-def select_collaborations(user: User) -> Select[Collaboration]:
-    """Select the user's collaborations together with the rows that their summaries show."""
-    return (
-        select(Collaboration)
-        .where(build_member_condition(user))
-        .options(
-            joinedload(Collaboration.campaign, innerjoin=True),
-            joinedload(Collaboration.brand, innerjoin=True),
-            joinedload(Collaboration.creator_profile),
-        )
-    )
 
 
 def select_completed_count(creator_id: Any) -> ScalarSelect[int]:
@@ -53,28 +58,18 @@ def select_completed_count(creator_id: Any) -> ScalarSelect[int]:
     )
 
 
-def get_collaboration(user: User, collaboration_id: UUID) -> Collaboration:
-    collaboration = db.session.scalar(
-        select_collaborations(user).where(Collaboration.id == collaboration_id)
-    )
+def get_collaboration(
+    user: User, collaboration_id: UUID, statement: Select[Collaboration] = SELECT_COLLABORATION
+) -> Collaboration:
+    collaboration = db.session.scalar(statement, {"user_id": user.id, "id": collaboration_id})
     if collaboration is None:
         raise NotFoundError()
     return collaboration
-
-
-# A transaction locks users, then collaborations, then campaigns, which prevents deadlocks.
 
 
 def lock_collaboration(user: User, collaboration_id: UUID) -> Collaboration:
     """Serialize the actions on one collaboration until the transaction ends."""
-    collaboration = db.session.scalar(
-        select_collaborations(user)
-        .where(Collaboration.id == collaboration_id)
-        .with_for_update(of=Collaboration, key_share=True)
-    )
-    if collaboration is None:
-        raise NotFoundError()
-    return collaboration
+    return get_collaboration(user, collaboration_id, LOCK_COLLABORATION)
 
 
 def lock_campaign(campaign_id: UUID) -> Campaign:

@@ -5,7 +5,7 @@ from flask import Blueprint
 from staytale.auth.access import Access
 from staytale.auth.endpoint import endpoint
 from staytale.auth.models import User
-from staytale.collaborations import actions, briefs, lists, proposals, queries
+from staytale.collaborations import actions, applicants, briefs, lists, proposals, queries
 from staytale.collaborations.models import CollaborationAction
 from staytale.collaborations.schemas import (
     ApplicantCampaignPage,
@@ -52,14 +52,14 @@ def send_request(
 @endpoint(Access.BRAND)
 def list_applicant_campaigns(user: User, query: PageQuery) -> ApplicantCampaignPage:
     """List the brand's campaigns that have applicants, then its other open campaigns."""
-    return lists.list_applicant_campaigns(user, query, get_today())
+    return applicants.list_applicant_campaigns(user, query, get_today())
 
 
 @blueprint.get("/campaigns/<uuid:campaign_id>/applicants")
 @endpoint(Access.BRAND)
 def list_applicants(user: User, campaign_id: UUID, query: PageQuery) -> ApplicantPage:
     """List a campaign's undecided applications, newest first."""
-    return lists.list_applicants(user, campaign_id, query)
+    return applicants.list_applicants(user, campaign_id, query)
 
 
 @blueprint.get("/collaborations")

@@ -1,6 +1,7 @@
 """Builds the API's views of a collaboration."""
 
 from datetime import date
+from typing import Any
 
 from staytale.auth.models import User
 from staytale.campaigns.models import Campaign
@@ -36,7 +37,8 @@ def build_campaign_view(campaign: Campaign) -> CollaborationCampaign:
     )
 
 
-def build_summary(collaboration: Collaboration) -> CollaborationSummary:
+def build_summary(collaboration: Any) -> CollaborationSummary:
+    """`collaboration` is a Collaboration or a row with the same attributes."""
     is_content_due = collaboration.state in CANCELLABLE_STATES
     return CollaborationSummary(
         id=collaboration.id,
@@ -69,7 +71,7 @@ def build_detail(collaboration: Collaboration, user: User, today: date) -> Colla
     actions = list_allowed_actions(collaboration, get_role(collaboration, user.id))
     can_accept = CollaborationAction.ACCEPT in actions
     return CollaborationDetail(
-        **dict(build_summary(collaboration)),
+        **vars(build_summary(collaboration)),
         message=collaboration.message,
         proposed_start=collaboration.proposed_start,
         proposed_end=collaboration.proposed_end,

@@ -1,17 +1,14 @@
 """Planned trips that match a brand's location, closest kind of match first."""
 
-from collections import defaultdict
 from datetime import date
 from functools import cache
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
     Integer,
     Text,
-    Uuid,
     and_,
     any_,
     bindparam,
@@ -24,7 +21,6 @@ from sqlalchemy import (
 from staytale.auth.models import User
 from staytale.collaborations.queries import select_completed_count
 from staytale.core.clock import get_today
-from staytale.core.database import db
 from staytale.core.pagination import (
     ROW_LIMIT,
     AnySelect,
@@ -37,8 +33,8 @@ from staytale.discovery.distance import IS_NEARBY, build_nearby_parameters
 from staytale.discovery.listing import HIDDEN_USER_IDS
 from staytale.discovery.schemas import MatchReason, Traveller, TravellerPage, TravellerQuery
 from staytale.profiles.models import CreatorProfile, SocialProfile
-from staytale.profiles.queries import get_own_brand
-from staytale.profiles.summaries import CreatorSummary, SocialProfileView
+from staytale.profiles.queries import get_own_brand, load_social_profiles
+from staytale.profiles.summaries import CreatorSummary
 from staytale.trips.models import Trip
 from staytale.uploads.schemas import build_image
 
@@ -63,11 +59,6 @@ HAS_PLATFORM = exists().where(
     SocialProfile.user_id == Trip.creator_id,
     SocialProfile.platform
     == any_(bindparam("platforms", type_=ARRAY(SocialProfile.platform.type))),
-)
-SELECT_SOCIAL_PROFILES = (
-    select(SocialProfile.__table__)
-    .where(SocialProfile.user_id == any_(bindparam("creator_ids", type_=ARRAY(Uuid))))
-    .order_by(SocialProfile.platform)
 )
 
 
@@ -120,13 +111,6 @@ def build_travellers_statement(has_platforms: bool, has_cursor: bool) -> PagedSt
         .join(CreatorProfile, CreatorProfile.user_id == Trip.creator_id),
         (matches.c.tier, matches.c.start_date, matches.c.id),
     )
-
-
-def load_social_profiles(creator_ids: list[UUID]) -> dict[UUID, list[SocialProfileView]]:
-    profiles_by_creator = defaultdict(list)
-    for row in db.session.execute(SELECT_SOCIAL_PROFILES, {"creator_ids": creator_ids}).mappings():
-        profiles_by_creator[row["user_id"]].append(SocialProfileView.model_validate(dict(row)))
-    return profiles_by_creator
 
 
 def build_parameters(user: User, query: TravellerQuery) -> dict[str, Any]:

@@ -1,15 +1,23 @@
 """Profile look-ups and visibility conditions that other features use."""
 
+from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, exists, or_, select
+from sqlalchemy import ColumnElement, Uuid, and_, any_, bindparam, exists, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from staytale.auth.models import AccountStatus, User
 from staytale.core.database import db
-from staytale.profiles.models import Block, Brand
+from staytale.profiles.models import Block, Brand, SocialProfile
+from staytale.profiles.summaries import SocialProfileView
 
 IS_ACTIVE_USER = and_(User.status == AccountStatus.APPROVED, User.deleted_at.is_(None))
+SELECT_SOCIAL_PROFILES = (
+    select(SocialProfile.__table__)
+    .where(SocialProfile.user_id == any_(bindparam("creator_ids", type_=ARRAY(Uuid))))
+    .order_by(SocialProfile.platform)
+)
 
 
 def get_own_brand(user: User) -> Brand:
@@ -32,3 +40,10 @@ IS_AVAILABLE_USER = IS_ACTIVE_USER & ~build_blocked_condition(User.id, bindparam
 
 def is_blocked(first_user_id: UUID, second_user_id: UUID) -> bool:
     return bool(db.session.scalar(select(build_blocked_condition(first_user_id, second_user_id))))
+
+
+def load_social_profiles(creator_ids: list[UUID]) -> dict[UUID, list[SocialProfileView]]:
+    profiles_by_creator = defaultdict(list)
+    for row in db.session.execute(SELECT_SOCIAL_PROFILES, {"creator_ids": creator_ids}).mappings():
+        profiles_by_creator[row["user_id"]].append(SocialProfileView.model_validate(dict(row)))
+    return profiles_by_creator
