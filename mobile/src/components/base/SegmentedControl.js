@@ -1,8 +1,10 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_REGULAR_OPTION_WIDTH = 96;
 
 /**
  * `options` are `{ value, label, count?, needsAttention? }`; the last adds a dot. Scrolls sideways
@@ -10,6 +12,7 @@ import { Touchable } from './Touchable';
  */
 export function SegmentedControl({ options, value, onChange, label, style }) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().width / options.length < MIN_REGULAR_OPTION_WIDTH;
   return (
     <View style={[styles.track, style]}>
       <ScrollView
@@ -31,8 +34,14 @@ export function SegmentedControl({ options, value, onChange, label, style }) {
                 onPress={() => onChange(option.value)}
                 style={styles.target}
               >
-                <View style={[styles.segment, isSelected && styles.selected]}>
-                  <Text variant="label" color={color}>
+                <View
+                  style={[
+                    styles.segment,
+                    isCompact && styles.compact,
+                    isSelected && styles.selected,
+                  ]}
+                >
+                  <Text variant={isCompact ? 'micro' : 'label'} color={color}>
                     {option.label}
                   </Text>
                   {option.count > 0 && (
@@ -69,6 +78,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.sm,
     borderRadius: radius.control - 3,
   },
+  compact: { gap: 3, paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colors.onSurface },
   dot: {
     position: 'absolute',

@@ -130,14 +130,18 @@ export function ExtraTerms({ guestCount, excludedCosts, usageRights }) {
   );
 }
 
-/** The disclosure line that every campaign and brief carries. */
-export function AdLabelNotice() {
+/** The disclosure line that every campaign and brief carries. `compact` suits a card. */
+export function AdLabelNotice({ compact = false }) {
+  const icon = 'bullhorn-outline';
+  const message = 'Hosted content must be labelled as an ad.';
+  if (!compact) return <Notice tone="neutral" icon={icon} message={message} />;
   return (
-    <Notice
-      tone="neutral"
-      icon="bullhorn-outline"
-      message="Hosted content must be labelled as an ad."
-    />
+    <Row>
+      <Icon name={icon} size={18} color="onSurfaceVariant" />
+      <Text variant="caption" muted style={styles.fill}>
+        {message}
+      </Text>
+    </Row>
   );
 }
 

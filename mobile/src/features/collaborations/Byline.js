@@ -1,7 +1,8 @@
 import { useAccount } from '../../auth';
-import { Avatar, Column, Row, Text } from '../../components';
+import { Column, Row, Text } from '../../components';
 import { formatDateTime, joinDetails } from '../../lib';
 import { formatPartyName, getPartyByUserId } from './parties';
+import { PartyAvatar } from './PartyAvatar';
 
 /** A `title` beside the author's picture, above their name and the time. */
 export function Byline({ collaboration, title, authorUserId, createdAt }) {
@@ -9,12 +10,7 @@ export function Byline({ collaboration, title, authorUserId, createdAt }) {
   const author = getPartyByUserId(collaboration, authorUserId);
   return (
     <Row gap="md">
-      <Avatar
-        name={author.isDeleted ? undefined : author.name}
-        image={author.image}
-        kind={author.role}
-        size={36}
-      />
+      <PartyAvatar party={author} size={36} />
       <Column flex={1}>
         <Text variant="bodyStrong" role="heading">
           {title}

@@ -7,6 +7,7 @@ import {
   Guideline,
   Hashtags,
   Icon,
+  Notice,
   Row,
   StatusChip,
   Text,
@@ -91,7 +92,10 @@ export function BriefContent({ brief, previousBrief }) {
       <Guidelines kind="do" items={brief.dos} previousItems={previousBrief?.dos} />
       <Guidelines kind="dont" items={brief.donts} previousItems={previousBrief?.donts} />
       <HashtagChanges hashtags={brief.hashtags} previousHashtags={previousBrief?.hashtags} />
-      <AdLabelNotice />
+      {brief.comment ? (
+        <Notice tone="neutral" icon="comment-quote-outline" message={brief.comment} />
+      ) : null}
+      <AdLabelNotice compact />
     </>
   );
 }

@@ -16,10 +16,10 @@ export function EntryCard({ collaboration, entry, hasByline = true }) {
           createdAt={entry.createdAt}
         />
       )}
-      {entry.comment ? <Text selectable>{entry.comment}</Text> : null}
+      {entry.kind === 'change_request' && <Text selectable>{entry.comment}</Text>}
       {entry.kind === 'brief' && (
         <>
-          {(hasByline || Boolean(entry.comment)) && <Divider />}
+          {hasByline && <Divider />}
           <BriefContent
             brief={entry}
             previousBrief={getPreviousBrief(collaboration.briefVersions, entry)}

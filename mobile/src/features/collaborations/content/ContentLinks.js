@@ -11,6 +11,7 @@ import {
 } from '../../../components';
 import { formatDeliverable, PLATFORMS } from '../../../lib';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../../theme';
+import { formatPostUrl } from './postUrls';
 
 function PostLinks({ links }) {
   const styles = useStyles();
@@ -21,7 +22,7 @@ function PostLinks({ links }) {
       {links.map(({ url }) => (
         <Touchable key={url} role="link" style={styles.link} onPress={() => openLink(url)}>
           <Text variant="bodySmall" numberOfLines={1} ellipsizeMode="middle" style={styles.url}>
-            {url.replace(/^https:\/\/(www\.)?|\/$/g, '')}
+            {formatPostUrl(url)}
           </Text>
           <Icon name="open-in-new" size={18} color="accentText" />
         </Touchable>

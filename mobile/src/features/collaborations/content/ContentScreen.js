@@ -19,16 +19,11 @@ import { CollaborationLoader } from '../CollaborationLoader';
 import { useCollaborationAction } from '../queries';
 import { getUnavailableReason } from '../status';
 import { ContentLinks } from './ContentLinks';
+import { extractUrls, formatPostUrl } from './postUrls';
 
 const TITLE = 'Post links';
 const SCHEMA = getSchema('PostedContentInput');
 const MAX_URL_COUNT = getLimit('PostedContentInput', 'postUrls', 'maxItems');
-
-/** Drops blank rows, and takes the URLs out of shared text such as "Watch this https://…". */
-function extractUrls(rows) {
-  const urls = rows.flatMap((row) => row.match(/https?:\/\/\S+/g) ?? row.trim()).filter(Boolean);
-  return urls.length > 0 ? urls : [''];
-}
 
 function ContentForm({ collaboration }) {
   const { id, terms, postLinks, allowedActions } = collaboration;
@@ -36,7 +31,9 @@ function ContentForm({ collaboration }) {
   const posting = useCollaborationAction(id, 'post-content');
   const form = useAppForm({
     schema: SCHEMA,
-    defaultValues: { postUrls: [...postLinks.map((link) => link.url), ''].slice(0, MAX_URL_COUNT) },
+    defaultValues: {
+      postUrls: [...postLinks.map((link) => formatPostUrl(link.url)), ''].slice(0, MAX_URL_COUNT),
+    },
     async onSubmit(values) {
       await posting.send(values);
       toast.success('Links sent');
@@ -53,7 +50,8 @@ function ContentForm({ collaboration }) {
 
   // The rows change first, so that the index of each field error names a visible row.
   function handleSubmit() {
-    setRows(extractUrls(rows));
+    const urls = extractUrls(rows);
+    setRows(urls.length > 0 ? urls : ['']);
     form.submit();
   }
 

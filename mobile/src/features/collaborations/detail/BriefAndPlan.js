@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { Button, Section, Text } from '../../../components';
+import { spacing } from '../../../theme';
 import { BriefSection } from '../briefs/BriefSection';
 import { EntryCard } from '../briefs/EntryCard';
 import { getLatestEntry } from '../briefs/history';
@@ -27,6 +29,7 @@ export function BriefAndPlan({ collaboration }) {
       variant="link"
       label={`History (${entries.length})`}
       onPress={() => router.push(`/collaboration/${id}/history`)}
+      style={styles.historyLink}
     />
   );
 
@@ -41,3 +44,6 @@ export function BriefAndPlan({ collaboration }) {
     </>
   );
 }
+
+// The link's touch target must not make the heading row taller than the others.
+const styles = StyleSheet.create({ historyLink: { marginVertical: -spacing.sm } });

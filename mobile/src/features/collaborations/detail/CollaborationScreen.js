@@ -76,6 +76,14 @@ function CollaborationDetail({ collaboration, onRefresh }) {
       acceptRestriction={collaboration.acceptRestriction}
     />
   );
+  const chatButton = !otherParty.isDeleted && (
+    <Button
+      label="Open chat"
+      icon="chat-outline"
+      variant="secondary"
+      onPress={() => openChat(id, otherParty)}
+    />
+  );
 
   return (
     <StackScreen
@@ -87,7 +95,7 @@ function CollaborationDetail({ collaboration, onRefresh }) {
       <Column gap="md">
         <CollaborationHeader collaboration={collaboration} otherName={otherParty.name} />
         <StatusCard collaboration={collaboration} role={role} />
-        {!hasBrief && <ProposalCard collaboration={collaboration} />}
+        {!hasBrief && <ProposalCard collaboration={collaboration} role={role} />}
       </Column>
       {(state === 'approved' || postLinks.length > 0) && (
         <Section title="Content">
@@ -95,18 +103,12 @@ function CollaborationDetail({ collaboration, onRefresh }) {
         </Section>
       )}
       {hasBrief && <BriefAndPlan collaboration={collaboration} />}
-      {!otherParty.isDeleted && (
-        <Button
-          label="Open chat"
-          icon="chat-outline"
-          variant="secondary"
-          onPress={() => openChat(id, otherParty)}
-        />
-      )}
+      {hasBrief && chatButton}
       <CampaignTerms terms={terms} audience={role === 'creator' ? 'creator' : 'other'} />
+      {!hasBrief && chatButton}
       <Divider />
       <Timeline collaboration={collaboration} role={role} />
-      {hasBrief && <ProposalCard collaboration={collaboration} />}
+      {hasBrief && <ProposalCard collaboration={collaboration} role={role} />}
       <CancelSheet
         collaborationId={id}
         otherName={otherParty.name}

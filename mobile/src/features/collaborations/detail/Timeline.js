@@ -21,9 +21,16 @@ const DESCRIPTIONS = {
   cancel: 'cancelled',
 };
 
+function getDescription({ origin, timeline }, entry) {
+  const isRevision =
+    entry.action === 'issue_brief' &&
+    entry !== timeline.find(({ action }) => action === 'issue_brief');
+  return isRevision ? 'revised the brief' : DESCRIPTIONS[entry.action ?? origin];
+}
+
 export function Timeline({ collaboration, role }) {
   const styles = useStyles();
-  const { timeline, origin } = collaboration;
+  const { timeline } = collaboration;
   return (
     <Section title="Timeline">
       <View>
@@ -38,7 +45,7 @@ export function Timeline({ collaboration, role }) {
               </Column>
               <Column flex={1} style={!isLast && styles.entry}>
                 <Text variant="bodySmall">
-                  {formatPartyName(actor, role)} {DESCRIPTIONS[entry.action ?? origin]}
+                  {formatPartyName(actor, role)} {getDescription(collaboration, entry)}
                 </Text>
                 <Text variant="caption" muted>
                   {formatDateTime(entry.createdAt)}

@@ -15,6 +15,7 @@ import { formatDate, joinDetails } from '../../../lib';
 import { spacing } from '../../../theme';
 import { getDeadlineAlert } from '../deadline';
 import { getOtherParty } from '../parties';
+import { PartyAvatar } from '../PartyAvatar';
 
 export const COVER_SIZE = 76;
 
@@ -35,17 +36,21 @@ function TurnLabel({ collaboration: { turn, updatedAt }, role }) {
 
 export const CollaborationRow = memo(function CollaborationRow({ collaboration, role }) {
   const { id, campaign, state, deadline } = collaboration;
+  const otherParty = getOtherParty(collaboration, role);
   const deadlineAlert = getDeadlineAlert(deadline);
   return (
     <Card style={styles.card} onPress={() => router.push(`/collaboration/${id}`)}>
       <Row gap="md">
-        <CampaignCover cover={campaign.cover} services={campaign.services} size={COVER_SIZE} />
+        <CampaignCover cover={campaign.cover} services={campaign.services} size={COVER_SIZE}>
+          {/* A brand's rows share a few covers, so the creator's picture tells them apart. */}
+          {role === 'brand' && <PartyAvatar party={otherParty} size={32} style={styles.avatar} />}
+        </CampaignCover>
         <Column flex={1} gap="xs">
           <Text variant="bodyStrong" numberOfLines={2}>
             {campaign.title}
           </Text>
           <Text variant="caption" muted numberOfLines={1}>
-            {joinDetails(getOtherParty(collaboration, role).name, campaign.destinationCity)}
+            {joinDetails(otherParty.name, campaign.destinationCity)}
           </Text>
           <Row wrap style={styles.status}>
             <CollaborationStateChip state={state} />
@@ -67,5 +72,6 @@ export const CollaborationRow = memo(function CollaborationRow({ collaboration, 
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
+  avatar: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
   status: { marginTop: 2, rowGap: spacing.xs },
 });

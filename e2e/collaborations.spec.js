@@ -1,0 +1,151 @@
+import {
+  createBrand,
+  createCampaign,
+  createCollaboration,
+  createCreator,
+  expect,
+  getDateFromToday,
+  signIn,
+  test,
+  waitForSocket,
+} from './support';
+
+function getButton(page, name) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+/** Screens below the current one stay in the document, hidden. */
+function getVisibleText(page, text) {
+  return page.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+async function pickFirstOfNextMonth(page, fieldName) {
+  await getButton(page, fieldName).click();
+  const date = new Date();
+  date.setMonth(date.getMonth() + 1, 1);
+  const testId = `react-native-paper-dates-day-${date.getFullYear()}-${date.getMonth()}-1`;
+  const nextButton = page.getByTestId('react-native-paper-dates-next-month');
+  if (await nextButton.isVisible()) await nextButton.click();
+  await page.getByTestId(testId).first().click();
+  await page.getByTestId('react-native-paper-dates-save').click();
+}
+
+test('acceptance check 7: a change request and version 2 return the collaboration to briefed', async ({
+  openPage,
+}) => {
+  const { creator, brand, path } = await createCollaboration('briefed');
+
+  const creatorPage = await openPage(creator, path);
+  await getButton(creatorPage, 'Request changes').click();
+  await creatorPage.getByLabel('What should change?').fill('Could I film the garden instead?');
+  await getButton(creatorPage, 'Send change request').click();
+  await expect(getVisibleText(creatorPage, 'In revision')).toBeVisible();
+
+  const brandPage = await openPage(brand, path);
+  await getButton(brandPage, 'Revise brief').click();
+  await brandPage.getByRole('textbox', { name: 'Do 1' }).fill('Show the garden');
+  await getButton(brandPage, 'Send version 2').click();
+
+  await expect(getVisibleText(creatorPage, 'Briefed')).toBeVisible();
+  await getButton(creatorPage, 'History (3)').click();
+  await expect(creatorPage.getByRole('heading')).toHaveText([
+    'Brief history',
+    'Version 1',
+    'Change request',
+    'Version 2',
+  ]);
+});
+
+test('a request goes through brief, reply, approval and content to completed', async ({
+  openPage,
+}) => {
+  const [creator, brand] = await Promise.all([createCreator(), createBrand()]);
+  const campaign = await createCampaign(brand, { startDate: getDateFromToday(0) });
+  const { id } = await brand.request('POST', `/campaigns/${campaign.id}/requests`, {
+    creatorId: creator.id,
+    message: 'Come and stay with us.',
+  });
+  const brandPage = await openPage(brand, `/collaboration/${id}`);
+  await waitForSocket(brandPage);
+  const creatorPage = await openPage(creator, '/collabs');
+
+  await test.step('the creator reads the offer and accepts', async () => {
+    await getVisibleText(creatorPage, campaign.title).click();
+    await expect(getVisibleText(creatorPage, campaign.offer)).toBeVisible();
+    await getButton(creatorPage, 'Accept').click();
+  });
+
+  await test.step('the brand sends a brief', async () => {
+    await getButton(brandPage, 'Write brief').click();
+    await pickFirstOfNextMonth(brandPage, 'Deadline');
+    await getButton(brandPage, 'Send brief').click();
+  });
+
+  await test.step('the creator replies', async () => {
+    await getButton(creatorPage, 'Reply to brief').click();
+    await pickFirstOfNextMonth(creatorPage, 'Travel dates');
+    await creatorPage.getByLabel('Content plan').fill('One reel at sunrise.');
+    await getButton(creatorPage, 'Send reply').click();
+  });
+
+  await test.step('the brand approves', async () => {
+    await getButton(brandPage, 'Approve plan').click();
+    await getButton(brandPage, 'Approve').click();
+  });
+
+  await test.step('the creator adds a link', async () => {
+    await getButton(creatorPage, 'Add post links').click();
+    await creatorPage
+      .getByRole('textbox', { name: 'Link 1' })
+      .fill('instagram.com/reel/C8aB/?igsh=x');
+    await getButton(creatorPage, 'Send links').click();
+  });
+
+  await test.step('the brand sees the link and completes', async () => {
+    await expect(getVisibleText(brandPage, 'instagram.com/reel/C8aB')).toBeVisible();
+    await getButton(brandPage, 'Mark as complete').click();
+    await getButton(brandPage, 'Complete').click();
+  });
+
+  await expect(getVisibleText(creatorPage, 'Completed')).toBeVisible();
+});
+
+test('a reply draft survives a newer brief', async ({ page }) => {
+  const { creator, path, performAction } = await createCollaboration('briefed');
+  await signIn(page, creator, path);
+  await getButton(page, 'Reply to brief').click();
+  await page.getByLabel('Content plan').fill('One reel at sunrise.');
+  await waitForSocket(page);
+
+  await performAction('brand', 'brief-versions', { dos: ['Show the garden'] });
+  await getButton(page, 'Read the update').click();
+  await getButton(page, 'Back to my draft').click();
+  await getButton(page, 'Send reply').click();
+
+  await expect(getVisibleText(page, 'Waiting for the brand')).toBeVisible();
+  await expect(getVisibleText(page, 'One reel at sunrise.')).toBeVisible();
+});
+
+test('the other side sees the reason for a cancellation', async ({ page, openPage }) => {
+  const { creator, brand, path } = await createCollaboration('approved');
+  await signIn(page, brand, path);
+
+  await getButton(page, 'More options').click();
+  await getButton(page, 'Cancel collaboration').click();
+  await page.getByLabel('Reason').fill('The roof is being repaired.');
+  await getButton(page, 'Cancel collaboration').click();
+
+  await expect(getVisibleText(page, 'Cancelled')).toBeVisible();
+  const creatorPage = await openPage(creator, path);
+  await expect(getVisibleText(creatorPage, 'The roof is being repaired.')).toBeVisible();
+});
+
+test('Open chat opens the conversation with the collaboration pinned', async ({ page }) => {
+  const { creator, campaign, path } = await createCollaboration('accepted');
+  await signIn(page, creator, path);
+
+  await getButton(page, 'Open chat').click();
+
+  await expect(page).toHaveURL(/\/conversation\/[\da-f-]{36}/);
+  await expect(getVisibleText(page, campaign.title)).toBeVisible();
+});
