@@ -4,7 +4,7 @@ import pytest
 from flask_migrate import upgrade
 from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import create_engine
+from sqlalchemy import Engine, create_engine, event
 
 from dev.database import create_temporary_database
 from dev.mailbox import Mailbox
@@ -137,3 +137,16 @@ def start_server(settings, tmp_path):
             return servers.enter_context(server)
 
         yield start_server
+
+
+@pytest.fixture
+def statements():
+    """The SQL statements that have been executed."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(Engine, "before_cursor_execute", record_statement)

@@ -15,12 +15,12 @@ from staytale.collaborations.schemas import (
 )
 from staytale.collaborations.views import build_summary
 from staytale.core.database import db
-from staytale.core.pagination import PagedStatement
+from staytale.core.pagination import AnySelect, PagedStatement
 from staytale.profiles.models import Brand, CreatorProfile
 
 CREATOR_PROFILE = aliased(CreatorProfile, name="creator_profile")
 # The rows have the attributes that build_summary reads, without the cost of ORM objects.
-SELECT_SUMMARIES = (
+SELECT_SUMMARIES: AnySelect = (
     select(
         Collaboration.id,
         Collaboration.origin,

@@ -114,3 +114,25 @@ def test_full_campaign_stays_listed_while_it_has_applicants(create_collaboration
     [item] = list_items(application.clients["brand"], "/applicants/campaigns")
 
     assert item["acceptRestriction"] == "This campaign has filled its last slot."
+
+
+@pytest.mark.parametrize(
+    "path",
+    [
+        "/collaborations?segment=applications&",
+        "/campaigns/{id}/applicants?",
+        "/applicants/campaigns?",
+    ],
+)
+def test_query_count_does_not_depend_on_page_size(create_collaboration, statements, path):
+    campaign = CampaignFactory()
+    for _ in range(4):
+        client = create_collaboration(campaign=campaign).clients["brand"]
+        CampaignFactory(brand=campaign.brand)
+
+    def count_page_queries(limit):
+        statements.clear()
+        assert len(list_items(client, f"{path.format(id=campaign.id)}limit={limit}")) == limit
+        return len(statements)
+
+    assert count_page_queries(4) == count_page_queries(1)

@@ -1,22 +1,8 @@
 import pytest
-from sqlalchemy import Engine, event
 
 from tests.support.factories import BrandFactory, CampaignFactory, TripFactory
 
 ROW_COUNT = 6
-
-
-@pytest.fixture
-def statements():
-    """The SQL statements that have been executed."""
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    event.listen(Engine, "before_cursor_execute", record_statement)
-    yield statements
-    event.remove(Engine, "before_cursor_execute", record_statement)
 
 
 @pytest.mark.parametrize(
