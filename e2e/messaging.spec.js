@@ -153,7 +153,7 @@ test('older history loads without a scroll jump', async ({ page }) => {
     await route.fallback();
   });
   await signIn(page, creator, path);
-  const anchor = page.getByText('Note 31.');
+  const anchor = getThread(page).getByText('Note 31.');
   await expect(anchor).toBeAttached();
   await scrollThread(page, 100_000);
   await expect(page.getByLabel('Loading earlier messages')).toBeInViewport();
@@ -175,7 +175,7 @@ test('a conversation opens at its first unread message and can jump to the lates
 
   await page.getByRole('button', { name: 'Jump to latest' }).click();
 
-  await expect(page.getByText('Note 40.')).toBeInViewport();
+  await expect(getThread(page).getByText('Note 40.')).toBeInViewport();
   await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeHidden();
 });
 

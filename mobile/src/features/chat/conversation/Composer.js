@@ -32,13 +32,23 @@ function RestrictionNotice({ restriction }) {
 }
 
 /** The only component that subscribes to the draft, so typing re-renders nothing else. */
-export function Composer({ conversationId, restriction }) {
+export function Composer({ conversationId, restriction, onSend }) {
   const engine = useChatEngine();
   const toast = useToast();
   const draft = useChatState((state) => selectDraft(state, conversationId));
 
-  async function sendDraft() {
+  function notifySend() {
     Haptics.selectionAsync();
+    onSend();
+  }
+
+  function sendAttachment({ file, text }) {
+    notifySend();
+    return engine.sendMessage({ conversationId, file, text });
+  }
+
+  async function sendDraft() {
+    notifySend();
     try {
       await engine.sendDraft(conversationId);
     } catch {
@@ -53,11 +63,7 @@ export function Composer({ conversationId, restriction }) {
         label="Message"
         value={draft}
         canSend={Boolean(draft.trim())}
-        leading={
-          <AttachButton
-            onSend={({ file, text }) => engine.sendMessage({ conversationId, file, text })}
-          />
-        }
+        leading={<AttachButton onSend={sendAttachment} />}
         onChangeText={(text) => engine.setDraft(conversationId, text)}
         onSend={sendDraft}
       />

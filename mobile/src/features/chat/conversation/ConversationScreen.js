@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,14 +11,13 @@ import { ConversationHeader } from './ConversationHeader';
 import { PinnedCollaboration } from './PinnedCollaboration';
 import { Thread } from './Thread';
 
-/** Statuses of a link to a conversation that is malformed, missing or someone else's. */
 const UNAVAILABLE_STATUSES = [403, 404];
 
-export function ConversationScreen() {
+function Conversation({ conversationId }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { id: conversationId } = useLocalSearchParams();
   const { conversation, error } = useConversation(conversationId);
+  const [sendCount, setSendCount] = useState(0);
 
   if (UNAVAILABLE_STATUSES.includes(error?.status)) {
     return (
@@ -30,7 +30,6 @@ export function ConversationScreen() {
   return (
     // The composer's padding for the home indicator goes under the keyboard, hence the offset.
     <KeyboardAvoidingView
-      key={conversationId}
       behavior="padding"
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { paddingTop: insets.top }]}
@@ -41,10 +40,23 @@ export function ConversationScreen() {
         <PinnedCollaboration collaboration={conversation.collaboration} />
       )}
       <Divider />
-      <Thread conversationId={conversationId} peerName={conversation?.peer.name} />
-      <Composer conversationId={conversationId} restriction={conversation?.sendRestriction} />
+      <Thread
+        conversationId={conversationId}
+        peerName={conversation?.peer.name}
+        sendCount={sendCount}
+      />
+      <Composer
+        conversationId={conversationId}
+        restriction={conversation?.sendRestriction}
+        onSend={() => setSendCount((count) => count + 1)}
+      />
     </KeyboardAvoidingView>
   );
+}
+
+export function ConversationScreen() {
+  const { id } = useLocalSearchParams();
+  return <Conversation key={id} conversationId={id} />;
 }
 
 const useStyles = createStyles((colors) => ({

@@ -41,6 +41,7 @@ export function MessageInput({
   const styles = useStyles();
   const { colors, dark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isSendable = canSend && isWithinTextLimit(value);
   return (
     <Column gap="sm">
       <LengthCounter text={value} />
@@ -64,8 +65,10 @@ export function MessageInput({
           icon="arrow-up"
           label={sendLabel}
           variant="accent"
+          color={isSendable ? 'onAccent' : 'onSurfaceVariant'}
           size={24}
-          disabled={!canSend || !isWithinTextLimit(value)}
+          disabled={!isSendable}
+          style={!isSendable && styles.disabledSend}
           onPress={() => onSend()}
         />
       </Row>
@@ -94,5 +97,6 @@ const useStyles = createStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  disabledSend: { opacity: 1, backgroundColor: colors.surfaceVariant },
   focused: { borderColor: colors.outline },
 }));

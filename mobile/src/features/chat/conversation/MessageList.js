@@ -20,11 +20,14 @@ const INITIAL_ROW_COUNT = 20;
  * The list is inverted, which FlashList 2.0 does not support. Offsets then count from the newest
  * message, so neither older history nor the keyboard changes the scroll position.
  */
-export function MessageList({ conversationId, rows }) {
+export function MessageList({ conversationId, rows, sendCount }) {
   const engine = useChatEngine();
   const actions = useMessageActions();
   const hasOlderMessages = useChatState((state) => selectHasOlderMessages(state, conversationId));
-  const { listProps, isAwayFromLatest, newMessageCount, scrollToLatest } = useThreadScroll(rows);
+  const { listProps, isAwayFromLatest, newMessageCount, scrollToLatest } = useThreadScroll(
+    rows,
+    sendCount,
+  );
   const [menuRowKey, setMenuRowKey] = useState(null);
 
   const openMenu = useCallback((message) => {

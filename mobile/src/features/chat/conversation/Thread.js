@@ -26,13 +26,17 @@ function useReadMarker(conversationId, { messages, status }) {
   }, [engine, conversationId, messages, isOpen, isFocused, isForeground]);
 }
 
-/** A conversation's messages, or its loading, error, offline or empty state. */
-export function Thread({ conversationId, peerName }) {
+/**
+ * A conversation's messages, or its loading, error, offline or empty state. `sendCount` counts the
+ * messages sent since opening: each scrolls to the latest, and the first ends the unread divider.
+ */
+export function Thread({ conversationId, peerName, sendCount }) {
   const engine = useChatEngine();
   const { id: userId } = useAccount();
   const messages = useChatState((state) => selectThread(state, conversationId));
   const history = useChatState((state) => selectHistory(state, conversationId));
-  const { status, peerLastReadSequenceNumber, unreadAfterSequenceNumber } = history;
+  const { status, peerLastReadSequenceNumber } = history;
+  const unreadAfterSequenceNumber = sendCount > 0 ? null : history.unreadAfterSequenceNumber;
 
   useEffect(() => engine.openConversation(conversationId), [engine, conversationId]);
   useReadMarker(conversationId, history);
@@ -43,7 +47,9 @@ export function Thread({ conversationId, peerName }) {
     [messages, userId, peerLastReadSequenceNumber, unreadAfterSequenceNumber],
   );
 
-  if (rows.length > 0) return <MessageList conversationId={conversationId} rows={rows} />;
+  if (rows.length > 0) {
+    return <MessageList conversationId={conversationId} rows={rows} sendCount={sendCount} />;
+  }
 
   const query = {
     data: status === 'ready' ? rows : undefined,

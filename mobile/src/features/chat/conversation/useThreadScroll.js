@@ -6,7 +6,7 @@ export const FOLLOW_THRESHOLD = 160;
 const SCROLL_RETRY_DELAY_MS = 50;
 
 /** Drives the inverted list of `rows`, where offset 0 is the newest message. */
-export function useThreadScroll(rows) {
+export function useThreadScroll(rows, sendCount) {
   const listRef = useRef(null);
   const retryTimerRef = useRef(null);
   const isMotionReduced = useReducedMotion();
@@ -47,12 +47,9 @@ export function useThreadScroll(rows) {
     return cancelRetry;
   }, [hasDivider, cancelRetry]);
 
-  // Sending a message returns to the newest row. A message queued before opening does not.
-  const queuedKey = rows[0].message.status ? rows[0].key : null;
-  const initialQueuedKeyRef = useRef(queuedKey);
   useEffect(() => {
-    if (queuedKey && queuedKey !== initialQueuedKeyRef.current) scrollToLatest();
-  }, [queuedKey, scrollToLatest]);
+    if (sendCount > 0) scrollToLatest();
+  }, [sendCount, scrollToLatest]);
 
   return {
     listProps: {

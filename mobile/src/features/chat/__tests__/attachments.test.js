@@ -1,0 +1,224 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+
+import { API_URL, createLocalFile, createPage, setOnline } from '../../../../test';
+import {
+  CONVERSATION_ID,
+  createDocumentAttachment,
+  createHistoryPage,
+  createMessage,
+  createPhotoAttachment,
+  getSentPayloads,
+  MESSAGES_ROUTE,
+  pressButton,
+  renderConversation,
+  renderInChat,
+} from '../../../../test/chatScreens';
+import { checkFiles } from '../attachments/fileTypes';
+import { SharedFilesScreen } from '../attachments/SharedFilesScreen';
+
+const MAX_BYTES = 20 * 1024 * 1024;
+const PDF = { uri: 'file:///kit.pdf', name: 'Kit.pdf', mime: 'application/pdf', bytes: 2048 };
+const PHOTOS = ['a.jpg', 'b.jpg'].map((name) => createLocalFile({ name, uri: `file:///${name}` }));
+const PICKERS = { 'Photo library': 'pickPhotos', Camera: 'takePhoto', Document: 'pickDocuments' };
+
+async function pickFiles({ mediaPicker }, source, files, status = 'picked') {
+  mediaPicker[PICKERS[source]].mockResolvedValueOnce({ status, files });
+  await pressButton('Attach');
+  await pressButton(new RegExp(`^${source}`));
+}
+
+describe('checkFiles', () => {
+  it.each([
+    ['exactly the limit', { ...PDF, bytes: MAX_BYTES }, 'file'],
+    ['a document without a MIME type', { ...PDF, name: 'Plan.DOCX', mime: undefined }, 'file'],
+    ['a document without an extension', { ...PDF, name: 'Plan' }, 'file'],
+    ['a HEIF photo', { ...PDF, name: 'IMG_1.HEIC', mime: 'image/heif' }, 'image'],
+  ])('accepts %s', (_, file, kind) => {
+    expect(checkFiles([file]).acceptedFiles).toMatchObject([{ kind }]);
+  });
+
+  it.each([
+    ['one byte over the limit', { ...PDF, bytes: MAX_BYTES + 1 }, /over the 20 MB limit/],
+    ['an empty file', { ...PDF, bytes: 0 }, /is empty/],
+    ['another type', { ...PDF, name: 'cat.webp', mime: 'image/webp' }, /can’t be sent/],
+  ])('rejects %s', (_, file, expectedMessage) => {
+    expect(checkFiles([file])).toEqual({
+      acceptedFiles: [],
+      rejectionMessages: [expect.stringMatching(expectedMessage)],
+    });
+  });
+});
+
+describe('picking', () => {
+  it('queues several photos in order, each with its own caption', async () => {
+    const { adapters } = await renderConversation();
+    setOnline(false);
+    await pickFiles(adapters, 'Photo library', PHOTOS);
+    fireEvent.press(await screen.findByRole('tab', { name: 'Preview b.jpg' }));
+    fireEvent.changeText(screen.getByLabelText('Caption'), 'Second');
+
+    await pressButton('Send 2 photos');
+
+    await screen.findByLabelText('Unsent photo b.jpg');
+    const [newestRow, olderRow] = screen.getAllByTestId('message');
+    expect(newestRow).toContainElement(screen.getByText('Second'));
+    expect(olderRow).toContainElement(screen.getByLabelText('Unsent photo a.jpg'));
+  });
+
+  it('leaves out a photo that was removed from the preview', async () => {
+    const { adapters } = await renderConversation();
+    await pickFiles(adapters, 'Photo library', PHOTOS);
+    await pressButton('Remove a.jpg');
+    await pressButton('Send photo');
+    expect(adapters.fileStore.saveFile.mock.calls).toEqual([[expect.any(String), PHOTOS[1].uri]]);
+  });
+
+  it('previews the valid files and names the rejected one', async () => {
+    const { adapters } = await renderConversation();
+    await pickFiles(adapters, 'Document', [{ ...PDF, name: 'Big.pdf', bytes: MAX_BYTES + 1 }, PDF]);
+    expect(await screen.findByText('“Big.pdf” is over the 20 MB limit.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send file' })).toBeOnTheScreen();
+  });
+
+  it('asks before discarding a caption', async () => {
+    const { adapters } = await renderConversation();
+    await pickFiles(adapters, 'Document', [PDF]);
+    fireEvent.changeText(await screen.findByLabelText('Caption'), 'My rates');
+    await pressButton('Close');
+    expect(screen.getByText('Discard without sending?')).toBeOnTheScreen();
+  });
+
+  it('keeps a file in the preview when it cannot be saved', async () => {
+    const { adapters } = await renderConversation();
+    adapters.fileStore.saveFile.mockRejectedValueOnce(new Error('Disk is full'));
+    await pickFiles(adapters, 'Document', [PDF]);
+    await pressButton('Send file');
+    await screen.findByText(/couldn’t be saved/);
+    expect(screen.getByRole('button', { name: 'Send file' })).toBeEnabled();
+  });
+
+  it.each(['Photo library', 'Camera'])('offers Settings when %s is denied', async (source) => {
+    const { adapters } = await renderConversation();
+    await pickFiles(adapters, source, [], 'denied');
+    await pressButton('Open Settings');
+    expect(adapters.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('uploading', () => {
+  async function startUpload(uploadFile) {
+    const result = await renderConversation();
+    result.adapters.fileStore.uploadFile.mockImplementationOnce(uploadFile);
+    await pickFiles(result.adapters, 'Document', [PDF]);
+    await pressButton('Send file');
+    return result;
+  }
+
+  function stallAtHalf(url, file, { onProgress, signal }) {
+    onProgress(0.5);
+    return new Promise((_, reject) => signal.addEventListener('abort', reject));
+  }
+
+  it('shows progress', async () => {
+    await startUpload(stallAtHalf);
+    expect(await screen.findByLabelText('Uploading')).toHaveAccessibilityValue({ now: 50 });
+  });
+
+  it('keeps a cancelled upload unsent', async () => {
+    const { socket } = await startUpload(stallAtHalf);
+    await pressButton('Cancel upload of Kit.pdf');
+    expect(screen.getByText('Failed')).toBeOnTheScreen();
+    expect(getSentPayloads(socket)).toEqual([]);
+  });
+
+  it('sends a refused upload after Retry', async () => {
+    const body = JSON.stringify({ message: 'You’ve used all of your storage.' });
+    const { socket } = await startUpload(async () => ({ status: 413, body }));
+    await screen.findByText('You’ve used all of your storage.');
+
+    await pressButton('Retry');
+
+    const expectedPayloads = [{ attachment: { storageKey: 'uploaded-key' } }];
+    await waitFor(() => expect(getSentPayloads(socket)).toMatchObject(expectedPayloads));
+  });
+});
+
+describe('opening', () => {
+  const createMessages = (attachment) => [createMessage(1, { attachment })];
+  const renderDocument = () =>
+    renderConversation({ messages: createMessages(createDocumentAttachment()) });
+
+  it('opens a cached file offline under its original name', async () => {
+    const { adapters } = await renderDocument();
+    setOnline(false);
+    await pressButton('Open Arrival guide.pdf');
+    expect(adapters.fileStore.openFile).toHaveBeenCalledWith('file:///cache/Arrival guide.pdf', {
+      name: 'Arrival guide.pdf',
+      mime: 'application/pdf',
+    });
+  });
+
+  it('downloads from a newly signed URL', async () => {
+    const { adapters, api } = await renderDocument();
+    const renewedMessages = createMessages(createDocumentAttachment({ url: '/files/renewed' }));
+    api.setHandlers({ [MESSAGES_ROUTE]: createHistoryPage(renewedMessages) });
+    const downloadedUrls = [];
+    adapters.fileStore.downloadFile.mockImplementation(async (_, { getUrl }) => {
+      downloadedUrls.push(await getUrl());
+    });
+
+    await pressButton('Open Arrival guide.pdf');
+
+    await waitFor(() => expect(downloadedUrls).toEqual([`${API_URL}/files/renewed`]));
+  });
+
+  it('cancels a download in progress', async () => {
+    const { adapters } = await renderDocument();
+    adapters.fileStore.downloadFile.mockImplementation((userId, file, { onProgress }) => {
+      onProgress(0.25);
+      return new Promise(() => {});
+    });
+    await pressButton('Open Arrival guide.pdf');
+
+    await pressButton('Cancel download of Arrival guide.pdf');
+
+    const [, , { signal }] = adapters.fileStore.downloadFile.mock.lastCall;
+    expect(signal.aborted).toBe(true);
+  });
+
+  it('says when a download fails', async () => {
+    const { adapters } = await renderDocument();
+    adapters.fileStore.downloadFile.mockRejectedValue(new Error('Connection reset'));
+    await pressButton('Open Arrival guide.pdf');
+    expect(await screen.findByText('That file couldn’t be opened.')).toBeOnTheScreen();
+  });
+
+  it('renews the URL of a photo that fails to load', async () => {
+    const { api } = await renderConversation({ messages: createMessages(createPhotoAttachment()) });
+    const renewedMessages = createMessages(createPhotoAttachment({ thumbnailUrl: '/files/new' }));
+    api.setHandlers({ [MESSAGES_ROUTE]: createHistoryPage(renewedMessages) });
+
+    await act(async () => screen.UNSAFE_getByType(Image).props.onError());
+
+    await waitFor(() =>
+      expect(screen.UNSAFE_getByType(Image).props.source.uri).toBe(`${API_URL}/files/new`),
+    );
+  });
+});
+
+it('lists shared photos and documents separately', async () => {
+  const attachments = { image: createPhotoAttachment(), file: createDocumentAttachment() };
+  await renderInChat(<SharedFilesScreen />, {
+    api: {
+      [`GET /conversations/${CONVERSATION_ID}/attachments`]: ({ query }) =>
+        createPage([createMessage(1, { attachment: attachments[query.kind] })]),
+    },
+  });
+  await screen.findByLabelText('Open photo Terrace.jpg');
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Documents' }));
+
+  expect(await screen.findByText('Arrival guide.pdf')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Open photo Terrace.jpg')).toBeNull();
+});
