@@ -102,7 +102,10 @@ export async function renderConversation({
 
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The handler's promise is not awaited, because it may wait for a dialog.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
 
 export async function sendText(text) {

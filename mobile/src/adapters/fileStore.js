@@ -2,9 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
-const MAX_DOWNLOAD_CACHE_BYTES = 200 * 1024 * 1024;
+/** The limit of each cache: downloads, picked files and images. */
+const MAX_CACHE_BYTES = 200 * 1024 * 1024;
 const MAX_FILE_NAME_BYTES = 255;
+const PICKED_FILES_PATH = 'picked';
+
+// Android bounds the image cache itself; on iOS it is unlimited by default.
+if (Platform.OS === 'ios') Image.configureCache({ maxDiskSize: MAX_CACHE_BYTES });
 
 const getUserPath = (userId) => `users/${userId}`;
 
@@ -28,8 +34,8 @@ function deleteIfExists(entry) {
   if (entry.exists) entry.delete();
 }
 
-/** Deletes the oldest downloads until the rest fit MAX_DOWNLOAD_CACHE_BYTES. */
-function evictDownloads(cacheDirectory) {
+/** Deletes the oldest entries of `cacheDirectory` until the rest fit MAX_CACHE_BYTES. */
+function evictOldestEntries(cacheDirectory) {
   const newestFirst = cacheDirectory
     .list()
     .map((entry) => ({ entry, info: entry.info() }))
@@ -37,8 +43,21 @@ function evictDownloads(cacheDirectory) {
   let totalBytes = 0;
   for (const { entry, info } of newestFirst) {
     totalBytes += info.size;
-    if (totalBytes > MAX_DOWNLOAD_CACHE_BYTES) entry.delete();
+    if (totalBytes > MAX_CACHE_BYTES) entry.delete();
   }
+}
+
+/** Moves a picker's `files` to a directory that is bounded, and cleared on signing out. */
+export function movePickedFiles(files) {
+  const directory = createDirectory(Paths.cache, PICKED_FILES_PATH);
+  evictOldestEntries(directory);
+  return Promise.all(
+    files.map(async (file) => {
+      const destination = new File(directory, `${randomUUID()}${Paths.extname(file.uri)}`);
+      await new File(file.uri).move(destination);
+      return { ...file, uri: destination.uri };
+    }),
+  );
 }
 
 export const fileStore = {
@@ -96,7 +115,7 @@ export const fileStore = {
       onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(bytesWritten / totalBytes),
     });
     await partialFile.move(file);
-    evictDownloads(cacheDirectory);
+    evictOldestEntries(cacheDirectory);
     return file.uri;
   },
 
@@ -108,6 +127,7 @@ export const fileStore = {
   async clearUserFiles(userId) {
     deleteIfExists(new Directory(Paths.document, getUserPath(userId)));
     deleteIfExists(new Directory(Paths.cache, getUserPath(userId)));
+    deleteIfExists(new Directory(Paths.cache, PICKED_FILES_PATH));
     await Image.clearDiskCache();
   },
 };

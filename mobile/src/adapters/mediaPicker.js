@@ -2,6 +2,9 @@ import * as DocumentPicker from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
+
+import { movePickedFiles } from './fileStore';
 
 /**
  * @typedef {{uri: string, name: string, mime: string, bytes: number, width?: number, height?: number}} LocalFile
@@ -27,6 +30,8 @@ async function downscalePhoto(asset) {
   });
   context.release();
   image.release();
+  // The picker's own full-size copy, which still has its location metadata.
+  new File(asset.uri).delete();
   const baseName = asset.fileName?.replace(/\.[^.]+$/, '') ?? 'Photo';
   const bytes = new File(uri).size;
   return { uri, name: `${baseName}.jpg`, mime: 'image/jpeg', bytes, width, height };
@@ -37,7 +42,7 @@ async function convertPhotoResult({ canceled, assets }) {
   const files = [];
   // Sequential, so only one full-size bitmap is in memory at a time.
   for (const asset of assets) files.push(await downscalePhoto(asset));
-  return { status: 'picked', files };
+  return { status: 'picked', files: await movePickedFiles(files) };
 }
 
 export const mediaPicker = {
@@ -71,9 +76,12 @@ export const mediaPicker = {
 
   /** @returns {Promise<PickResult>} */
   async pickDocuments({ mimeTypes }) {
+    // Android's copy lies outside the cache that Expo Go can read; its content URI is readable.
+    const copyToCacheDirectory = Platform.OS === 'ios';
     const { canceled, assets } = await DocumentPicker.getDocumentAsync({
       type: mimeTypes,
       multiple: true,
+      copyToCacheDirectory,
     });
     if (canceled) return CANCELLED;
     const files = assets.map(({ uri, name, mimeType, size }) => ({
@@ -82,6 +90,6 @@ export const mediaPicker = {
       mime: mimeType,
       bytes: size ?? new File(uri).size,
     }));
-    return { status: 'picked', files };
+    return { status: 'picked', files: copyToCacheDirectory ? await movePickedFiles(files) : files };
   },
 };

@@ -107,6 +107,7 @@ describe('sending', () => {
   it('keeps the text when it cannot be saved', async () => {
     await renderConversation();
     await act(async () => fireEvent.changeText(getComposer(), 'Hello'));
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk is full'));
 
     await pressButton('Send');

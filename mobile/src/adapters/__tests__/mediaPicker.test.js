@@ -1,0 +1,59 @@
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+
+import { mediaPicker } from '../mediaPicker';
+
+jest.mock('expo-image', () => ({ Image: { configureCache: jest.fn() } }));
+jest.mock('expo-image-picker', () => ({
+  requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  launchImageLibraryAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
+
+function createCacheUri(name) {
+  const file = new File(Paths.cache, name);
+  file.write('content');
+  return file.uri;
+}
+
+async function pickPhoto(size) {
+  const asset = { uri: createCacheUri('original.heic'), fileName: 'IMG_1.HEIC', ...size };
+  const image = { saveAsync: async () => ({ uri: createCacheUri('output.jpg') }), release() {} };
+  const context = { resize: jest.fn(), renderAsync: async () => image, release() {} };
+  ImageManipulator.manipulate.mockReturnValue(context);
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
+  const { files } = await mediaPicker.pickPhotos();
+  return { asset, files, resizeCalls: context.resize.mock.calls };
+}
+
+it.each([
+  [{ width: 8000, height: 6000 }, [[{ width: 2048 }]]],
+  [{ width: 3000, height: 4000 }, [[{ height: 2048 }]]],
+  [{ width: 800, height: 600 }, []],
+])('limits the longer edge of %j to 2048 pixels', async (size, expectedCalls) => {
+  expect((await pickPhoto(size)).resizeCalls).toEqual(expectedCalls);
+});
+
+it('returns a JPEG under the original stem', async () => {
+  const { files } = await pickPhoto({ width: 800, height: 600 });
+  expect(files).toMatchObject([{ name: 'IMG_1.jpg', mime: 'image/jpeg', bytes: 7 }]);
+});
+
+it('deletes the full-size copy', async () => {
+  const { asset } = await pickPhoto({ width: 800, height: 600 });
+  expect(new File(asset.uri).exists).toBe(false);
+});
+
+it('reports a denied permission', async () => {
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  expect(await mediaPicker.pickPhotos()).toEqual({ status: 'denied', files: [] });
+});
+
+it('reports a cancelled picker', async () => {
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+  expect(await mediaPicker.pickPhotos()).toEqual({ status: 'cancelled', files: [] });
+});
