@@ -111,7 +111,7 @@ test('the Pending screen shows a rejection as it happens', async ({ page }) => {
   await reviewUser(creator, 'reject', { note: 'Your profile is private.' });
 
   await expect(page.getByText('Your profile is private.', { exact: true })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Apply again' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Apply again', exact: true })).toBeDisabled();
 });
 
 test('a rejected creator edits the profile and resubmits after 30 days', async ({ page }) => {

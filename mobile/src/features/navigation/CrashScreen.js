@@ -7,7 +7,7 @@ export function CrashScreen({ retry }) {
       <EmptyState
         icon="lifebuoy"
         title="Something went wrong"
-        message="Your account and unsent messages are safe. If this keeps happening, restart the app."
+        message="Your unsent messages are safe. If this keeps happening, restart the app."
         actionLabel="Try again"
         onAction={retry}
       />

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAccount, useSession } from '../../auth';
 import { Card, Column, Icon, Row, StackScreen, Text } from '../../components';
-import { radius } from '../../theme';
+import { spacing } from '../../theme';
 import { PageHeading } from './PageHeading';
 import { ProfileButton } from './ProfileButton';
 
@@ -14,13 +14,13 @@ const ROLES = [
     role: 'creator',
     title: 'I’m a creator',
     description: 'Trade content for hosted stays, dining and experiences.',
-    picture: require('../../../assets/welcome/cappadocia.jpg'),
+    picture: require('../../../assets/roles/creator.jpg'),
   },
   {
     role: 'brand',
     title: 'I’m a brand',
     description: 'Host reviewed creators at your hotel, restaurant or tour.',
-    picture: require('../../../assets/welcome/marrakech.jpg'),
+    picture: require('../../../assets/roles/brand.jpg'),
   },
 ];
 
@@ -44,9 +44,9 @@ export function ChooseRoleScreen() {
         />
         <Column gap="md">
           {ROLES.map(({ role, title, description, picture }) => (
-            <Card key={role} onPress={() => openForm(role)}>
-              <Row gap="lg">
-                <Image source={picture} accessibilityLabel="" style={styles.picture} />
+            <Card key={role} padded={false} onPress={() => openForm(role)}>
+              <Image source={picture} accessibilityLabel="" style={styles.picture} />
+              <Row style={styles.caption}>
                 <Column flex={1} gap="xs">
                   <Text variant="cardTitle">{title}</Text>
                   <Text variant="bodySmall" muted>
@@ -67,5 +67,6 @@ export function ChooseRoleScreen() {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '30%', aspectRatio: 0.82, borderRadius: radius.control },
+  picture: { aspectRatio: 2.3 },
+  caption: { padding: spacing.lg },
 });

@@ -56,7 +56,6 @@ export function DeletionSummary({ account, preview }) {
         <Text muted>Deleting your account takes effect at once and can’t be undone.</Text>
       </Column>
       {reapplicationWarning && <Notice tone="warning" message={reapplicationWarning} />}
-      {preview.totalCount > 0 && <CancelledCollaborations {...preview} />}
       <ListGroup>
         <ListRow
           icon="trash-can-outline"
@@ -76,6 +75,7 @@ export function DeletionSummary({ account, preview }) {
           subtitle="Everything stored for your account is cleared, including unsent messages."
         />
       </ListGroup>
+      {preview.totalCount > 0 && <CancelledCollaborations {...preview} />}
     </Column>
   );
 }

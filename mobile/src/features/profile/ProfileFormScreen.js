@@ -5,7 +5,7 @@ export function ProfileFormScreen({ form, title, submitLabel, header, children }
   return (
     <StackScreen
       title={title}
-      offlineMessage="Offline. You can keep typing, and save when you reconnect."
+      offlineMessage="Offline. Reconnect to save."
       footer={
         <Button
           requiresConnection

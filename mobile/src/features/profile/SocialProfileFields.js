@@ -7,6 +7,9 @@ import { createSocialProfileValues } from './formValues';
 
 const MAX_PROFILE_COUNT = getLimit('CreatorProfileInput', 'socialProfiles', 'maxItems');
 
+// Without their icons, the three chips fit on one row.
+const PLATFORM_OPTIONS = toOptions(PLATFORMS).map(({ value, label }) => ({ value, label }));
+
 const LINK_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };
 
 function SocialProfileCard({ form, index, platform, savedUrl, platformOptions, onRemove }) {
@@ -34,7 +37,7 @@ function SocialProfileCard({ form, index, platform, savedUrl, platformOptions, o
           control={control}
           name={`${name}.handle`}
           label={`${label} handle`}
-          placeholder="@yourname, or paste your link"
+          placeholder="@yourname or a link"
           inputMode="email"
           enterKeyHint="next"
           submitBehavior="submit"
@@ -75,7 +78,7 @@ export function SocialProfileFields({ form, isVerified }) {
   const { fields, append, remove } = useFieldArray({ control, name: 'socialProfiles' });
   const platforms = useWatch({ control, name: 'socialProfiles' }).map(({ platform }) => platform);
   const getPlatformOptions = (index) =>
-    toOptions(PLATFORMS).filter(
+    PLATFORM_OPTIONS.filter(
       ({ value }) => value === platforms[index] || !platforms.includes(value),
     );
 
@@ -91,7 +94,7 @@ export function SocialProfileFields({ form, isVerified }) {
       <Text variant="bodySmall" muted>
         {isVerified
           ? 'If you change a handle, link or follower count, it shows as not verified until our team checks it again.'
-          : `Add up to ${MAX_PROFILE_COUNT} public profiles. Our team checks each one.`}
+          : `Add up to ${MAX_PROFILE_COUNT} public profiles for our team to check.`}
       </Text>
       {fields.map((field, index) => (
         <SocialProfileCard

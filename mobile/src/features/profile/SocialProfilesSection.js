@@ -1,12 +1,8 @@
-import { openURL } from 'expo-linking';
-
-import { Icon, ListGroup, ListRow, Section, StatusChip, useToast } from '../../components';
+import { Icon, ListGroup, ListRow, Section, StatusChip, useOpenLink } from '../../components';
 import { formatFollowerCount, joinDetails, PLATFORMS } from '../../lib';
 
 export function SocialProfilesSection({ socialProfiles }) {
-  const toast = useToast();
-  const openProfile = (url) =>
-    openURL(url).catch(() => toast.error('That link couldn’t be opened.'));
+  const openLink = useOpenLink();
   return (
     <Section title="Social profiles">
       <ListGroup>
@@ -27,7 +23,7 @@ export function SocialProfilesSection({ socialProfiles }) {
                 <StatusChip label="Not verified" />
               )
             }
-            onPress={() => openProfile(url)}
+            onPress={() => openLink(url)}
           />
         ))}
       </ListGroup>

@@ -41,6 +41,18 @@ it.each([
   expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(expectedLabels);
 });
 
+it('keeps a creator out of the campaign editor', async () => {
+  await renderApp('/campaign-editor');
+
+  await expectPathname('/discover');
+});
+
+it('keeps a brand out of a creator’s tab', async () => {
+  await renderApp('/trips', { account: createBrandAccount() });
+
+  await expectPathname('/campaigns');
+});
+
 it('opens Discover when an approval arrives on the Pending screen', async () => {
   const account = createCreatorAccount({ status: 'pending' });
   const { api, socket } = await renderApp('/', { account });
