@@ -1,5 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Button, Text } from 'react-native';
+import { Text } from 'react-native';
 
 import { createErrorResponse, createPage, renderScreen } from '../../../test';
 import { useApiMutation, usePaginatedQuery } from '..';
@@ -10,8 +10,8 @@ function TripList() {
   return (
     <>
       <Text>{items.join(' ')}</Text>
-      <Button title="More" onPress={() => fetchNextPage()} />
-      <Button title="Add" onPress={() => creation.mutate({ body: {} })} />
+      <Text onPress={() => fetchNextPage()}>More</Text>
+      <Text onPress={() => creation.mutate({ body: {} })}>Add</Text>
     </>
   );
 }

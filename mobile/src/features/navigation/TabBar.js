@@ -5,8 +5,8 @@ import { createStyles, fontFamily, radius, spacing, useTheme } from '../../theme
 import { TABS } from './tabs';
 
 const MAX_BADGE_COUNT = 99;
-/** Below this width per tab, the longest label needs the smaller font to fit. */
-const MIN_REGULAR_TAB_WIDTH = 64;
+/** Below this width per tab, labels use a smaller font and tabs are sized by their labels. */
+const MIN_REGULAR_TAB_WIDTH = 70;
 
 function TabButton({ name, isActive, isCompact, unreadCount, onPress }) {
   const styles = useStyles();
@@ -21,7 +21,7 @@ function TabButton({ name, isActive, isCompact, unreadCount, onPress }) {
       onPress={onPress}
       style={({ pressed }) => [
         styles.tab,
-        isCompact && styles.compactTab,
+        isCompact ? styles.compactTab : styles.regularTab,
         pressed && styles.pressed,
       ]}
     >
@@ -88,8 +88,9 @@ const useStyles = createStyles((colors) => ({
     borderTopColor: colors.outlineVariant,
     borderTopWidth: 1,
   },
-  tab: { flex: 1, alignItems: 'center', gap: 2, minHeight: 52, paddingTop: spacing.sm },
-  compactTab: { flex: undefined, flexGrow: 1, minWidth: 44 },
+  tab: { alignItems: 'center', gap: 2, minHeight: 52, paddingTop: spacing.sm },
+  regularTab: { flex: 1 },
+  compactTab: { flexGrow: 1, minWidth: 40 },
   pressed: { opacity: 0.6 },
   label: { fontFamily: fontFamily.regular, fontSize: 11, lineHeight: 14, letterSpacing: -0.1 },
   compactLabel: { fontSize: 10 },
