@@ -44,19 +44,26 @@ def build_environment(settings: Settings) -> dict[str, str]:
 class ServerProcess:
     """Gunicorn on a free loopback port. It serves the database as it is, without migrating."""
 
-    def __init__(self, settings: Settings, log_path: Path, arguments: Sequence[str] = ()) -> None:
+    def __init__(
+        self,
+        settings: Settings,
+        log_path: Path,
+        arguments: Sequence[str] = (),
+        directory: Path = SERVER_DIRECTORY,
+    ) -> None:
         self.port = find_free_port()
         self.url = f"http://127.0.0.1:{self.port}"
         self.settings = settings.model_copy(update={"public_url": self.url})
         self.log_path = log_path
         self.arguments = arguments
+        self.directory = directory
 
     def start(self) -> None:
         config_arguments = ["--config", "python:staytale.gunicorn_config"]
         with self.log_path.open("a") as log_file:
             self.process = subprocess.Popen(
                 [sys.executable, "-m", "gunicorn", *config_arguments, *self.arguments],
-                cwd=SERVER_DIRECTORY,
+                cwd=self.directory,
                 env=build_environment(self.settings) | {"PORT": str(self.port)},
                 stdout=log_file,
                 stderr=subprocess.STDOUT,

@@ -4,7 +4,7 @@ from flask import Flask
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 import staytale.chat.events  # noqa: F401  Registers the socket's event handlers.
-from staytale import health
+from staytale import health, maintenance
 from staytale.account import legal
 from staytale.account import routes as account_routes
 from staytale.auth import commands as reviewer_commands
@@ -32,6 +32,7 @@ from staytale.uploads import routes as upload_routes
 
 BLUEPRINTS = [
     health.blueprint,
+    maintenance.blueprint,
     auth_routes.blueprint,
     sign_in_pages.blueprint,
     reviewer_commands.blueprint,

@@ -17,6 +17,7 @@ graceful_timeout = 20
 # A shutdown waits this long for idle connections.
 keepalive = 5
 loglevel = "warning"
+control_socket_disable = True
 
 
 def on_starting(arbiter: Any) -> None:

@@ -12,7 +12,7 @@ from staytale.chat.schemas import MessageAckEvent, MessageView, ReadEvent, Typin
 from staytale.core.api import api
 from staytale.core.countries import CountryCode
 from staytale.notifications.schemas import NotificationView
-from staytale.uploads.service import MAX_UPLOAD_BYTES
+from staytale.uploads.service import MAX_NAME_INPUT_LENGTH, MAX_UPLOAD_BYTES
 
 JsonObject = dict[str, Any]
 
@@ -22,7 +22,7 @@ UPLOAD_INPUT_SCHEMA = {
     "type": "object",
     "properties": {
         "file": {"type": "string", "format": "binary", "maxLength": MAX_UPLOAD_BYTES},
-        "name": {"type": "string"},
+        "name": {"type": "string", "maxLength": MAX_NAME_INPUT_LENGTH},
     },
     "required": ["file"],
 }

@@ -21,7 +21,9 @@ from staytale.uploads.models import Upload, UploadKind
 from staytale.uploads.storage import remove_files, write_files
 
 MAX_UPLOAD_BYTES = 20 * 1024 * 1024
-MAX_NAME_LENGTH = 200
+MAX_NAME_INPUT_LENGTH = 1000
+# File systems on the phone allow 255 bytes, including the extension.
+MAX_STEM_BYTES = 240
 TOO_LARGE_MESSAGE = "That file is over the 20 MB limit."
 IMAGE_EXTENSIONS = {"jpg", "png", "heic"}
 DOCUMENT_EXTENSIONS = {"pdf", "doc", "docx"}
@@ -35,7 +37,8 @@ def build_display_name(name: str, extension: str) -> str:
     path = PureWindowsPath("".join(filter(str.isprintable, " ".join(name.split()))))
     known_extensions = IMAGE_EXTENSIONS | DOCUMENT_EXTENSIONS | {"jpeg", "heif"}
     stem = path.stem if path.suffix[1:].lower() in known_extensions else path.name
-    return f"{stem.strip('. ')[:MAX_NAME_LENGTH] or 'File'}.{extension}"
+    short_stem = stem.strip(". ").encode()[:MAX_STEM_BYTES].decode(errors="ignore")
+    return f"{short_stem or 'File'}.{extension}"
 
 
 def check_quota(user: User, byte_count: int) -> None:
@@ -51,6 +54,8 @@ def check_quota(user: User, byte_count: int) -> None:
 def create_upload(user: User, content: bytes, name: str) -> Upload:
     if len(content) > MAX_UPLOAD_BYTES:
         raise TooLargeError(TOO_LARGE_MESSAGE)
+    if len(name) > MAX_NAME_INPUT_LENGTH:
+        raise InvalidInputError("That file’s name is too long.")
     file_type = filetype.guess(content)
     if file_type is None or file_type.extension not in IMAGE_EXTENSIONS | DOCUMENT_EXTENSIONS:
         raise UnsupportedTypeError("Choose a JPEG, PNG or HEIC photo, or a PDF or Word document.")

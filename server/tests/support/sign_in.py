@@ -6,6 +6,8 @@ from urllib.parse import parse_qsl, urlencode, urlsplit
 
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
+from tests.support.live_clients import HttpClient
+
 REDIRECT_URI = "staytale://sign-in-callback"
 CODE_VERIFIER = "v" * 43
 
@@ -65,3 +67,16 @@ class SignInFlow:
         """Return the account that `email` signs in to."""
         token = self.exchange_code(self.get_authorization_code(email)).json["token"]
         return self.client.get("/me", headers={"Authorization": f"Bearer {token}"}).json
+
+
+def sign_in_over_http(base_url, mailbox, email):
+    """Sign in on a server process and return an HttpClient with the token."""
+    http = HttpClient(base_url)
+    code_page_url = http.post(build_authorize_url(), data={"email": email}).url
+    code = re.search(r"\d{6}", mailbox.list_messages(email)[0].body)[0]
+    redirect = http.post(
+        code_page_url.removeprefix(base_url), data={"code": code}, allow_redirects=False
+    )
+    authorization_code = dict(parse_qsl(urlsplit(redirect.headers["Location"]).query))["code"]
+    body = {"code": authorization_code, "codeVerifier": CODE_VERIFIER, "redirectUri": REDIRECT_URI}
+    return HttpClient(base_url, http.post("/auth/session", json=body).json()["token"])

@@ -1,4 +1,4 @@
-from contextlib import ExitStack
+from contextlib import ExitStack, closing
 
 import pytest
 from flask_migrate import upgrade
@@ -15,7 +15,8 @@ from staytale.auth.tokens import issue_token
 from staytale.core.database import Base, build_engine_url, commit_transaction, db
 from staytale.core.rate_limits import init_rate_limits
 from staytale.core.realtime import socketio
-from tests.support.factories import factory_session
+from tests.support.factories import BrandFactory, create_creator, factory_session
+from tests.support.live_clients import LiveConversation
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -150,3 +151,22 @@ def statements():
     event.listen(Engine, "before_cursor_execute", record_statement)
     yield statements
     event.remove(Engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
+def start_live_conversation(create_token):
+    """Connect a new creator and a new brand to server processes, by default the same one."""
+    with ExitStack() as conversations:
+
+        def start_live_conversation(creator_server, brand_server=None):
+            brand = BrandFactory()
+            conversation = LiveConversation(
+                brand,
+                creator_server,
+                create_token(create_creator()),
+                brand_server or creator_server,
+                create_token(brand.owner),
+            )
+            return conversations.enter_context(closing(conversation))
+
+        yield start_live_conversation
