@@ -16,6 +16,7 @@ from staytale.chat.membership import (
     PeerMember,
     fetch_member_row,
     get_conversation_room,
+    select_display_name,
 )
 from staytale.chat.models import Conversation, ConversationMember, Message
 from staytale.chat.schemas import (
@@ -29,21 +30,11 @@ from staytale.chat.schemas import (
 )
 from staytale.collaborations.models import Collaboration
 from staytale.core.database import db
-from staytale.core.pagination import AnySelect, PagedStatement
+from staytale.core.pagination import PagedStatement
 from staytale.profiles.models import Brand, CreatorProfile
 from staytale.profiles.summaries import DELETED_ACCOUNT_NAME
 from staytale.uploads.models import Upload
 from staytale.uploads.schemas import build_image
-
-PEER_NAME = func.coalesce(Brand.name, CreatorProfile.display_name)
-
-
-def join_peer_profile(statement: AnySelect) -> AnySelect:
-    """The peer has either a brand or a creator profile, and neither once deleted."""
-    peer_user_id = ConversationMember.peer_user_id
-    return statement.outerjoin(
-        Brand, and_(Brand.owner_user_id == peer_user_id, ~Brand.is_deleted)
-    ).outerjoin(CreatorProfile, CreatorProfile.user_id == peer_user_id)
 
 
 def fold_text(text: Any) -> ColumnElement[str]:
@@ -56,13 +47,12 @@ SELECT_LISTED_IDS = select(ConversationMember.conversation_id).where(
 )
 # As a subquery it is evaluated once instead of once per row.
 FOLDED_SEARCH = select(fold_text(bindparam("search", type_=Text))).scalar_subquery()
-SELECT_MATCHING_IDS = join_peer_profile(SELECT_LISTED_IDS).where(
-    func.strpos(fold_text(PEER_NAME), FOLDED_SEARCH) > 0
-)
+FOLDED_PEER_NAME = fold_text(select_display_name(ConversationMember.peer_user_id))
+SELECT_MATCHING_IDS = SELECT_LISTED_IDS.where(func.strpos(FOLDED_PEER_NAME, FOLDED_SEARCH) > 0)
 LISTED_ID_PAGES = PagedStatement(SELECT_LISTED_IDS, INBOX_ORDER, descending=True)
 MATCHING_ID_PAGES = PagedStatement(SELECT_MATCHING_IDS, INBOX_ORDER, descending=True)
 
-SELECT_CONVERSATIONS = join_peer_profile(
+SELECT_CONVERSATIONS = (
     select(
         *MESSAGE_COLUMNS,
         ConversationMember.conversation_id.label("member_conversation_id"),
@@ -72,7 +62,7 @@ SELECT_CONVERSATIONS = join_peer_profile(
         Conversation.creator_id,
         Conversation.brand_id,
         Conversation.collaboration_id,
-        PEER_NAME.label("peer_name"),
+        func.coalesce(Brand.name, CreatorProfile.display_name).label("peer_name"),
         func.coalesce(Brand.logo_key, CreatorProfile.avatar_key).label("peer_image_key"),
         func.coalesce(Brand.country, CreatorProfile.home_country).label("peer_country"),
         Brand.type.label("peer_brand_type"),
@@ -80,6 +70,11 @@ SELECT_CONVERSATIONS = join_peer_profile(
     )
     .join_from(ConversationMember, Conversation)
     .join(PeerMember, IS_PEER_MEMBER)
+    # The peer has either a brand or a creator profile, and neither once deleted.
+    .outerjoin(
+        Brand, and_(Brand.owner_user_id == ConversationMember.peer_user_id, ~Brand.is_deleted)
+    )
+    .outerjoin(CreatorProfile, CreatorProfile.user_id == ConversationMember.peer_user_id)
     .outerjoin(
         Message,
         and_(

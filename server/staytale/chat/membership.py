@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, and_, bindparam, case, exists, func, select
+from sqlalchemy import ColumnElement, Row, and_, bindparam, case, exists, func, select
 from sqlalchemy.orm import aliased
 
 from staytale.auth.models import User
@@ -47,18 +47,22 @@ SEND_RESTRICTION = case(
     (IS_BLOCKED_BY_PEER | ~IS_ACTIVE_USER, SendRestriction.UNAVAILABLE.value),
 ).label("send_restriction")
 
-MEMBER_NAME = func.coalesce(
-    select(Brand.name).where(Brand.owner_user_id == ConversationMember.user_id).scalar_subquery(),
-    select(CreatorProfile.display_name)
-    .where(CreatorProfile.user_id == ConversationMember.user_id)
-    .scalar_subquery(),
-).label("member_name")
+
+def select_display_name(user_id: Any) -> ColumnElement[str]:
+    """The creator's or brand's name for a user id column."""
+    return func.coalesce(
+        select(CreatorProfile.display_name)
+        .where(CreatorProfile.user_id == user_id)
+        .scalar_subquery(),
+        select(Brand.name).where(Brand.owner_user_id == user_id).scalar_subquery(),
+    )
+
 
 SELECT_MEMBERSHIP = (
     select(
         ConversationMember.peer_user_id,
         Conversation.last_sequence_number,
-        MEMBER_NAME,
+        select_display_name(ConversationMember.user_id).label("member_name"),
         SEND_RESTRICTION,
     )
     .join_from(ConversationMember, Conversation)
