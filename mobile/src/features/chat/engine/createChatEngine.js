@@ -10,7 +10,7 @@ import { createReadMarkers } from './readMarkers';
 import { createRecords } from './records';
 import { BACKOFF } from './retry';
 import { createSender } from './sender';
-import { INITIAL_STATE, selectHistory } from './state';
+import { INITIAL_STATE } from './state';
 import { createTyping } from './typing';
 
 /**
@@ -144,10 +144,7 @@ export function createChatEngine({
 
   async function prefetchConversation(conversationId, lastSequenceNumber) {
     await loading;
-    const { messages } = selectHistory(store.getState(), conversationId);
-    if (messages.at(-1)?.sequenceNumber >= lastSequenceNumber) return;
-    // Opening the conversation fetches again and reports the failure.
-    await history.fetchLatestMessages(conversationId).catch(() => {});
+    await history.prefetchMessages(conversationId, lastSequenceNumber);
   }
 
   function setDraft(conversationId, text) {
@@ -170,7 +167,7 @@ export function createChatEngine({
     openConversation,
     /** Retries an open conversation whose `status` is 'error' without waiting for the backoff. */
     reloadConversation: conversations.syncConversation,
-    /** Caches a conversation for offline reading unless it reaches `lastSequenceNumber` already. */
+    /** Caches a conversation for offline reading given its last message's `sequenceNumber`. */
     prefetchConversation,
     loadOlderMessages: history.loadOlderMessages,
     /** Call with a stored message when its image fails to load, and before downloading its file. */

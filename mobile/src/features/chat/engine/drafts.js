@@ -1,5 +1,8 @@
 import { selectDraft } from './state';
 
+// Android cannot read back a value over 2 MB, and one long paste would then fail every launch.
+export const MAX_SAVED_DRAFT_LENGTH = 20_000;
+
 /** The persisted composer text of each conversation. */
 export function createDrafts({ store, records, sendMessage }) {
   const collection = records.getCollection('draft');
@@ -14,7 +17,9 @@ export function createDrafts({ store, records, sendMessage }) {
   function setDraft(conversationId, text) {
     store.setState((state) => ({ drafts: { ...state.drafts, [conversationId]: text } }));
     records.schedule(() =>
-      text ? collection.write(conversationId, text) : collection.remove(conversationId),
+      text
+        ? collection.write(conversationId, text.slice(0, MAX_SAVED_DRAFT_LENGTH))
+        : collection.remove(conversationId),
     );
   }
 

@@ -1,9 +1,10 @@
-import { findFirstGap, mergeMessages } from './messageList';
+import { findFirstGap, getLastContiguousSequenceNumber, mergeMessages } from './messageList';
 import { retryUntilRefused } from './retry';
 import { selectHasOlderMessages, selectHistory, updateHistory } from './state';
 
 /** Past this gap size, the messages before the gap are dropped and paged in again on demand. */
 export const MAX_CATCH_UP_COUNT = 200;
+const MIN_PREFETCHED_COUNT = 20;
 
 /** Stored messages per conversation: merges what arrives and fetches what is missing. */
 export function createHistory({ store, cache, readMarkers, fetchMessages, backoff, onMessages }) {
@@ -84,6 +85,16 @@ export function createHistory({ store, cache, readMarkers, fetchMessages, backof
     return page;
   }
 
+  /** Fetches the latest page unless the last message and those just before it are held. */
+  async function prefetchMessages(conversationId, lastSequenceNumber) {
+    const { messages } = getHistory(conversationId);
+    const isCached =
+      getLastContiguousSequenceNumber(messages) >= lastSequenceNumber &&
+      messages.length >= Math.min(lastSequenceNumber, MIN_PREFETCHED_COUNT);
+    // Opening the conversation fetches again and reports a failure.
+    if (!isCached) await fetchLatestMessages(conversationId).catch(() => {});
+  }
+
   async function loadOlderMessages(conversationId) {
     const { messages, olderStatus } = getHistory(conversationId);
     const hasOlderMessages = selectHasOlderMessages(store.getState(), conversationId);
@@ -111,6 +122,7 @@ export function createHistory({ store, cache, readMarkers, fetchMessages, backof
   return {
     receiveMessage,
     fetchLatestMessages,
+    prefetchMessages,
     loadOlderMessages,
     refreshAttachment,
     abortAllCatchUps,

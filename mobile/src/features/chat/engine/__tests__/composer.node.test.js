@@ -4,6 +4,7 @@ import {
   PEER_USER_ID,
 } from '../../../../../test/chatEngine/FakeChatServer';
 import { advanceTime, launchEngine } from '../../../../../test/chatEngine/launchEngine';
+import { MAX_SAVED_DRAFT_LENGTH } from '../drafts';
 import { selectDraft, selectIsPeerTyping } from '../state';
 import { TYPING_INTERVAL_MS, TYPING_TIMEOUT_MS } from '../typing';
 
@@ -30,6 +31,16 @@ describe('drafts', () => {
       'Would the 14th',
       'Thank you',
     ]);
+  });
+
+  it('saves only the start of a huge paste', async () => {
+    const app = await launchEngine(server);
+    app.engine.setDraft(CONVERSATION_ID, 'x'.repeat(3_000_000));
+    await advanceTime();
+
+    const restarted = await app.restart();
+
+    expect(getDraft(restarted)).toHaveLength(MAX_SAVED_DRAFT_LENGTH);
   });
 
   it('keeps text typed while an earlier send completes', async () => {

@@ -147,6 +147,25 @@ describe('the offline cache', () => {
     expect(restarted.getSequenceNumbers()).toEqual([1, 2]);
   });
 
+  it('prefetches the messages before one that arrived live', async () => {
+    server.storeMessages(2);
+    const app = await launchEngine(server);
+    server.deliverMessage();
+
+    await app.engine.prefetchConversation(CONVERSATION_ID, 3);
+
+    expect(app.getSequenceNumbers()).toEqual([1, 2, 3]);
+  });
+
+  it('does not prefetch a conversation that it holds', async () => {
+    const app = await openWithMessages(3);
+    server.fetchMessages.mockClear();
+
+    await app.engine.prefetchConversation(CONVERSATION_ID, 3);
+
+    expect(server.fetchMessages).not.toHaveBeenCalled();
+  });
+
   it('releases older pages when the conversation closes', async () => {
     const app = await openWithMessages(90);
     await app.engine.loadOlderMessages(CONVERSATION_ID);

@@ -183,6 +183,27 @@ describe('a refused message ahead of a valid one', () => {
   });
 });
 
+it('opens a version 1 record of a message that was being sent', async () => {
+  const app = await launchEngine(server);
+  const data = {
+    clientId: 'saved',
+    conversationId: CONVERSATION_ID,
+    senderUserId: 'user',
+    text: 'Hello',
+    attachment: null,
+    createdAt: '2027-01-01T09:00:00.000Z',
+    position: 1,
+    status: 'sending',
+    errorMessage: null,
+    uploadProgress: null,
+  };
+  app.device.storage.values.set('user/user/chat/queue/saved', JSON.stringify({ version: 1, data }));
+
+  await app.restart();
+
+  expect(server.messages).toMatchObject([{ clientId: 'saved', text: 'Hello' }]);
+});
+
 it('never sends a deleted queued message', async () => {
   const app = await launchEngine(server, { isConnected: false });
   await app.sendText('Deleted');
