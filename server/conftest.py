@@ -85,6 +85,19 @@ def session():
 
 
 @pytest.fixture
+def statements():
+    """The SQL statements that have been executed."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(Engine, "before_cursor_execute", record_statement)
+    yield statements
+    event.remove(Engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture
 def create_token(app):
     def create_token(user):
         with app.app_context():

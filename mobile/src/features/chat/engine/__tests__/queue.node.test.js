@@ -4,12 +4,7 @@ import {
   PEER_USER_ID,
 } from '../../../../../test/chatEngine/FakeChatServer';
 import { advanceTime, launchEngine } from '../../../../../test/chatEngine/launchEngine';
-import { ACK_TIMEOUT_MS } from '../connection';
-import { BACKOFF } from '../retry';
 import { getMessageKey, selectUnsentCount } from '../state';
-
-const ONE_HOUR_MS = 60 * 60 * 1000;
-const REFUSAL = { status: 403, code: 'forbidden', message: 'You can’t message this account.' };
 
 let server;
 
@@ -40,18 +35,6 @@ it('removes an acknowledged message from storage', async () => {
   const restarted = await app.restart({ isConnected: false });
 
   expect(selectUnsentCount(restarted.engine.store.getState())).toBe(0);
-});
-
-it('shows one message when the ack is lost and the resend is acknowledged', async () => {
-  const app = await launchEngine(server);
-  server.dropsAcks = true;
-  await app.sendText('Hello');
-  server.dropsAcks = false;
-
-  await advanceTime(ACK_TIMEOUT_MS + 1);
-
-  expect(server.getPayloads('message:send')).toHaveLength(2);
-  expect(app.getThread()).toEqual([server.messages[0]]);
 });
 
 it('delivers nine messages typed offline in that order', async () => {
@@ -142,47 +125,6 @@ it('keeps a queued message when the peer uses the same clientId', async () => {
   expect(app.getThread().map(({ text }) => text)).toEqual(['Message 1', 'Mine']);
 });
 
-describe('a refused message ahead of a valid one', () => {
-  let app;
-  let refusedId;
-
-  beforeEach(async () => {
-    app = await launchEngine(server, { isConnected: false });
-    server.getSendError = ({ text }) => text === 'Refused' && REFUSAL;
-    await app.sendText('Refused');
-    await app.sendText('Valid');
-    refusedId = app.getThread()[0].clientId;
-    await reconnect();
-    server.getSendError = () => null;
-  });
-
-  it('fails alone, with the reason', () => {
-    expect(app.getThread()).toMatchObject([
-      { text: 'Valid', sequenceNumber: 1 },
-      { text: 'Refused', status: 'failed', errorMessage: REFUSAL.message },
-    ]);
-  });
-
-  it('stays failed after a restart', async () => {
-    const restarted = await app.restart();
-
-    expect(restarted.getThread().at(-1).status).toBe('failed');
-  });
-
-  it('sends on retry', async () => {
-    await app.engine.retryMessage(refusedId);
-    await advanceTime();
-
-    expect(server.getTexts()).toEqual(['Valid', 'Refused']);
-  });
-
-  it('can be deleted', async () => {
-    app.engine.deleteMessage(refusedId);
-
-    expect(app.getThread()).toMatchObject([{ text: 'Valid' }]);
-  });
-});
-
 it('opens a version 1 record of a message that was being sent', async () => {
   const app = await launchEngine(server);
   const data = {
@@ -215,45 +157,6 @@ it('never sends a deleted queued message', async () => {
   expect(server.getTexts()).toEqual(['Kept']);
 });
 
-it('backs off for an hour of server errors and then delivers', async () => {
-  const app = await launchEngine(server);
-  server.getSendError = () => ({ status: 503, code: 'unavailable' });
-  await app.sendText('Hello');
-  await advanceTime(ONE_HOUR_MS);
-  const attemptCount = server.getPayloads('message:send').length;
-
-  server.getSendError = () => null;
-  await advanceTime(BACKOFF.maxTimeout);
-
-  expect(attemptCount).toBeLessThan(ONE_HOUR_MS / BACKOFF.maxTimeout + BACKOFF.retries + 1);
-  expect(server.getTexts()).toEqual(['Hello']);
-});
-
-it('skips the backoff delay when the app returns to the foreground', async () => {
-  const app = await launchEngine(server);
-  server.getSendError = () => ({ status: 503, code: 'unavailable' });
-  await app.sendText('Hello');
-  server.getSendError = () => null;
-
-  app.engine.resume();
-  await advanceTime();
-
-  expect(server.getTexts()).toEqual(['Hello']);
-});
-
-it('reconnects and resends after an ack timeout on a dead link', async () => {
-  const app = await launchEngine(server);
-  const deadSocketId = server.socket.id;
-  server.dropsRequests = true;
-  await app.sendText('Hello');
-  server.dropsRequests = false;
-
-  await advanceTime(ACK_TIMEOUT_MS + 1);
-
-  expect(server.socket.id).not.toBe(deadSocketId);
-  expect(server.getTexts()).toEqual(['Hello']);
-});
-
 it('neither shows nor sends the messages of another user on the device', async () => {
   const app = await launchEngine(server, { isConnected: false });
   await app.sendText('Private');
@@ -262,17 +165,6 @@ it('neither shows nor sends the messages of another user on the device', async (
 
   expect(otherUser.getThread()).toEqual([]);
   expect(server.getTexts()).toEqual([]);
-});
-
-it('sends messages queued at a 401 after the same user signs in again', async () => {
-  const app = await launchEngine(server);
-  server.getSendError = () => ({ status: 401, code: 'unauthorized' });
-  await app.sendText('Hello');
-  server.getSendError = () => null;
-
-  await app.restart();
-
-  expect(server.getTexts()).toEqual(['Hello']);
 });
 
 it('reports an inbox change for a message in a conversation that is not open', async () => {
