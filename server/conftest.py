@@ -17,6 +17,8 @@ from staytale.core.rate_limits import init_rate_limits
 from staytale.core.realtime import socketio
 from tests.support.factories import BrandFactory, create_creator, factory_session
 from tests.support.live_clients import LiveConversation
+from tests.support.partnership import Partnership
+from tests.support.sign_in import SignInFlow
 
 hypothesis_settings.register_profile(
     "seeded",
@@ -183,3 +185,14 @@ def start_live_conversation(create_token):
             return conversations.enter_context(closing(conversation))
 
         yield start_live_conversation
+
+
+@pytest.fixture
+def create_partnership(create_client, connect_socket):
+    """Return a creator and a brand with a conversation and a collaboration in `stage`."""
+    return lambda stage="applied": Partnership(create_client, connect_socket, stage)
+
+
+@pytest.fixture
+def sign_in(client, mailbox):
+    return SignInFlow(client, mailbox)

@@ -23,7 +23,10 @@ from staytale.core.database import db
 from staytale.core.realtime import socketio
 
 DEFAULT_DATABASE_URL = "postgresql:///staytale_dev"
-TEST_LOGINS = ["creator@staytale.test", "brand@staytale.test", "reviewer@staytale.test"]
+TEST_LOGINS = [
+    f"{name}@staytale.test"
+    for name in ("creator", "brand", "reviewer", "pending", "rejected", "suspended")
+]
 INSTANCE_DIRECTORY = Path(__file__).parent.parent / "instance"
 
 

@@ -4,6 +4,7 @@ from dev.seed.brands import seed_brands
 from dev.seed.collaborations import seed_collaborations
 from dev.seed.conversations import seed_conversations
 from dev.seed.creators import seed_creators
+from dev.seed.moderation import seed_moderation
 from dev.seed.saved import seed_saved_items
 from dev.seed.users import seed_reviewer
 from staytale.core.database import db
@@ -16,6 +17,7 @@ STEPS = (
     seed_saved_items,
     seed_collaborations,
     seed_conversations,
+    seed_moderation,
 )
 
 

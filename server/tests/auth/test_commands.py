@@ -21,10 +21,10 @@ def run_cleanup(app, **elapsed_time):
     return row_count
 
 
-def test_added_reviewer_signs_in_approved(run_command, flow):
+def test_added_reviewer_signs_in_approved(run_command, sign_in):
     run_command("add-reviewer", "Rita@Example.com")
 
-    account = flow.sign_in("rita@example.com")
+    account = sign_in.complete("rita@example.com")
     assert (account["role"], account["status"]) == ("reviewer", "approved")
 
 
@@ -47,9 +47,9 @@ def test_removed_reviewer_is_signed_out(run_command, create_client):
     assert client.get("/me").status_code == 401
 
 
-def test_cleanup_deletes_each_record_once_it_expires(app, flow, create_token):
-    flow.get_authorization_code()
-    flow.submit_email()
+def test_cleanup_deletes_each_record_once_it_expires(app, sign_in, create_token):
+    sign_in.get_authorization_code()
+    sign_in.submit_email()
     create_token(create_creator())
 
     assert run_cleanup(app, minutes=1) == 0

@@ -8,10 +8,10 @@ from tests.support.factories import create_creator
 from tests.support.sign_in import REDIRECT_URI, build_authorize_url, get_redirect_parameters
 
 
-def test_redirect_returns_the_state_to_the_app(flow):
-    flow.submit_email()
+def test_redirect_returns_the_state_to_the_app(sign_in):
+    sign_in.submit_email()
 
-    response = flow.submit_code()
+    response = sign_in.submit_code()
 
     assert response.location.startswith(f"{REDIRECT_URI}?")
     assert get_redirect_parameters(response)["state"] == "app-state"
@@ -39,21 +39,21 @@ def test_invalid_authorization_request_shows_an_error_page(client, overrides):
 @pytest.mark.parametrize(
     "overrides", [{"codeVerifier": "w" * 43}, {"codeVerifier": "é"}, {"redirectUri": "other://x"}]
 )
-def test_exchange_requires_the_original_verifier_and_redirect(flow, overrides):
-    assert flow.exchange_code(flow.get_authorization_code(), **overrides).status_code == 400
+def test_exchange_requires_the_original_verifier_and_redirect(sign_in, overrides):
+    assert sign_in.exchange_code(sign_in.get_authorization_code(), **overrides).status_code == 400
 
 
-def test_authorization_code_is_single_use(flow):
-    code = flow.get_authorization_code()
+def test_authorization_code_is_single_use(sign_in):
+    code = sign_in.get_authorization_code()
 
-    assert [flow.exchange_code(code).status_code for _ in range(2)] == [200, 400]
+    assert [sign_in.exchange_code(code).status_code for _ in range(2)] == [200, 400]
 
 
-def test_authorization_code_expires(flow):
-    code = flow.get_authorization_code()
+def test_authorization_code_expires(sign_in):
+    code = sign_in.get_authorization_code()
 
     with time_machine.travel(get_now() + timedelta(minutes=5)):
-        assert flow.exchange_code(code).json["code"] == "invalid_grant"
+        assert sign_in.exchange_code(code).json["code"] == "invalid_grant"
 
 
 def test_sign_out_revokes_only_the_callers_token(create_client):
@@ -74,8 +74,8 @@ def test_sign_out_disconnects_the_tokens_socket(client, create_token, connect_so
     assert not socket.is_connected()
 
 
-def test_page_shows_typed_markup_as_text(flow):
-    response = flow.submit_email('"><b>x</b>')
+def test_page_shows_typed_markup_as_text(sign_in):
+    response = sign_in.submit_email('"><b>x</b>')
 
     assert 'value="&#34;&gt;&lt;b&gt;x&lt;/b&gt;"' in response.text
 

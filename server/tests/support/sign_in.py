@@ -63,7 +63,7 @@ class SignInFlow:
         body = {"code": code, "codeVerifier": CODE_VERIFIER, "redirectUri": REDIRECT_URI}
         return self.client.post("/auth/session", json=body | overrides)
 
-    def sign_in(self, email="maya@example.com"):
+    def complete(self, email="maya@example.com"):
         """Return the account that `email` signs in to."""
         token = self.exchange_code(self.get_authorization_code(email)).json["token"]
         return self.client.get("/me", headers={"Authorization": f"Bearer {token}"}).json

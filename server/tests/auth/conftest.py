@@ -1,8 +1,0 @@
-import pytest
-
-from tests.support.sign_in import SignInFlow
-
-
-@pytest.fixture
-def flow(client, mailbox):
-    return SignInFlow(client, mailbox)
