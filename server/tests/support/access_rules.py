@@ -20,12 +20,16 @@ class Rule:
 
     An operation on a member's record also states the status that a member gets when the record
     is someone else's (`unrelated`), and when a block separates its two sides (`blocked`).
+    A record that `is_for_creators` is hidden from other brands, and never from its own brand.
     """
 
     callers: frozenset[str]
     unrelated: int | None = None
     blocked: int | None = None
+    is_for_creators: bool = False
 
+
+BRAND_PAGE_RULE = Rule(APPROVED, unrelated=200, blocked=404, is_for_creators=True)
 
 RULES = {
     "GET /health": Rule(ANYONE),
@@ -71,9 +75,9 @@ RULES = {
     "GET /campaigns/on-route": Rule(CREATOR),
     "GET /destinations": Rule(CREATOR),
     "GET /travellers": Rule(BRAND),
-    "GET /campaigns/{campaign_id}": Rule(APPROVED, unrelated=200, blocked=404),
-    "GET /brands/{brand_id}": Rule(APPROVED, unrelated=200, blocked=404),
-    "GET /brands/{brand_id}/campaigns": Rule(APPROVED, unrelated=200, blocked=200),
+    "GET /campaigns/{campaign_id}": BRAND_PAGE_RULE,
+    "GET /brands/{brand_id}": BRAND_PAGE_RULE,
+    "GET /brands/{brand_id}/campaigns": BRAND_PAGE_RULE,
     "GET /creators/{creator_id}": Rule(BRAND | REVIEWER, unrelated=200, blocked=404),
     "GET /saved/campaigns": Rule(CREATOR),
     "PUT /saved/campaigns/{campaign_id}": Rule(CREATOR, unrelated=204, blocked=404),
