@@ -75,7 +75,10 @@ async function openScene(page, { login, path, prepare, steps }) {
   const url = typeof path === 'function' ? await path(context) : path;
   await prepare?.(context);
   await (user ? signIn(page, user, url) : page.goto(url));
-  await page.addStyleTag({ content: '[data-testid="test-logins"] { display: none }' });
+  // An absolute URL is one of the server's pages, whose CSP refuses added styles.
+  if (url.startsWith('/')) {
+    await page.addStyleTag({ content: '[data-testid="test-logins"] { display: none }' });
+  }
   await page.waitForFunction(() => document.querySelector('[role], h1'));
   await steps?.(context);
   return context;

@@ -24,7 +24,7 @@ function getReapplicationWarning({ status, resubmitOn }) {
   return null;
 }
 
-function CancelledCollaborations({ collaborations, totalCount }) {
+export function CancelledCollaborations({ collaborations, totalCount }) {
   const unlistedCount = totalCount - collaborations.length;
   return (
     <Section title={`${formatCount(totalCount, 'collaboration')} will be cancelled`}>

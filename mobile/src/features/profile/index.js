@@ -2,3 +2,4 @@ export { useAppearanceSync } from './appearance';
 export { BrandForm } from './BrandForm';
 export { CreatorForm } from './CreatorForm';
 export { ProfileCard } from './ProfileCard';
+export { CancelledCollaborations } from './DeletionSummary';

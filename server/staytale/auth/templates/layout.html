@@ -1,11 +1,16 @@
 <!doctype html>
-<html lang="en-GB"{% if theme in ("light", "dark") %} data-theme="{{ theme }}"{% endif %}>
+<html lang="en-GB">
   <head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <meta name="robots" content="noindex">
     <title>{% block title %}{% endblock %} · Staytale</title>
     <style nonce="{{ nonce }}">{% include "pages.css" %}</style>
+    {% if theme != "light" %}
+      <style nonce="{{ nonce }}" media="{{ 'all' if theme == 'dark' else '(prefers-color-scheme: dark)' }}">
+        {% include "dark.css" %}
+      </style>
+    {% endif %}
   </head>
   <body>
     <header>

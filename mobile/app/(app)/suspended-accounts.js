@@ -1,0 +1,1 @@
+export { SuspendedAccountsScreen as default } from '../../src/features/review/SuspendedAccountsScreen';

@@ -1,0 +1,89 @@
+import { usePaginatedQuery } from '../../api';
+import {
+  Button,
+  Card,
+  EmptyState,
+  ListRow,
+  navigateBack,
+  PaginatedList,
+  SkeletonList,
+  StackScreen,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../components';
+import { formatDate } from '../../lib';
+import { spacing } from '../../theme';
+import { AccountAvatar } from './AccountAvatar';
+import { useBlockMutation } from './queries';
+
+const getUserId = ({ account }) => account.userId;
+
+function BlockedAccountRow({ block: { account, createdAt } }) {
+  const confirm = useConfirm();
+  const toast = useToast();
+  const unblock = useBlockMutation('delete');
+
+  async function handleUnblock() {
+    const isConfirmed = await confirm({
+      title: `Unblock ${account.name}?`,
+      message: 'You’ll be able to see and contact each other again.',
+      confirmLabel: 'Unblock',
+    });
+    if (!isConfirmed) return;
+    await unblock
+      .mutateAsync({ params: { path: { user_id: account.userId } } })
+      .then(() => toast.success(`${account.name} is unblocked`), toast.error);
+  }
+
+  return (
+    <Card padded={false}>
+      <ListRow
+        leading={<AccountAvatar account={account} size={44} />}
+        title={account.name}
+        subtitle={`Blocked ${formatDate(createdAt)}`}
+        trailing={
+          <Button
+            compact
+            requiresConnection
+            variant="secondary"
+            label="Unblock"
+            aria-label={`Unblock ${account.name}`}
+            loading={unblock.isPending}
+            onPress={handleUnblock}
+          />
+        }
+      />
+    </Card>
+  );
+}
+
+export function BlockedAccountsScreen() {
+  const blocks = usePaginatedQuery('/blocks');
+  return (
+    <StackScreen title="Blocked accounts" scroll={false}>
+      <PaginatedList
+        query={blocks}
+        keyExtractor={getUserId}
+        renderItem={({ item }) => <BlockedAccountRow key={getUserId(item)} block={item} />}
+        header={
+          blocks.items.length > 0 && (
+            <Text variant="bodySmall" muted style={{ paddingBottom: spacing.md }}>
+              You and these accounts can’t see or contact each other.
+            </Text>
+          )
+        }
+        skeleton={<SkeletonList count={3} imageSize={44} round />}
+        empty={
+          <EmptyState
+            icon="account-cancel-outline"
+            title="You haven’t blocked anyone"
+            message="To block someone, open the menu on their page or your conversation."
+            actionLabel="Go back"
+            onAction={navigateBack}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+
+import { Field, Icon, ListGroup, ListRow, useField } from '../../components';
+import { toOptions } from '../../lib';
+import { REPORT_REASONS } from './labels';
+
+export function ReasonField({ control, name }) {
+  const { value, onChange, error, frameRef } = useField({ control, name });
+  return (
+    <Field ref={frameRef} error={error}>
+      <View role="radiogroup" aria-label="Reason">
+        <ListGroup>
+          {toOptions(REPORT_REASONS).map((option) => {
+            const isSelected = option.value === value;
+            return (
+              <ListRow
+                key={option.value}
+                role="radio"
+                aria-checked={isSelected}
+                title={option.label}
+                subtitle={option.description}
+                trailing={
+                  <Icon
+                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+                    size={24}
+                    color={isSelected ? 'accentText' : 'outline'}
+                  />
+                }
+                onPress={() => onChange(option.value)}
+              />
+            );
+          })}
+        </ListGroup>
+      </View>
+    </Field>
+  );
+}

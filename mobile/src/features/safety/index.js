@@ -1,0 +1,2 @@
+export { AccountAvatar } from './AccountAvatar';
+export { REPORT_REASONS, REPORT_TARGETS } from './labels';
