@@ -10,7 +10,7 @@ from staytale.auth.access import Access, check_access
 from staytale.auth.tokens import Identity, authenticate_token
 from staytale.core.api import View, add_validation, require_json_object
 from staytale.core.config import get_settings
-from staytale.core.database import commit_transaction
+from staytale.core.database import commit_transaction, use_autocommit
 from staytale.core.rate_limits import consume_rate_limit
 
 
@@ -20,6 +20,8 @@ def get_identity() -> Identity:
 
 
 def authorize_request(access: Access) -> None:
+    if request.method == "GET":
+        use_autocommit()
     token = request.authorization.token if request.authorization else None
     g.identity = authenticate_token(token or "")
     check_access(g.identity.user, access)

@@ -64,12 +64,12 @@ FILTERED_COLUMNS = (
 )
 
 
-def create_search_index(*key_columns: str) -> Index:
+def create_search_index(name: str, *key_columns: str) -> Index:
     """Index open campaigns with every column that Discover filters on, for index-only scans."""
     return Index(
-        f"ix_campaigns_open_by_{key_columns[0]}",
+        f"ix_campaigns_open_by_{name}",
         *key_columns,
-        postgresql_include=[name for name in FILTERED_COLUMNS if name not in key_columns],
+        postgresql_include=[column for column in FILTERED_COLUMNS if column not in key_columns],
         postgresql_where=text("state = 'open'"),
     )
 
@@ -87,12 +87,15 @@ class Campaign(Base):
             name="complete_when_open",
         ),
         Index(None, "brand_id", "created_at", "id"),
-        create_search_index("published_at", "id", "end_date"),
-        create_search_index("start_date", "id", "end_date"),
-        create_search_index("end_date", "id"),
-        create_search_index("destination_key", "end_date", "start_date"),
-        create_search_index("service_mask", "platform_mask", "end_date", "start_date"),
-        create_search_index("country", "end_date", "start_date"),
+        create_search_index("newest", "published_at", "id", "end_date"),
+        create_search_index("start", "start_date", "id", "end_date"),
+        create_search_index("end", "end_date", "id"),
+        create_search_index("city", "destination_key", "end_date", "start_date"),
+        create_search_index(
+            "city_and_masks", "destination_key", "service_mask", "platform_mask", "end_date"
+        ),
+        create_search_index("masks", "service_mask", "platform_mask", "end_date", "start_date"),
+        create_search_index("country", "country", "end_date", "start_date"),
     )
 
     id: Mapped[UuidPrimaryKey]

@@ -79,6 +79,12 @@ def init_database(app: Flask, database_url: str) -> None:
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
+def use_autocommit() -> None:
+    """Skip the BEGIN and COMMIT round trips of a request that only reads. At the READ COMMITTED
+    level each statement has its own snapshot anyway, so the results are the same."""
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+
+
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Defer a side effect until commit_transaction; a failed request discards it."""
     db.session.info.setdefault("after_commit", []).append(callback)

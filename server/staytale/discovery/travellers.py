@@ -1,4 +1,8 @@
-"""Planned trips that match a brand's location, closest kind of match first."""
+"""Planned trips that match a brand's location, closest kind of match first.
+
+Within a tier, the trip that ends soonest comes first. An index on the end date starts at today,
+whereas one on the start date would have to skip every past trip.
+"""
 
 from datetime import date
 from functools import cache
@@ -68,17 +72,17 @@ def select_matches(
     """Select the next page of one kind of match, so that each kind can use its own index."""
     tier_column = literal_column(str(tier), Integer)
     if has_cursor:
-        sort_columns = (tier_column, Trip.start_date, Trip.id)
+        sort_columns = (tier_column, Trip.end_date, Trip.id)
         condition &= build_cursor_condition(sort_columns, descending=False)
     return (
         select(
             literal_column(f"'{reason}'").label("match_reason"),
             tier_column.label("tier"),
-            Trip.start_date,
+            Trip.end_date,
             Trip.id,
         )
         .where(condition)
-        .order_by(Trip.start_date, Trip.id)
+        .order_by(Trip.end_date, Trip.id)
         .limit(ROW_LIMIT)
     )
 
@@ -92,7 +96,7 @@ def build_travellers_statement(has_platforms: bool, has_cursor: bool) -> PagedSt
         select_matches(tier, reason, and_(condition, *conditions), has_cursor)
         for tier, reason, condition in MATCH_KINDS
     ]
-    matches = union_all(*branches).order_by("tier", "start_date", "id").limit(ROW_LIMIT).subquery()
+    matches = union_all(*branches).order_by("tier", "end_date", "id").limit(ROW_LIMIT).subquery()
     return PagedStatement(
         select(
             matches.c.match_reason,
@@ -109,7 +113,7 @@ def build_travellers_statement(has_platforms: bool, has_cursor: bool) -> PagedSt
         )
         .join_from(matches, Trip, Trip.id == matches.c.id)
         .join(CreatorProfile, CreatorProfile.user_id == Trip.creator_id),
-        (matches.c.tier, matches.c.start_date, matches.c.id),
+        (matches.c.tier, matches.c.end_date, matches.c.id),
     )
 
 
