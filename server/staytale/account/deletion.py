@@ -16,7 +16,7 @@ from staytale.collaborations.cancellation import (
 from staytale.core.clock import get_now
 from staytale.core.database import db
 from staytale.discovery.models import SavedBrand, SavedCampaign
-from staytale.moderation.accounts import build_affected_collaborations
+from staytale.moderation.accounts import build_preview_fields
 from staytale.moderation.models import Decision, Report
 from staytale.notifications.service import delete_notifications
 from staytale.profiles.models import Block, BrandType, CreatorProfile
@@ -28,10 +28,7 @@ from staytale.uploads.service import delete_uploads
 
 
 def get_deletion_preview(user: User) -> DeletionPreview:
-    summaries = list_collaborations_for_deletion(user)
-    return DeletionPreview(
-        collaborations=build_affected_collaborations(user, summaries), total_count=len(summaries)
-    )
+    return DeletionPreview(**build_preview_fields(list_collaborations_for_deletion(user)))
 
 
 def erase_creator(user: User) -> None:

@@ -4,11 +4,25 @@ Call a cancel function before the transaction's other writes, because it takes t
 """
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, or_, update
+from sqlalchemy import (
+    ColumnElement,
+    Row,
+    Select,
+    and_,
+    bindparam,
+    case,
+    func,
+    literal_column,
+    or_,
+    select,
+    update,
+)
 
 from staytale.auth.models import User
+from staytale.campaigns.models import Campaign
 from staytale.collaborations.models import (
     FINAL_STATES,
     Collaboration,
@@ -16,60 +30,101 @@ from staytale.collaborations.models import (
     CollaborationState,
 )
 from staytale.collaborations.notifications import notify_other_side
-from staytale.collaborations.queries import IS_MEMBER, SELECT_OWN_COLLABORATIONS
-from staytale.collaborations.schemas import CollaborationSummary
+from staytale.collaborations.queries import IS_MEMBER, SELECT_OWN_COLLABORATIONS, USER_ID
 from staytale.collaborations.state_machine import CANCELLABLE_STATES
 from staytale.collaborations.transitions import perform_action, record_transition
-from staytale.collaborations.views import build_summary
 from staytale.core.database import db
+from staytale.core.pagination import AnySelect
+from staytale.profiles.models import Brand, CreatorProfile
+from staytale.profiles.summaries import DELETED_ACCOUNT_NAME
 
 DELETION_REASON = "The account was deleted."
 # The blocked user reads this, so it does not mention the block.
 BLOCK_REASON = "This collaboration is no longer available."
 
+MAX_PREVIEW_LENGTH = 50
 
-def select_for_deletion(user: User) -> Select[Collaboration]:
-    return SELECT_OWN_COLLABORATIONS.params(user_id=user.id).where(
-        Collaboration.state.not_in(FINAL_STATES)
+OTHER_USER_ID = bindparam("other_user_id")
+IS_ENDED_BY_DELETION = IS_MEMBER & Collaboration.state.not_in(FINAL_STATES)
+IS_ENDED_BY_BLOCK = and_(
+    IS_MEMBER,
+    Collaboration.state.in_(CANCELLABLE_STATES),
+    or_(
+        Collaboration.creator_id == OTHER_USER_ID,
+        Collaboration.brand_id
+        == select(Brand.id)
+        .where(Brand.owner_user_id == OTHER_USER_ID)
+        .correlate(None)
+        .scalar_subquery(),
+    ),
+)
+
+PreviewRows = Sequence[Row[*tuple[Any, ...]]]
+
+
+def select_preview(condition: ColumnElement[bool]) -> AnySelect:
+    """Name the latest MAX_PREVIEW_LENGTH matches. Each row's total_count counts all of them."""
+    latest = (
+        select(Collaboration.id, func.count().over().label("total_count"))
+        .where(condition)
+        .order_by(Collaboration.updated_at.desc())
+        .limit(literal_column(str(MAX_PREVIEW_LENGTH)))
+        .subquery()
+    )
+    other_party_name = case(
+        (Collaboration.creator_id == USER_ID, Brand.name),
+        else_=func.coalesce(CreatorProfile.display_name, DELETED_ACCOUNT_NAME),
+    )
+    return (
+        select(
+            Collaboration.id,
+            Collaboration.state,
+            Campaign.title,
+            other_party_name.label("other_party_name"),
+            latest.c.total_count,
+        )
+        .join_from(latest, Collaboration, Collaboration.id == latest.c.id)
+        .join(Collaboration.campaign)
+        .join(Collaboration.brand)
+        .outerjoin(Collaboration.creator_profile)
+        .order_by(Collaboration.updated_at.desc())
     )
 
 
-def select_for_block(user: User, other_user_id: UUID) -> Select[Collaboration]:
-    return SELECT_OWN_COLLABORATIONS.params(user_id=user.id).where(
-        Collaboration.state.in_(CANCELLABLE_STATES),
-        or_(
-            Collaboration.creator_id == other_user_id,
-            Collaboration.brand.has(owner_user_id=other_user_id),
-        ),
+def select_locked(condition: ColumnElement[bool]) -> Select[Collaboration]:
+    return (
+        SELECT_OWN_COLLABORATIONS.where(condition)
+        .order_by(Collaboration.campaign_id, Collaboration.id)
+        .with_for_update(of=Collaboration, key_share=True)
     )
 
 
-def list_summaries(statement: Select[Collaboration]) -> list[CollaborationSummary]:
-    collaborations = db.session.scalars(statement.order_by(Collaboration.updated_at.desc()))
-    return [build_summary(collaboration) for collaboration in collaborations]
+PREVIEW_DELETION = select_preview(IS_ENDED_BY_DELETION)
+PREVIEW_BLOCK = select_preview(IS_ENDED_BY_BLOCK)
+LOCK_FOR_DELETION = select_locked(IS_ENDED_BY_DELETION)
+LOCK_FOR_BLOCK = select_locked(IS_ENDED_BY_BLOCK)
 
 
-def lock_collaborations(user: User, statement: Select[Collaboration]) -> Sequence[Collaboration]:
+def lock_collaborations(
+    user: User, statement: Select[Collaboration], **parameters: UUID
+) -> Sequence[Collaboration]:
     # The lock on the user makes a concurrent application or request wait for this transaction.
     db.session.get_one(User, user.id, with_for_update={"key_share": True})
-    return db.session.scalars(
-        statement.order_by(Collaboration.campaign_id, Collaboration.id).with_for_update(
-            of=Collaboration, key_share=True
-        )
-    ).all()
+    return db.session.scalars(statement, {"user_id": user.id, **parameters}).all()
 
 
-def list_collaborations_for_deletion(user: User) -> list[CollaborationSummary]:
-    return list_summaries(select_for_deletion(user))
+def list_collaborations_for_deletion(user: User) -> PreviewRows:
+    return db.session.execute(PREVIEW_DELETION, {"user_id": user.id}).all()
 
 
-def list_collaborations_for_block(user: User, other_user_id: UUID) -> list[CollaborationSummary]:
-    return list_summaries(select_for_block(user, other_user_id))
+def list_collaborations_for_block(user: User, other_user_id: UUID) -> PreviewRows:
+    parameters = {"user_id": user.id, "other_user_id": other_user_id}
+    return db.session.execute(PREVIEW_BLOCK, parameters).all()
 
 
 def cancel_collaborations_for_deletion(user: User) -> None:
     """Cancel every non-final collaboration, content_posted included, and erase all post URLs."""
-    for collaboration in lock_collaborations(user, select_for_deletion(user)):
+    for collaboration in lock_collaborations(user, LOCK_FOR_DELETION):
         transition = record_transition(
             collaboration,
             user,
@@ -85,5 +140,5 @@ def cancel_collaborations_for_deletion(user: User) -> None:
 
 
 def cancel_collaborations_for_block(user: User, other_user_id: UUID) -> None:
-    for collaboration in lock_collaborations(user, select_for_block(user, other_user_id)):
+    for collaboration in lock_collaborations(user, LOCK_FOR_BLOCK, other_user_id=other_user_id):
         perform_action(collaboration, user, CollaborationAction.CANCEL, BLOCK_REASON)

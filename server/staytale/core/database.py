@@ -19,6 +19,13 @@ from staytale.core.logs import log_exception
 
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_MS = 10_000
+SESSION_SETTINGS = {
+    "statement_timeout": STATEMENT_TIMEOUT_MS,
+    "timezone": "UTC",
+    "jit": "off",
+    # The default of 4 models a hard disk, and sorts a busy user's rows instead of using an index.
+    "random_page_cost": 1.1,
+}
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 UuidPrimaryKey = Annotated[uuid.UUID, mapped_column(primary_key=True, default=uuid.uuid4)]
@@ -72,7 +79,7 @@ def init_database(app: Flask, database_url: str) -> None:
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": STATEMENT_TIMEOUT_MS,
-            "options": f"-c statement_timeout={STATEMENT_TIMEOUT_MS} -c timezone=UTC -c jit=off",
+            "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
         },
     }
     db.init_app(app)

@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from flask import Blueprint
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from staytale.auth.access import Access
@@ -14,10 +14,18 @@ from staytale.collaborations.queries import select_completed_count
 from staytale.core.database import db
 from staytale.core.errors import ForbiddenError, NotFoundError
 from staytale.profiles.models import CreatorProfile
-from staytale.profiles.queries import IS_ACTIVE_USER, build_blocked_condition
+from staytale.profiles.queries import IS_AVAILABLE_USER
 from staytale.profiles.schemas import CreatorProfileView, build_creator_profile_view
 
 blueprint = Blueprint("creators", __name__)
+
+SELECT_CREATOR = (
+    select(CreatorProfile, User.created_at, select_completed_count(CreatorProfile.user_id))
+    .join(CreatorProfile.user)
+    .where(CreatorProfile.user_id == bindparam("creator_id"))
+    .options(joinedload(CreatorProfile.social_profiles))
+)
+SELECT_AVAILABLE_CREATOR = SELECT_CREATOR.where(IS_AVAILABLE_USER)
 
 
 class CreatorDetail(CreatorProfileView):
@@ -31,15 +39,9 @@ def get_creator(user: User, creator_id: UUID) -> CreatorDetail:
     """Get a creator's profile. A creator can get only their own."""
     if user.role is Role.CREATOR and user.id != creator_id:
         raise ForbiddenError()
-    statement = (
-        select(CreatorProfile, User.created_at, select_completed_count(creator_id))
-        .join(CreatorProfile.user)
-        .where(CreatorProfile.user_id == creator_id)
-        .options(joinedload(CreatorProfile.social_profiles))
-    )
-    if user.role is Role.BRAND:
-        statement = statement.where(IS_ACTIVE_USER, ~build_blocked_condition(user.id, creator_id))
-    row = db.session.execute(statement).unique().one_or_none()
+    statement = SELECT_AVAILABLE_CREATOR if user.role is Role.BRAND else SELECT_CREATOR
+    parameters = {"creator_id": creator_id, "user_id": user.id}
+    row = db.session.execute(statement, parameters).unique().one_or_none()
     if row is None:
         raise NotFoundError("This profile isn’t available.")
     profile, created_at, completed_count = row

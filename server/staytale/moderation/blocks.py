@@ -14,7 +14,7 @@ from staytale.core.database import db
 from staytale.core.errors import NotFoundError
 from staytale.core.pagination import PageQuery, fetch_page
 from staytale.moderation.accounts import (
-    build_affected_collaborations,
+    build_preview_fields,
     load_account_summaries,
     load_account_summary,
 )
@@ -42,12 +42,10 @@ def has_blocked(user: User, other_user_id: UUID) -> bool:
 
 def get_block_preview(user: User, other_user_id: UUID) -> BlockPreview:
     get_counterpart(user, other_user_id)
-    summaries = list_collaborations_for_block(user, other_user_id)
     return BlockPreview(
         account=load_account_summary(other_user_id),
         is_blocked=has_blocked(user, other_user_id),
-        collaborations=build_affected_collaborations(user, summaries),
-        total_count=len(summaries),
+        **build_preview_fields(list_collaborations_for_block(user, other_user_id)),
     )
 
 

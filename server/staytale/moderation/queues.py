@@ -7,7 +7,7 @@ from sqlalchemy.orm import aliased, selectinload
 
 from staytale.auth.models import AccountStatus, Role, User
 from staytale.core.database import db
-from staytale.core.pagination import PageQuery, fetch_page
+from staytale.core.pagination import PagedStatement, PageQuery
 from staytale.moderation import review_schemas as schemas
 from staytale.moderation.accounts import load_account_summaries
 from staytale.moderation.models import Decision, DecisionType, Report
@@ -24,7 +24,8 @@ IS_PENDING_BRAND = and_(IS_PENDING, User.role == Role.BRAND)
 IS_CHANGED_SOCIAL_PROFILE = and_(
     SocialProfile.verified_at.is_(None),
     SocialProfile.declined_at.is_(None),
-    SocialProfile.user_id.in_(select(User.id).where(IS_ACTIVE_USER)),
+    # A scalar subquery looks up each owner by index; a join would read every user.
+    select(IS_ACTIVE_USER).where(User.id == SocialProfile.user_id).scalar_subquery(),
 )
 IS_OPEN_REPORT = Report.resolved_at.is_(None)
 
@@ -62,6 +63,27 @@ SELECT_COUNTS = select(
     select_count(IS_CHANGED_SOCIAL_PROFILE).label("social_profiles"),
     select_count(IS_OPEN_REPORT).label("reports"),
 )
+PENDING_CREATORS = PagedStatement(
+    select(CreatorProfile, *PENDING_ACCOUNT_COLUMNS)
+    .join(CreatorProfile.user)
+    .where(IS_PENDING_CREATOR)
+    .options(selectinload(CreatorProfile.social_profiles)),
+    [User.submitted_at, User.id],
+)
+PENDING_BRANDS = PagedStatement(
+    select(Brand, *PENDING_ACCOUNT_COLUMNS).join(Brand.owner).where(IS_PENDING_BRAND),
+    [User.submitted_at, User.id],
+)
+CHANGED_SOCIAL_PROFILES = PagedStatement(
+    select(SocialProfile).where(IS_CHANGED_SOCIAL_PROFILE),
+    [SocialProfile.changed_at, SocialProfile.id],
+)
+OPEN_REPORTS = PagedStatement(
+    select(Report, Upload, REPORT_COUNT)
+    .outerjoin(Upload, Upload.storage_key == Report.content_key)
+    .where(IS_OPEN_REPORT),
+    [Report.created_at, Report.id],
+)
 
 
 def count_queue_items() -> schemas.ReviewCounts:
@@ -69,16 +91,10 @@ def count_queue_items() -> schemas.ReviewCounts:
 
 
 def list_pending_creators(query: PageQuery) -> schemas.PendingCreatorPage:
-    statement = (
-        select(CreatorProfile, *PENDING_ACCOUNT_COLUMNS)
-        .join(CreatorProfile.user)
-        .where(IS_PENDING_CREATOR)
-        .options(selectinload(CreatorProfile.social_profiles))
-    )
-    rows, next_cursor = fetch_page(statement, [User.submitted_at, User.id], query)
+    rows, next_cursor = PENDING_CREATORS.fetch_page(query)
     items = [
         schemas.PendingCreator(
-            **dict(schemas.PendingAccount.model_validate(row)),
+            **vars(schemas.PendingAccount.model_validate(row)),
             profile=build_creator_profile_view(row.CreatorProfile),
             changed_at=max(item.changed_at for item in row.CreatorProfile.social_profiles),
         )
@@ -88,11 +104,10 @@ def list_pending_creators(query: PageQuery) -> schemas.PendingCreatorPage:
 
 
 def list_pending_brands(query: PageQuery) -> schemas.PendingBrandPage:
-    statement = select(Brand, *PENDING_ACCOUNT_COLUMNS).join(Brand.owner).where(IS_PENDING_BRAND)
-    rows, next_cursor = fetch_page(statement, [User.submitted_at, User.id], query)
+    rows, next_cursor = PENDING_BRANDS.fetch_page(query)
     items = [
         schemas.PendingBrand(
-            **dict(schemas.PendingAccount.model_validate(row)),
+            **vars(schemas.PendingAccount.model_validate(row)),
             brand=build_brand_profile_view(row.Brand),
         )
         for row in rows
@@ -101,8 +116,7 @@ def list_pending_brands(query: PageQuery) -> schemas.PendingBrandPage:
 
 
 def list_changed_social_profiles(query: PageQuery) -> schemas.ChangedSocialProfilePage:
-    statement = select(SocialProfile).where(IS_CHANGED_SOCIAL_PROFILE)
-    rows, next_cursor = fetch_page(statement, [SocialProfile.changed_at, SocialProfile.id], query)
+    rows, next_cursor = CHANGED_SOCIAL_PROFILES.fetch_page(query)
     accounts = load_account_summaries(row.SocialProfile.user_id for row in rows)
     items = [
         schemas.ChangedSocialProfile(
@@ -118,12 +132,7 @@ def list_changed_social_profiles(query: PageQuery) -> schemas.ChangedSocialProfi
 
 
 def list_open_reports(query: PageQuery) -> schemas.ReportPage:
-    statement = (
-        select(Report, Upload, REPORT_COUNT)
-        .outerjoin(Upload, Upload.storage_key == Report.content_key)
-        .where(IS_OPEN_REPORT)
-    )
-    rows, next_cursor = fetch_page(statement, [Report.created_at, Report.id], query)
+    rows, next_cursor = OPEN_REPORTS.fetch_page(query)
     accounts = load_account_summaries(
         user_id for row in rows for user_id in (row.Report.reporter_id, row.Report.reported_user_id)
     )

@@ -13,15 +13,19 @@ from staytale.profiles.models import Block, Brand, SocialProfile
 from staytale.profiles.summaries import SocialProfileView
 
 IS_ACTIVE_USER = and_(User.status == AccountStatus.APPROVED, User.deleted_at.is_(None))
+SELECT_OWN_BRAND = select(Brand).where(Brand.owner_user_id == bindparam("user_id"))
 SELECT_SOCIAL_PROFILES = (
-    select(SocialProfile.__table__)
+    select(
+        SocialProfile.user_id,
+        *(SocialProfile.__table__.c[name] for name in SocialProfileView.model_fields),
+    )
     .where(SocialProfile.user_id == any_(bindparam("creator_ids", type_=ARRAY(Uuid))))
     .order_by(SocialProfile.platform)
 )
 
 
 def get_own_brand(user: User) -> Brand:
-    return db.session.scalars(select(Brand).where(Brand.owner_user_id == user.id)).one()
+    return db.session.scalars(SELECT_OWN_BRAND, {"user_id": user.id}).one()
 
 
 def build_blocked_condition(first_user_id: Any, second_user_id: Any) -> ColumnElement[bool]:
@@ -44,6 +48,6 @@ def is_blocked(first_user_id: UUID, second_user_id: UUID) -> bool:
 
 def load_social_profiles(creator_ids: list[UUID]) -> dict[UUID, list[SocialProfileView]]:
     profiles_by_creator = defaultdict(list)
-    for row in db.session.execute(SELECT_SOCIAL_PROFILES, {"creator_ids": creator_ids}).mappings():
-        profiles_by_creator[row["user_id"]].append(SocialProfileView.model_validate(dict(row)))
+    for row in db.session.execute(SELECT_SOCIAL_PROFILES, {"creator_ids": creator_ids}).all():
+        profiles_by_creator[row.user_id].append(SocialProfileView.model_validate(row._asdict()))
     return profiles_by_creator

@@ -290,16 +290,16 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
     )
     op.create_index(
-        op.f("ix_trips_city_key_country_start_date_id_end_date"),
+        op.f("ix_trips_city_key_country_end_date_id_start_date"),
         "trips",
-        ["city_key", "country", "start_date", "id", "end_date"],
+        ["city_key", "country", "end_date", "id", "start_date"],
         unique=False,
         postgresql_include=["creator_id"],
     )
     op.create_index(
-        op.f("ix_trips_country_start_date_id_end_date"),
+        op.f("ix_trips_country_end_date_id_start_date"),
         "trips",
-        ["country", "start_date", "id", "end_date"],
+        ["country", "end_date", "id", "start_date"],
         unique=False,
         postgresql_include=["creator_id", "city_key", "lat", "lng"],
     )
@@ -590,6 +590,41 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_campaigns_cover_key"), "campaigns", ["cover_key"], unique=False)
     op.create_index(
+        "ix_campaigns_open_by_city",
+        "campaigns",
+        ["destination_key", "end_date", "start_date"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "brand_id",
+            "country",
+            "service_mask",
+            "platform_mask",
+            "published_at",
+            "min_followers",
+            "slots",
+            "slots_used",
+        ],
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_campaigns_open_by_city_and_masks",
+        "campaigns",
+        ["destination_key", "service_mask", "platform_mask", "end_date"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "brand_id",
+            "country",
+            "start_date",
+            "published_at",
+            "min_followers",
+            "slots",
+            "slots_used",
+        ],
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
         "ix_campaigns_open_by_country",
         "campaigns",
         ["country", "end_date", "start_date"],
@@ -608,25 +643,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'open'"),
     )
     op.create_index(
-        "ix_campaigns_open_by_destination_key",
-        "campaigns",
-        ["destination_key", "end_date", "start_date"],
-        unique=False,
-        postgresql_include=[
-            "id",
-            "brand_id",
-            "country",
-            "service_mask",
-            "platform_mask",
-            "published_at",
-            "min_followers",
-            "slots",
-            "slots_used",
-        ],
-        postgresql_where=sa.text("state = 'open'"),
-    )
-    op.create_index(
-        "ix_campaigns_open_by_end_date",
+        "ix_campaigns_open_by_end",
         "campaigns",
         ["end_date", "id"],
         unique=False,
@@ -645,7 +662,24 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'open'"),
     )
     op.create_index(
-        "ix_campaigns_open_by_published_at",
+        "ix_campaigns_open_by_masks",
+        "campaigns",
+        ["service_mask", "platform_mask", "end_date", "start_date"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "brand_id",
+            "destination_key",
+            "country",
+            "published_at",
+            "min_followers",
+            "slots",
+            "slots_used",
+        ],
+        postgresql_where=sa.text("state = 'open'"),
+    )
+    op.create_index(
+        "ix_campaigns_open_by_newest",
         "campaigns",
         ["published_at", "id", "end_date"],
         unique=False,
@@ -663,24 +697,7 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'open'"),
     )
     op.create_index(
-        "ix_campaigns_open_by_service_mask",
-        "campaigns",
-        ["service_mask", "platform_mask", "end_date", "start_date"],
-        unique=False,
-        postgresql_include=[
-            "id",
-            "brand_id",
-            "destination_key",
-            "country",
-            "published_at",
-            "min_followers",
-            "slots",
-            "slots_used",
-        ],
-        postgresql_where=sa.text("state = 'open'"),
-    )
-    op.create_index(
-        "ix_campaigns_open_by_start_date",
+        "ix_campaigns_open_by_start",
         "campaigns",
         ["start_date", "id", "end_date"],
         unique=False,
