@@ -94,7 +94,7 @@ def test_date_filter_matches_on_overlap(brand_client):
 
 def test_platform_filter_matches_any_selected_platform(brand_client):
     _instagram, *expected_trips = (
-        TripFactory(creator_id=create_creator({platform: 10}).id, **build_window(day, 9))
+        TripFactory(creator_id=create_creator({platform: 10}).id, **build_window(day, day + 1))
         for day, platform in enumerate(["instagram", "tiktok", "youtube"])
     )
 
