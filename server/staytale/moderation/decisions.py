@@ -4,6 +4,7 @@ from functools import partial
 from uuid import UUID
 
 from staytale.auth.models import User
+from staytale.core.clock import get_now
 from staytale.core.config import get_settings
 from staytale.core.database import db, run_after_commit
 from staytale.core.errors import ConflictError
@@ -28,7 +29,12 @@ def record_decision(
 ) -> None:
     db.session.add(
         Decision(
-            user_id=user.id, reviewer_id=reviewer.id, type=decision_type, note=note, ref_id=ref_id
+            user_id=user.id,
+            reviewer_id=reviewer.id,
+            type=decision_type,
+            note=note,
+            ref_id=ref_id,
+            created_at=get_now(),
         )
     )
 

@@ -1,3 +1,4 @@
+import { format } from 'date-fns/format';
 import { useLocalSearchParams } from 'expo-router';
 
 import { useApiQuery } from '../../api';
@@ -13,7 +14,7 @@ import {
   Text,
   useOpenLink,
 } from '../../components';
-import { formatDate } from '../../lib';
+import { parseDate } from '../../lib';
 import { spacing } from '../../theme';
 
 const TITLES = { terms: 'Terms of use', privacy: 'Privacy notice', support: 'Help and support' };
@@ -61,7 +62,7 @@ function DocumentBody({ content }) {
       <Column gap="sm">
         <Text>{content.summary}</Text>
         <Text variant="caption" muted>
-          Updated {formatDate(content.updatedOn)}
+          Updated {format(parseDate(content.updatedOn), 'd MMMM yyyy')}
         </Text>
       </Column>
       {content.sections.map((section) => (

@@ -2,10 +2,11 @@ import { usePaginatedQuery } from '../../api';
 import {
   Button,
   Card,
+  Column,
   EmptyState,
-  ListRow,
   navigateBack,
   PaginatedList,
+  Row,
   SkeletonList,
   StackScreen,
   Text,
@@ -37,23 +38,27 @@ function BlockedAccountRow({ block: { account, createdAt } }) {
   }
 
   return (
-    <Card padded={false}>
-      <ListRow
-        leading={<AccountAvatar account={account} size={44} />}
-        title={account.name}
-        subtitle={`Blocked ${formatDate(createdAt)}`}
-        trailing={
-          <Button
-            compact
-            requiresConnection
-            variant="secondary"
-            label="Unblock"
-            aria-label={`Unblock ${account.name}`}
-            loading={unblock.isPending}
-            onPress={handleUnblock}
-          />
-        }
-      />
+    <Card>
+      <Row gap="md">
+        <AccountAvatar account={account} size={44} />
+        <Column flex={1}>
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {account.name}
+          </Text>
+          <Text variant="caption" muted>
+            Blocked {formatDate(createdAt)}
+          </Text>
+        </Column>
+        <Button
+          compact
+          requiresConnection
+          variant="secondary"
+          label="Unblock"
+          aria-label={`Unblock ${account.name}`}
+          loading={unblock.isPending}
+          onPress={handleUnblock}
+        />
+      </Row>
     </Card>
   );
 }
@@ -69,7 +74,7 @@ export function BlockedAccountsScreen() {
         header={
           blocks.items.length > 0 && (
             <Text variant="bodySmall" muted style={{ paddingBottom: spacing.md }}>
-              You and these accounts can’t see or contact each other.
+              These accounts can’t contact you.
             </Text>
           )
         }

@@ -1,5 +1,7 @@
+import * as Haptics from 'expo-haptics';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import { z } from 'zod';
 
 import { ApiError, getLimit, getSchema, useApiMutation } from '../../api';
@@ -13,7 +15,6 @@ import {
   Text,
   TextField,
   useAppForm,
-  useToast,
 } from '../../components';
 import { REPORT_REASONS, REPORT_TARGETS } from './labels';
 import { ReasonField } from './ReasonField';
@@ -62,14 +63,14 @@ function ReportSent({ receipt: { reportedAccount, canBlock } }) {
 
 export function ReportScreen() {
   const { targetType, targetId } = useLocalSearchParams();
-  const toast = useToast();
   const report = useApiMutation('post', '/reports');
   const form = useAppForm({
     schema: REPORT_SCHEMA,
     defaultValues: { reason: null, comment: '' },
     async onSubmit(values) {
       await report.mutateAsync({ body: { targetType, targetId, ...values } });
-      toast.success('Report sent');
+      Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      AccessibilityInfo.announceForAccessibility('Report sent');
     },
   });
   const reason = useWatch({ control: form.control, name: 'reason' });
@@ -108,7 +109,7 @@ export function ReportScreen() {
         label="What happened?"
         optional={reason !== 'other'}
         maxLength={getLimit('ReportInput', 'comment')}
-        hint="If you’re in danger, call the emergency services first."
+        hint="In danger? Call the emergency services."
       />
     </StackScreen>
   );

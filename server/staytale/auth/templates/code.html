@@ -8,7 +8,7 @@
   <form method="post" action="{{ build_page_url('submit_code', email_code.id) }}" novalidate>
     <label for="code">Six-digit code</label>
     <input id="code" name="code" class="code" inputmode="numeric" autocomplete="one-time-code"
-           placeholder="••••••" maxlength="20" enterkeyhint="go" required autofocus
+           placeholder="––––––" maxlength="20" enterkeyhint="go" required autofocus
            aria-describedby="status" {% if error and error.status == 422 %}aria-invalid="true"{% endif %}>
     {% if error %}
       <p id="status" class="notice error" role="alert">{{ error.message }}</p>

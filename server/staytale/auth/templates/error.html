@@ -1,5 +1,5 @@
 {% extends "layout.html" %}
-{% block title %}We couldn’t sign you in{% endblock %}
+{% block title %}That didn’t work{% endblock %}
 {% block content %}
   <p role="alert">{{ error.message }}</p>
   {% if can_restart %}

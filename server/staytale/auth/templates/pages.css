@@ -26,7 +26,7 @@ body {
   padding: 24px;
   background: var(--background);
   color: var(--text);
-  font: 1rem/1.375 Inter, system-ui, sans-serif;
+  font: 1rem/1.375 Inter, -apple-system, Roboto, 'Segoe UI', Arial, sans-serif;
   overflow-wrap: anywhere;
 }
 

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
-import { renderScreen } from '../../../../test';
+import { pressButton, renderScreen } from '../../../../test';
 import { LegalScreen } from '../LegalScreen';
 
 jest.mock('expo-linking', () => ({
@@ -34,13 +34,13 @@ it('shows the sections and the operator while signed out', async () => {
 
 it('opens the mail app for support', async () => {
   await renderDocument('support');
-  fireEvent.press(await screen.findByRole('button', { name: 'Email support' }));
+  await pressButton('Email support');
   expect(openURL).toHaveBeenCalledWith('mailto:help@example.com');
 });
 
 it('shows the address when there is no mail app', async () => {
   openURL.mockRejectedValueOnce(new Error('No activity handles mailto'));
   await renderDocument('support');
-  fireEvent.press(await screen.findByRole('button', { name: 'Email support' }));
+  await pressButton('Email support');
   expect(await screen.findByText(/Write to help@example.com/)).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import {
@@ -7,7 +7,10 @@ import {
   createPage,
   createReviewerAccount,
   getLocation,
+  pressButton,
+  pressByRole,
   renderScreen,
+  typeText,
 } from '../../../../test';
 import {
   createPendingCreator,
@@ -40,8 +43,7 @@ function renderReview(api, options) {
   });
 }
 
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const selectQueue = async (name) => fireEvent.press(await screen.findByRole('tab', { name }));
+const selectQueue = (name) => pressByRole('tab', name);
 
 it('shows the count of each queue', async () => {
   await renderReview();
@@ -50,7 +52,7 @@ it('shows the count of each queue', async () => {
 
 it('opens a social profile', async () => {
   await renderReview();
-  fireEvent.press(await screen.findByRole('link', { name: /48,200 followers/ }));
+  await pressByRole('link', /48,200 followers/);
   expect(openURL).toHaveBeenCalledWith('https://www.instagram.com/maya.travels');
 });
 
@@ -72,7 +74,7 @@ it.each([409, 404])('removes an item whose decision returns %i', async (status) 
 it('requires a note to reject', async () => {
   const { api } = await renderReview();
   await pressButton('Reject');
-  fireEvent.changeText(await screen.findByLabelText('Note'), '  ');
+  await typeText('Note', '  ');
   await pressButton('Reject application');
   expect(await screen.findByText('Add a note, so they know why.')).toBeOnTheScreen();
   expect(api.getRequests(REJECT)).toEqual([]);
@@ -81,7 +83,7 @@ it('requires a note to reject', async () => {
 it('adds a template after the typed note', async () => {
   const { api } = await renderReview({ [REJECT]: null });
   await pressButton('Reject');
-  fireEvent.changeText(await screen.findByLabelText('Note'), 'Thanks, Maya.');
+  await typeText('Note', 'Thanks, Maya.');
   await pressButton('Private profile');
   await pressButton('Reject application');
   await screen.findByText('Application rejected');
@@ -91,7 +93,7 @@ it('adds a template after the typed note', async () => {
 it('keeps the note when rejecting fails', async () => {
   await renderReview({ [REJECT]: createErrorResponse(503, { message: 'Try again shortly.' }) });
   await pressButton('Reject');
-  fireEvent.changeText(await screen.findByLabelText('Note'), 'Too new.');
+  await typeText('Note', 'Too new.');
   await pressButton('Reject application');
   await screen.findByText('Try again shortly.');
   expect(screen.getByDisplayValue('Too new.')).toBeOnTheScreen();

@@ -1,6 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createPage, createReviewerAccount, renderScreen } from '../../../../test';
+import {
+  createPage,
+  createReviewerAccount,
+  pressButton,
+  renderScreen,
+  typeText,
+} from '../../../../test';
 import { createAccountSummary } from '../../../../test/moderationFactories';
 import { DecisionsScreen } from '../DecisionsScreen';
 import { SuspendedAccountsScreen } from '../SuspendedAccountsScreen';
@@ -26,15 +32,15 @@ function renderSuspendedAccounts() {
 
 it('reinstates an account after a confirmation', async () => {
   await renderSuspendedAccounts();
-  fireEvent.press(await screen.findByRole('button', { name: 'Reinstate' }));
-  fireEvent.press(await screen.findByRole('button', { name: 'Lift suspension' }));
+  await pressButton('Reinstate');
+  await pressButton('Lift suspension');
   expect(await screen.findByText('Suspension lifted')).toBeOnTheScreen();
 });
 
 it('offers to clear a search without results', async () => {
   await renderSuspendedAccounts();
-  fireEvent.changeText(await screen.findByLabelText('Name or email address'), 'nobody');
-  fireEvent.press(await screen.findByRole('button', { name: 'Show all' }));
+  await typeText('Name or email address', 'nobody');
+  await pressButton('Show all');
   expect(await screen.findByText('Kyma Caves')).toBeOnTheScreen();
 });
 

@@ -32,6 +32,10 @@ function ReportedFile({ file }) {
 export function ReportedContent({ report: { targetType, contentText, contentFile } }) {
   const styles = useStyles();
   const { noun, icon } = REPORT_TARGETS[targetType];
+  const lines = contentText.split('\n');
+  // Every target but a message starts with its title or name.
+  const title = targetType === 'message' ? null : lines.shift();
+  const body = lines.join('\n');
   return (
     <View style={styles.frame}>
       <Row gap="xs">
@@ -41,9 +45,10 @@ export function ReportedContent({ report: { targetType, contentText, contentFile
         </Text>
       </Row>
       {contentFile && <ReportedFile file={contentFile} />}
-      {contentText ? (
+      {title && <Text variant="label">{title}</Text>}
+      {body ? (
         <Text selectable variant="bodySmall">
-          {contentText}
+          {body}
         </Text>
       ) : null}
     </View>

@@ -1,10 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createCreatorAccount,
   createErrorResponse,
   getLocation,
+  pressButton,
+  pressByRole,
   renderScreen,
+  typeText,
 } from '../../../../test';
 import { createAccountSummary } from '../../../../test/moderationFactories';
 import { ReportScreen } from '../ReportScreen';
@@ -21,15 +24,15 @@ function renderReport({ response = RECEIPT, ...options } = {}) {
   });
 }
 
-function sendReport(reason, comment = '') {
-  if (reason) fireEvent.press(screen.getByRole('radio', { name: reason }));
-  fireEvent.changeText(screen.getByLabelText('What happened?'), comment);
-  fireEvent.press(screen.getByRole('button', { name: 'Send report' }));
+async function sendReport(reason, comment = '') {
+  if (reason) await pressByRole('radio', reason);
+  await typeText('What happened?', comment);
+  await pressButton('Send report');
 }
 
 it('sends the target, reason and comment', async () => {
   const { api } = await renderReport();
-  sendReport(/Misleading/, 'No pool. ');
+  await sendReport(/Misleading/, 'No pool. ');
   await screen.findByText('Thanks for telling us');
   expect(api.getRequests('POST /reports')[0].body).toEqual({
     ...TARGET,
@@ -40,27 +43,27 @@ it('sends the target, reason and comment', async () => {
 
 it('requires a reason', async () => {
   await renderReport();
-  sendReport();
+  await sendReport();
   expect(await screen.findByText('Choose a reason.')).toBeOnTheScreen();
 });
 
 it('requires a comment for another reason', async () => {
   await renderReport();
-  sendReport(/Something else/, ' ');
+  await sendReport(/Something else/, ' ');
   expect(await screen.findByText('Tell us what happened.')).toBeOnTheScreen();
 });
 
 it('keeps the comment when sending fails', async () => {
   await renderReport({ response: createErrorResponse(503, { message: 'Try again shortly.' }) });
-  sendReport(/Spam/, 'Every day.');
+  await sendReport(/Spam/, 'Every day.');
   await screen.findByText('Try again shortly.');
   expect(screen.getByDisplayValue('Every day.')).toBeOnTheScreen();
 });
 
 it('offers to block the reported account', async () => {
   await renderReport();
-  sendReport(/Spam/);
-  fireEvent.press(await screen.findByRole('button', { name: 'Block Kyma Caves' }));
+  await sendReport(/Spam/);
+  await pressButton('Block Kyma Caves');
   expect(getLocation()).toMatchObject({ pathname: '/block', params: { userId: 'brand-owner-1' } });
 });
 

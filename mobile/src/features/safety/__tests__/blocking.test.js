@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createCreatorAccount,
   createErrorResponse,
   createPage,
+  pressButton,
   renderScreen,
 } from '../../../../test';
 import { createAccountSummary } from '../../../../test/moderationFactories';
@@ -27,8 +28,6 @@ function renderBlock(preview = PREVIEW) {
     api: { [PREVIEW_ROUTE]: preview, 'PUT /blocks/brand-owner-1': null },
   });
 }
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 it('lists the collaborations that a block cancels', async () => {
   await renderBlock();
@@ -61,6 +60,6 @@ it('removes an unblocked account from the list', async () => {
   });
   await pressButton('Unblock Kyma Caves');
   api.setHandlers({ 'GET /blocks': createPage() });
-  fireEvent.press((await screen.findAllByRole('button', { name: 'Unblock' })).at(-1));
+  await pressButton('Unblock');
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
 });
