@@ -1,8 +1,12 @@
 // Each helper waits for its element, then for the state updates that its event starts.
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 export async function pressByRole(role, name) {
-  await fireEventAsync.press(await screen.findByRole(role, { name }));
+  const element = await screen.findByRole(role, { name });
+  // The handler's promise is not awaited, because it may wait for a dialog.
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 export function pressButton(name) {
