@@ -1,12 +1,15 @@
 // Each helper waits for its element, then for the state updates that its event starts.
-import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-export async function pressByRole(role, name) {
-  const element = await screen.findByRole(role, { name });
-  // The handler's promise is not awaited, because it may wait for a dialog.
+/** Does not await the handler's promise, which stays pending while a confirmation is open. */
+export async function pressElement(element) {
   await act(async () => {
     fireEvent.press(element);
   });
+}
+
+export async function pressByRole(role, name) {
+  await pressElement(await screen.findByRole(role, { name }));
 }
 
 export function pressButton(name) {
@@ -14,9 +17,10 @@ export function pressButton(name) {
 }
 
 export async function pressText(text) {
-  await fireEventAsync.press(await screen.findByText(text));
+  await pressElement(await screen.findByText(text));
 }
 
 export async function typeText(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
 }

@@ -36,7 +36,7 @@ export function ApplicantList({ campaign, onRefresh }) {
         <EmptyState
           icon="account-clock-outline"
           title="No one is waiting"
-          message="New applications appear here. You can also invite creators who are heading your way."
+          message="New applications appear here. Meanwhile, invite someone nearby."
           actionLabel="See travellers"
           onAction={() => router.navigate('/travellers')}
         />

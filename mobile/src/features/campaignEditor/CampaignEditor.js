@@ -42,6 +42,8 @@ export function CampaignEditor({ title, campaign, brand, isBlank = false }) {
       variant="link"
       label={campaign.state === 'draft' ? 'Save draft' : 'Save'}
       disabled={!isOnline || form.isSubmitting}
+      // On the overview, the footer's button shows the progress.
+      loading={Boolean(step) && form.isSubmitting}
       onPress={handleSave}
       style={styles.save}
     />

@@ -2,16 +2,24 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { useApiQuery } from '../../api';
 import { useAccount } from '../../auth';
-import { QueryState, Skeleton, SkeletonGroup, StackScreen } from '../../components';
+import { Card, Column, QueryState, Skeleton, SkeletonGroup, StackScreen } from '../../components';
 import { radius, spacing } from '../../theme';
 import { CampaignEditor } from './CampaignEditor';
 import { buildDuplicateCampaign, buildNewCampaign } from './campaignValues';
+import { STEPS } from './steps';
 
 function EditorSkeleton() {
   return (
     <SkeletonGroup style={{ gap: spacing.lg }}>
       <Skeleton height={210} borderRadius={radius.card} />
-      <Skeleton height={340} borderRadius={radius.card} />
+      <Card style={{ gap: spacing.xxl }}>
+        {STEPS.map(({ label }) => (
+          <Column key={label} gap="sm">
+            <Skeleton width="35%" height={16} />
+            <Skeleton width="75%" height={12} />
+          </Column>
+        ))}
+      </Card>
     </SkeletonGroup>
   );
 }

@@ -37,7 +37,7 @@ function NoTravellers({ isFiltered, onClearFilters }) {
     <EmptyState
       icon="map-marker-outline"
       title="No one is on the way yet"
-      message="Creators appear here when they plan a trip near you. An open campaign helps them choose you."
+      message="Creators appear here when they plan a trip near you."
       actionLabel="See your campaigns"
       onAction={() => router.navigate('/campaigns')}
     />

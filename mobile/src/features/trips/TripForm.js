@@ -73,7 +73,7 @@ export function TripForm({ title, trip = {} }) {
       {!trip.id && (
         <Column gap="xs">
           <Text variant="headline">Where are you going?</Text>
-          <Text muted>Brands there can see your dates and invite you.</Text>
+          <Text muted>Brands there will be able to invite you.</Text>
         </Column>
       )}
       <TextField

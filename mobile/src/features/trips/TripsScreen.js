@@ -29,7 +29,7 @@ function NoUpcomingTrips({ hasPastTrips }) {
     <EmptyState
       icon="bag-suitcase-outline"
       title="Where to next?"
-      message="Share your plans to see the campaigns on your route and get invited by brands there."
+      message="Share your plans to find campaigns and get invited along your route."
       actionLabel={hasPastTrips ? 'Add a trip' : 'Add your first trip'}
       onAction={openNewTrip}
     />

@@ -26,7 +26,7 @@ export function AvailabilityStep({ form: { control }, campaign: { slotsUsed, sta
         control={control}
         name="slots"
         label="Slots"
-        hint={joinDetails('How many creators you’ll host', slotsUsed > 0 && `${slotsUsed} filled`)}
+        hint={joinDetails('Creators you’ll host', slotsUsed > 0 && `${slotsUsed} filled`)}
         min={slotsUsed || 1}
         max={getCampaignLimit('slots', 'maximum')}
       />

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createBrandAccount,
@@ -8,6 +8,7 @@ import {
   createTraveller,
   pressButton,
   pressByRole,
+  pressElement,
   renderScreen,
   typeText,
 } from '../../../../test';
@@ -32,7 +33,7 @@ function renderTravellers(api) {
 }
 
 const pressSend = () =>
-  fireEventAsync.press(screen.getAllByRole('button', { name: 'Send request' }).at(-1));
+  pressElement(screen.getAllByRole('button', { name: 'Send request' }).at(-1));
 
 async function fillRequest() {
   await pressButton('Send request');
