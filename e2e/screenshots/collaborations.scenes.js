@@ -1,4 +1,5 @@
 import { createBrand, createCollaboration, waitForSocket } from '../support';
+import { createClickScene } from './clicks';
 import { createStateScenes } from './states';
 
 const DETAIL_API_PATH = /^\/collaborations\/[\da-f-]{36}$/;
@@ -26,12 +27,6 @@ const findPath =
     );
     const { id } = pages.flatMap((page) => page.items).find((item) => item.state === state);
     return `/collaboration/${id}${suffix}`;
-  };
-
-const pressButtons =
-  (...names) =>
-  async ({ page }) => {
-    for (const name of names) await page.getByRole('button', { name, exact: true }).click();
   };
 
 const selectSegment =
@@ -110,41 +105,37 @@ const detailScenes = [
   ),
   { name: 'collaboration-terms', ...briefed, steps: scrollToHeading('You get') },
   { name: 'collaboration-timeline', ...briefed, steps: scrollToHeading('Timeline') },
-  {
-    name: 'collaboration-menu',
-    login: 'brand',
-    path: findPath('briefed'),
-    steps: pressButtons('More options'),
-  },
-  {
-    name: 'collaboration-cancel',
-    ...briefed,
-    steps: pressButtons('More options', 'Cancel collaboration'),
-  },
-  {
-    name: 'collaboration-decline-dialog',
-    login: 'creator',
-    path: findPath('requested'),
-    steps: pressButtons('Decline'),
-  },
-  {
-    name: 'collaboration-withdraw-dialog',
-    login: 'creator',
-    path: findPath('applied'),
-    steps: pressButtons('Withdraw application'),
-  },
-  {
-    name: 'collaboration-approve-dialog',
-    login: 'brand',
-    path: findPath('briefed'),
-    steps: pressButtons('Approve plan'),
-  },
-  {
-    name: 'collaboration-complete-dialog',
-    login: 'brand',
-    path: findPath('content_posted'),
-    steps: pressButtons('Mark as complete'),
-  },
+  createClickScene(
+    { name: 'collaboration', login: 'brand', path: findPath('briefed') },
+    'menu',
+    'More options',
+  ),
+  createClickScene(
+    { name: 'collaboration', ...briefed },
+    'cancel',
+    'More options',
+    'Cancel collaboration',
+  ),
+  createClickScene(
+    { name: 'collaboration', login: 'creator', path: findPath('requested') },
+    'decline-dialog',
+    'Decline',
+  ),
+  createClickScene(
+    { name: 'collaboration', login: 'creator', path: findPath('applied') },
+    'withdraw-dialog',
+    'Withdraw application',
+  ),
+  createClickScene(
+    { name: 'collaboration', login: 'brand', path: findPath('briefed') },
+    'approve-dialog',
+    'Approve plan',
+  ),
+  createClickScene(
+    { name: 'collaboration', login: 'brand', path: findPath('content_posted') },
+    'complete-dialog',
+    'Mark as complete',
+  ),
   createOwnScene({
     name: 'collaboration-campaign-closed',
     role: 'creator',
@@ -162,12 +153,11 @@ const detailScenes = [
 
 const formScenes = [
   { name: 'brief-first', login: 'brand', path: findPath('accepted', '/brief') },
-  {
-    name: 'brief-invalid',
-    login: 'brand',
-    path: findPath('accepted', '/brief'),
-    steps: pressButtons('Send brief'),
-  },
+  createClickScene(
+    { name: 'brief', login: 'brand', path: findPath('accepted', '/brief') },
+    'invalid',
+    'Send brief',
+  ),
   { name: 'brief-revision', login: 'brand', path: findPath('in_revision', '/brief') },
   { name: 'brief-history', login: 'creator', path: findPath('briefed', '/history') },
   { name: 'brief-history-empty', login: 'creator', path: findPath('accepted', '/history') },
@@ -178,12 +168,11 @@ const formScenes = [
     steps: scrollToHeading('Version 2'),
   }),
   { name: 'brief-reply', login: 'creator', path: findPath('briefed', '/reply') },
-  {
-    name: 'brief-reply-invalid',
-    login: 'creator',
-    path: findPath('briefed', '/reply'),
-    steps: pressButtons('Send reply'),
-  },
+  createClickScene(
+    { name: 'brief', login: 'creator', path: findPath('briefed', '/reply') },
+    'reply-invalid',
+    'Send reply',
+  ),
   createOwnScene({
     name: 'brief-reply-outdated',
     role: 'creator',
@@ -198,7 +187,7 @@ const formScenes = [
     suffix: '/reply',
     async steps(context) {
       await receiveNewerBrief(context);
-      await pressButtons('Read the update')(context);
+      await context.page.getByRole('button', { name: 'Read the update' }).click();
     },
   }),
   { name: 'brief-change-request', login: 'brand', path: findPath('briefed', '/change-request') },
@@ -211,7 +200,7 @@ const formScenes = [
       await context.page
         .getByRole('textbox', { name: 'Link 1' })
         .fill('instagram.com/maya.travels');
-      await pressButtons('Send links')(context);
+      await context.page.getByRole('button', { name: 'Send links' }).click();
     },
   },
 ];

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { addDaysToDate, getToday } from '../src/lib';
 import { renderScreen } from './renderScreen';
 
@@ -104,8 +102,4 @@ export function renderCollaborationScreen(element, collaboration, { api, ...opti
     params: { id: 'collaboration-1' },
     api: { [`GET ${COLLABORATION_PATH}`]: collaboration, ...api },
   });
-}
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }

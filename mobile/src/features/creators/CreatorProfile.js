@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import * as Linking from 'expo-linking';
 import { StyleSheet } from 'react-native';
 
 import {
@@ -13,7 +12,7 @@ import {
   Section,
   StatusChip,
   Text,
-  useToast,
+  useOpenLink,
 } from '../../components';
 import { formatCountry, formatFollowerCount, formatNumber, parseDate, PLATFORMS } from '../../lib';
 import { spacing } from '../../theme';
@@ -34,7 +33,7 @@ function Statistic({ value, label }) {
 }
 
 function SocialProfileRow({ profile }) {
-  const toast = useToast();
+  const openLink = useOpenLink();
   const platform = PLATFORMS[profile.platform];
   const verification = profile.verifiedAt
     ? { tone: 'info', icon: 'check-decagram', label: 'Verified' }
@@ -46,9 +45,7 @@ function SocialProfileRow({ profile }) {
       title={`${formatFollowerCount(profile.followers)} followers`}
       subtitle={`@${profile.handle}`}
       trailing={<StatusChip {...verification} />}
-      onPress={() =>
-        Linking.openURL(profile.url).catch(() => toast.error('That link couldn’t be opened.'))
-      }
+      onPress={() => openLink(profile.url)}
     />
   );
 }

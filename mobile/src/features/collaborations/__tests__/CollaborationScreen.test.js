@@ -1,14 +1,19 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { createBrandAccount, createErrorResponse, getLocation, setOnline } from '../../../../test';
+import {
+  createBrandAccount,
+  createErrorResponse,
+  getLocation,
+  setOnline,
+  pressButton,
+} from '../../../../test';
 import {
   COLLABORATION_PATH,
   createBrief,
   createCollaboration,
   createReply,
   createTimeline,
-  pressButton,
   renderCollaborationScreen,
 } from '../../../../test/collaborations';
 import { CollaborationScreen } from '../detail/CollaborationScreen';

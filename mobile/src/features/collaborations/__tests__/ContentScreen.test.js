@@ -1,11 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
-import { createErrorResponse } from '../../../../test';
+import { createErrorResponse, pressButton } from '../../../../test';
 import {
   COLLABORATION_PATH,
   createCollaboration,
-  pressButton,
   renderCollaborationScreen,
 } from '../../../../test/collaborations';
 import { ContentScreen } from '../content/ContentScreen';

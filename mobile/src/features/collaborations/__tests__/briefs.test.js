@@ -1,11 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createBrandAccount, createErrorResponse, getLocation } from '../../../../test';
+import {
+  createBrandAccount,
+  createErrorResponse,
+  getLocation,
+  pressButton,
+} from '../../../../test';
 import {
   COLLABORATION_PATH,
   createBrief,
   createCollaboration,
-  pressButton,
   renderCollaborationScreen,
 } from '../../../../test/collaborations';
 import { BriefEditorScreen } from '../briefs/BriefEditorScreen';
