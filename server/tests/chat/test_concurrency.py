@@ -4,11 +4,9 @@ import uuid
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-import requests
-import socketio
 
-from dev.process import wait_until
 from tests.support.factories import create_creator
+from tests.support.live_clients import HttpClient, SocketClient
 
 BURST_SIZE = 30
 
@@ -20,21 +18,15 @@ def server(start_server):
 
 @pytest.fixture
 def open_socket(server, create_token):
-    """Return a connected client whose `acks` list collects message:ack payloads."""
-    clients = []
+    sockets = []
 
     def open_socket(participant):
-        client = socketio.Client(reconnection=False)
-        client.acks = []
-        client.on("message:ack", client.acks.append)
-        auth = {"token": create_token(participant.user)}
-        client.connect(server.url, auth=auth, transports=["websocket"], wait_timeout=30)
-        clients.append(client)
-        return client
+        sockets.append(SocketClient(server.url, create_token(participant.user)))
+        return sockets[-1]
 
     yield open_socket
-    for client in clients:
-        client.disconnect()
+    for socket in sockets:
+        socket.client.disconnect()
 
 
 def build_burst(participant):
@@ -48,12 +40,12 @@ def build_burst(participant):
     ]
 
 
-def send_concurrently(clients, bursts):
-    """Emit one burst per client, interleaved and without waiting; then wait for every ack."""
+def send_concurrently(sockets, bursts):
+    """Emit one burst per socket, interleaved and without waiting; then return every ack."""
     for payloads in zip(*bursts, strict=True):
-        for client, payload in zip(clients, payloads, strict=True):
-            client.emit("message:send", payload)
-    wait_until(lambda: all(len(client.acks) == BURST_SIZE for client in clients))
+        for socket, payload in zip(sockets, payloads, strict=True):
+            socket.client.emit("message:send", payload)
+    return [socket.wait_for_event("message:ack") for socket in sockets for _ in range(BURST_SIZE)]
 
 
 def test_burst_from_one_socket_is_stored_in_order(creator, open_socket):
@@ -65,20 +57,20 @@ def test_burst_from_one_socket_is_stored_in_order(creator, open_socket):
 
 
 def test_simultaneous_senders_get_gapless_sequence_numbers(creator, owner, open_socket):
-    clients = [open_socket(creator), open_socket(owner)]
+    sockets = [open_socket(creator), open_socket(owner)]
 
-    send_concurrently(clients, [build_burst(creator), build_burst(owner)])
+    acks = send_concurrently(sockets, [build_burst(creator), build_burst(owner)])
 
-    numbers = [ack["message"]["sequenceNumber"] for client in clients for ack in client.acks]
+    numbers = [ack["message"]["sequenceNumber"] for ack in acks]
     assert sorted(numbers) == list(range(1, 2 * BURST_SIZE + 1))
     assert creator.get_unread_count() == owner.get_unread_count() == BURST_SIZE
 
 
 def test_resend_racing_the_first_attempt_is_stored_once(creator, open_socket):
-    clients = [open_socket(creator), open_socket(creator)]
+    sockets = [open_socket(creator), open_socket(creator)]
     burst = build_burst(creator)
 
-    send_concurrently(clients, [burst, burst])
+    send_concurrently(sockets, [burst, burst])
 
     assert creator.list_texts() == [payload["text"] for payload in burst]
 
@@ -88,12 +80,8 @@ def test_both_sides_starting_at_once_get_one_conversation(server, brand, create_
     tokens = [create_token(creator_user), create_token(brand.owner)] * 5
 
     def post_conversation(token):
-        return requests.post(
-            f"{server.url}/conversations",
-            json={"brandId": str(brand.id), "creatorId": str(creator_user.id)},
-            headers={"Authorization": f"Bearer {token}"},
-            timeout=30,
-        ).json()["id"]
+        body = {"brandId": str(brand.id), "creatorId": str(creator_user.id)}
+        return HttpClient(server.url, token).post("/conversations", json=body).json()["id"]
 
     with ThreadPoolExecutor(len(tokens)) as executor:
         conversation_ids = set(executor.map(post_conversation, tokens))
