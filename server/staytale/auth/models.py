@@ -2,6 +2,7 @@ import enum
 import uuid
 from datetime import datetime, timedelta
 
+from authlib.oauth2.rfc6749 import AuthorizationCodeMixin
 from sqlalchemy import CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -96,7 +97,7 @@ class EmailCode(Base):
     expires_at: Mapped[datetime]
 
 
-class AuthorizationCode(Base):
+class AuthorizationCode(Base, AuthorizationCodeMixin):
     """An OAuth authorization code, which the app exchanges for a token."""
 
     __tablename__ = "authorization_codes"
@@ -110,7 +111,6 @@ class AuthorizationCode(Base):
 
     user: Mapped[User] = relationship()
 
-    # Authlib calls these two methods.
     def get_redirect_uri(self) -> str:
         return self.redirect_uri
 
