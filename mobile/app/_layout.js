@@ -5,8 +5,6 @@ import { useAppearanceSync } from '../src/features/profile';
 import { canEditProfile, isApproved } from '../src/features/navigation';
 import { NotificationReceiver } from '../src/features/notifications';
 
-export { CrashScreen as ErrorBoundary } from '../src/features/navigation/CrashScreen';
-
 const FADE = { animation: 'fade' };
 
 export default function RootLayout() {

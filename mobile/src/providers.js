@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AdaptersContext } from './adapters';
 import { SessionProvider } from './auth';
 import { OverlayProvider } from './components';
+import { CrashBoundary } from './features/navigation';
 import { AppThemeProvider } from './theme';
 
 export function ServiceProviders({ adapters, apiUrl, children }) {
@@ -21,7 +22,9 @@ export function UiProviders({ children }) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <AppThemeProvider>
-            <OverlayProvider>{children}</OverlayProvider>
+            <CrashBoundary>
+              <OverlayProvider>{children}</OverlayProvider>
+            </CrashBoundary>
           </AppThemeProvider>
         </KeyboardProvider>
       </SafeAreaProvider>

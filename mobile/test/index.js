@@ -4,4 +4,4 @@ export { createFakeAdapters, createFakePushGateway } from './fakeAdapters';
 export { API_URL, createErrorResponse, installFakeApi } from './fakeApi';
 export { FakeSocket } from './FakeSocket';
 export * from './interactions';
-export { getLocation, renderApp, renderScreen, setOnline } from './renderScreen';
+export { getLocation, renderApp, renderScreen, setOnline, waitForPathname } from './renderScreen';

@@ -1,12 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { View } from 'react-native';
 import { io } from 'socket.io-client';
 
 import { SESSION_STORAGE_KEY, SESSION_STORAGE_VERSION } from '../src/auth/sessionStore';
+import { CrashBoundary } from '../src/features/navigation';
 import { ServiceProviders, UiProviders } from '../src/providers';
 import { createCreatorAccount } from './factories';
 import { createFakeAdapters } from './fakeAdapters';
@@ -16,16 +17,20 @@ import { FakeSocket } from './FakeSocket';
 function RouterWrapper({ children }) {
   const location = { pathname: usePathname(), params: useGlobalSearchParams() };
   return (
-    <UiProviders>
-      {children}
+    <>
+      <UiProviders>{children}</UiProviders>
       <View testID="router-location" location={location} />
-    </UiProviders>
+    </>
   );
 }
 
 /** Returns the router's current `{pathname, params}`. */
 export function getLocation() {
   return screen.getByTestId('router-location', { includeHiddenElements: true }).props.location;
+}
+
+export function waitForPathname(pathname) {
+  return waitFor(() => expect(getLocation().pathname).toBe(pathname));
 }
 
 export function setOnline(isOnline) {
@@ -50,7 +55,8 @@ async function renderRoutes(routes, url, options) {
       <ExpoRoot context={getMockContext(routes)} location={url} wrapper={RouterWrapper} />
     </ServiceProviders>,
   );
-  await screen.findByTestId('router-location', { includeHiddenElements: true });
+  // The providers render their children once the session and the theme have loaded.
+  await waitFor(() => screen.UNSAFE_getByType(CrashBoundary));
   // Lets the query cache finish restoring.
   await act(async () => {});
   return { api, socket, adapters };

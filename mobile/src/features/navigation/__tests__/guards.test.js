@@ -7,11 +7,9 @@ import {
   createNewAccount,
   createNotification,
   createReviewerAccount,
-  getLocation,
   renderApp,
+  waitForPathname,
 } from '../../../../test';
-
-const expectPathname = (pathname) => waitFor(() => expect(getLocation().pathname).toBe(pathname));
 
 it.each([
   ['a signed-out user', null, '/welcome'],
@@ -21,7 +19,7 @@ it.each([
 ])('keeps %s out of the tabs', async (_, account, expectedPathname) => {
   await renderApp('/profile', { account });
 
-  await expectPathname(expectedPathname);
+  await waitForPathname(expectedPathname);
   expect(screen.queryByRole('tab')).toBeNull();
 });
 
@@ -44,30 +42,30 @@ it.each([
 it('keeps a creator out of the campaign editor', async () => {
   await renderApp('/campaign-editor');
 
-  await expectPathname('/discover');
+  await waitForPathname('/discover');
 });
 
 it('keeps a brand out of a creator’s tab', async () => {
   await renderApp('/trips', { account: createBrandAccount() });
 
-  await expectPathname('/campaigns');
+  await waitForPathname('/campaigns');
 });
 
 it('opens Discover when an approval arrives on the Pending screen', async () => {
   const account = createCreatorAccount({ status: 'pending' });
   const { api, socket } = await renderApp('/', { account });
-  await expectPathname('/status');
+  await waitForPathname('/status');
 
   api.setHandlers({ 'GET /me': createCreatorAccount() });
   act(() => socket.receive('notification:new', createNotification()));
 
-  await expectPathname('/discover');
+  await waitForPathname('/discover');
 });
 
 it('returns to Welcome after a 401', async () => {
   await renderApp('/profile', { api: { 'GET /me': createErrorResponse(401) } });
 
-  await expectPathname('/welcome');
+  await waitForPathname('/welcome');
 });
 
 it('stays signed in after a network failure', async () => {

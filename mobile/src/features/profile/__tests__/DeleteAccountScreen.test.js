@@ -1,6 +1,11 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createCreatorAccount, createErrorResponse, renderApp } from '../../../../test';
+import {
+  createCreatorAccount,
+  createErrorResponse,
+  pressButton,
+  renderApp,
+} from '../../../../test';
 
 const PREVIEW = {
   collaborations: [
@@ -8,8 +13,6 @@ const PREVIEW = {
   ],
   totalCount: 3,
 };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderDeletion(handlers, account) {
   const api = { 'GET /me/deletion-preview': PREVIEW, 'DELETE /me': null, ...handlers };

@@ -1,21 +1,20 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createBrandAccount,
   createCreatorAccount,
   createErrorResponse,
-  getLocation,
+  pressButton,
   renderScreen,
+  typeText,
+  waitForPathname,
 } from '../../../../test';
 import { EditProfileScreen } from '../EditProfileScreen';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
-const enterText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 /** Saves the form, waits for the screen to close and returns the body sent to `route`. */
 async function saveForm(api, route) {
   await pressButton('Save changes');
-  await waitFor(() => expect(getLocation().pathname).toBe('/'));
+  await waitForPathname('/');
   return api.getRequests(route)[0].body;
 }
 
@@ -41,7 +40,7 @@ describe('for a creator', () => {
 
   it('sends an abbreviated follower count as a number', async () => {
     const { api } = await renderForm();
-    enterText('Instagram followers', '12,5K');
+    await typeText('Instagram followers', '12,5K');
 
     const { socialProfiles } = await saveForm(api, ROUTE);
 
@@ -50,7 +49,7 @@ describe('for a creator', () => {
 
   it.each(['12.5', '-3', ''])('refuses the follower count "%s"', async (text) => {
     const { api } = await renderForm();
-    enterText('Instagram followers', text);
+    await typeText('Instagram followers', text);
 
     await pressButton('Save changes');
 
@@ -61,7 +60,7 @@ describe('for a creator', () => {
   it('clears the saved link when the handle changes', async () => {
     await renderForm();
 
-    enterText('Instagram handle', '@maya.films');
+    await typeText('Instagram handle', '@maya.films');
 
     expect(screen.getByLabelText('Instagram profile link')).toHaveDisplayValue('');
   });
@@ -69,7 +68,7 @@ describe('for a creator', () => {
   it('shows a server error on its field and keeps the text', async () => {
     const fieldErrors = { 'socialProfiles.0.url': 'That link is for TikTok, not Instagram.' };
     await renderForm(createErrorResponse(422, { fieldErrors }));
-    enterText('Instagram profile link', 'tiktok.com/@maya');
+    await typeText('Instagram profile link', 'tiktok.com/@maya');
 
     await pressButton('Save changes');
 
@@ -122,7 +121,7 @@ describe('for a brand', () => {
   it('clears the coordinates when the city changes', async () => {
     const api = await renderFormWithLocation();
 
-    enterText('City', 'Fira');
+    await typeText('City', 'Fira');
 
     expect(await saveForm(api, ROUTE)).toMatchObject({ city: 'Fira', lat: null, lng: null });
   });

@@ -1,14 +1,15 @@
 import { createHash } from 'node:crypto';
 
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import {
   createCreatorAccount,
   createErrorResponse,
   createNewAccount,
-  getLocation,
+  pressButton,
   renderApp,
+  waitForPathname,
 } from '../../../../test';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
@@ -32,9 +33,6 @@ function renderSignedOut(url, handlers) {
   return renderApp(url, { account: null, api });
 }
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const expectPathname = (pathname) => waitFor(() => expect(getLocation().pathname).toBe(pathname));
-
 beforeEach(() => {
   openAuthSessionAsync.mockReset().mockImplementation(async (url, redirectUri) => ({
     type: 'success',
@@ -47,7 +45,7 @@ it('exchanges the code with the verifier of its PKCE challenge', async () => {
 
   await pressButton('Sign in');
 
-  await expectPathname('/choose-role');
+  await waitForPathname('/choose-role');
   const [{ body }] = api.getRequests('POST /auth/session');
   expect(createHash('sha256').update(body.codeVerifier).digest('base64url')).toBe(
     getAuthorizationParams().get('code_challenge'),
@@ -59,7 +57,7 @@ it('opens the form of the role chosen on Welcome', async () => {
 
   await pressButton('I’m a brand');
 
-  await expectPathname('/brand-onboarding');
+  await waitForPathname('/brand-onboarding');
 });
 
 it('applies the account’s appearance at sign-in', async () => {
@@ -94,7 +92,7 @@ it('finishes signing in when the redirect relaunches the app', async () => {
     `/sign-in-callback?code=abc&state=${getAuthorizationParams().get('state')}`,
   );
 
-  await expectPathname('/choose-role');
+  await waitForPathname('/choose-role');
 });
 
 it('refuses a redirect that this app did not start', async () => {
@@ -112,7 +110,7 @@ it('retries a failed account read without exchanging the code again', async () =
   api.setHandlers({ 'GET /me': createNewAccount() });
   await pressButton('Retry');
 
-  await expectPathname('/choose-role');
+  await waitForPathname('/choose-role');
   expect(api.getRequests('POST /auth/session')).toHaveLength(1);
 });
 
