@@ -77,7 +77,7 @@ export function persistQueryCache(queryClient, userId) {
     dehydrateOptions: {
       shouldDehydrateMutation: () => false,
       shouldDehydrateQuery: ({ state, meta }) =>
-        state.data !== undefined && meta?.persist !== false,
+        state.data !== undefined && state.error?.status !== 404 && meta?.persist !== false,
     },
   });
   return {

@@ -2,7 +2,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { createErrorResponse, createPage, renderScreen } from '../../../test';
-import { useApiMutation, usePaginatedQuery } from '..';
+import { QueryState } from '../../components';
+import { useApiMutation, useApiQuery, usePaginatedQuery } from '..';
 
 function TripList() {
   const { items, fetchNextPage } = usePaginatedQuery('/trips');
@@ -39,4 +40,22 @@ it.each([
   await userEvent.press(screen.getByText('Add'));
 
   await waitFor(() => expect(api.getRequests('GET /trips')).toHaveLength(2));
+});
+
+it('replaces a loaded record once its refetch returns 404', async () => {
+  function TripPage() {
+    const query = useApiQuery('/trips/{trip_id}', { path: { trip_id: '1' } });
+    return (
+      <QueryState query={query}>
+        {({ city }) => <Text onPress={() => query.refetch()}>{city}</Text>}
+      </QueryState>
+    );
+  }
+  const { api } = await renderScreen(<TripPage />, { api: { 'GET /trips/1': { city: 'Lisbon' } } });
+  const city = await screen.findByText('Lisbon');
+  api.setHandlers({ 'GET /trips/1': createErrorResponse(404) });
+
+  await userEvent.press(city);
+
+  expect(await screen.findByText('Not available')).toBeVisible();
 });

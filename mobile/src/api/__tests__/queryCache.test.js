@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { getUserStorageKey } from '../../lib/storageKeys';
+import { createResponseError } from '../errors';
 import { createQueryClient, MAX_STORED_LENGTH, persistQueryCache } from '../queryCache';
 
 async function openCache(userId) {
@@ -42,6 +43,16 @@ it('keeps the last data of a query whose refetch failed', async () => {
   });
 
   expect(restored.getQueryState(['trips'])).toMatchObject({ status: 'success', data: ['Lisbon'] });
+});
+
+it('drops a record whose refetch returned 404', async () => {
+  const restored = await relaunchAfter(async (cache) => {
+    cache.setQueryData(['brand'], { name: 'Kyma Caves' });
+    const queryFn = () => Promise.reject(createResponseError(404, '{}'));
+    await cache.prefetchQuery({ queryKey: ['brand'], queryFn, staleTime: 0 });
+  });
+
+  expect(restored.getQueryData(['brand'])).toBeUndefined();
 });
 
 it('stores only the first two pages of a list', async () => {

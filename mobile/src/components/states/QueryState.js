@@ -8,6 +8,8 @@ import { SkeletonList } from './Skeleton';
  */
 export function QueryState({ query, skeleton = <SkeletonList />, children }) {
   const isOnline = useIsOnline();
+  // A 404 means that the record is now hidden from this user, so its cached copy is not shown.
+  if (query.error?.status === 404) return <ErrorState error={query.error} />;
   if (query.data !== undefined) return children(query.data);
   if (!isOnline) return <OfflineState />;
   if (query.isError && !query.isFetching)
