@@ -28,7 +28,7 @@ const getCampaignPath =
 
 async function typeDestination(page, text) {
   await getButton(page, 'Search').click();
-  await page.getByRole('textbox', { name: 'Destination' }).pressSequentially(text, { delay: 50 });
+  await page.getByRole('textbox', { name: 'Destination' }).fill(text);
 }
 
 async function createLongCampaign() {

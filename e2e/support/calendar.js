@@ -4,5 +4,5 @@ export async function pickDateRange(page, startDate, endDate) {
     const [year, month, day] = date.split('-').map(Number);
     await page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
   }
-  await page.getByTestId('react-native-paper-dates-save').click();
+  await page.getByRole('button', { name: 'Confirm dates' }).click();
 }

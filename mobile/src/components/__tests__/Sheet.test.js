@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { BackHandler, Platform } from 'react-native';
 
 import { renderScreen } from '../../../test';
 import { ActionMenu, Sheet, TextField, useAppForm } from '..';
@@ -43,3 +44,18 @@ it('lets its children use form hooks', async () => {
   );
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Hello');
 });
+
+it('hides the screen behind it from screen readers', async () => {
+  await openMenu({});
+  expect(screen.queryByRole('button', { name: 'More options' })).toBeNull();
+});
+
+if (Platform.OS === 'android') {
+  it('closes on Android Back', async () => {
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await openMenu({});
+    const [, handleBackPress] = addListener.mock.calls.at(-1);
+    await act(async () => handleBackPress());
+    expect(screen.queryByText('Campaign')).toBeNull();
+  });
+}

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import { createStyles, radius, spacing } from '../../theme';
 import { Chip } from '../base/Chip';
 import { Row } from '../base/Flex';
@@ -7,13 +9,21 @@ import { Touchable } from '../base/Touchable';
 import { Field } from './Field';
 import { useField } from './useField';
 
+const NARROW_SCREEN_WIDTH = 350;
+
 function ChoiceTile({ label, icon, selected, basis, ...props }) {
   const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
     <Touchable
       aria-label={label}
       aria-checked={selected}
-      style={[styles.tile, { flexBasis: basis }, selected && styles.selectedTile]}
+      style={[
+        styles.tile,
+        { flexBasis: basis },
+        selected && styles.selectedTile,
+        isNarrow && styles.narrowTile,
+      ]}
       {...props}
     >
       <Icon name={icon} size={26} />
@@ -126,6 +136,7 @@ const useStyles = createStyles((colors) => ({
     borderColor: colors.outlineVariant,
     backgroundColor: colors.surface,
   },
+  narrowTile: { alignItems: 'center', paddingLeft: 0 },
   selectedTile: {
     borderWidth: 2,
     paddingVertical: spacing.md - 1,

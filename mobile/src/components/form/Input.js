@@ -21,12 +21,16 @@ function ClearButton({ label, onPress }) {
   );
 }
 
-/** A boxed `TextInput`. `label` is its accessible name; `onClear` adds a clear button. */
+/**
+ * A boxed `TextInput`. `label` is its accessible name, and `onClear` adds a clear button. With
+ * `wrap`, one paragraph starts at a single line and grows.
+ */
 export function Input({
   label,
   icon,
   trailing,
   invalid = false,
+  wrap = false,
   onClear,
   onFocus,
   onBlur,
@@ -62,6 +66,8 @@ export function Input({
         selectionColor={colors.accent}
         keyboardAppearance={dark ? 'dark' : 'light'}
         maxFontSizeMultiplier={2}
+        multiline={wrap}
+        submitBehavior={wrap ? 'blurAndSubmit' : undefined}
         onFocus={handleFocus}
         onBlur={handleBlur}
         style={[styles.input, icon && styles.afterIcon, props.multiline && styles.multiline]}

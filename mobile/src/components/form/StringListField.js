@@ -48,6 +48,7 @@ export function StringListField({
       {rows.map((text, index) => (
         <Input
           key={index}
+          wrap
           label={`${itemLabel} ${index + 1}`}
           icon={icon}
           value={text}

@@ -1,6 +1,7 @@
 import { Portal } from 'react-native-paper';
 
 import { ConfirmProvider } from './ConfirmDialog';
+import { CoveredScreens } from './CoveredScreens';
 import { ToastProvider } from './Toast';
 
 /**
@@ -11,7 +12,9 @@ export function OverlayProvider({ children }) {
   return (
     <ToastProvider>
       <ConfirmProvider>
-        <Portal.Host>{children}</Portal.Host>
+        <Portal.Host>
+          <CoveredScreens>{children}</CoveredScreens>
+        </Portal.Host>
       </ConfirmProvider>
     </ToastProvider>
   );

@@ -1,10 +1,11 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { createStyles, radius } from '../../theme';
+import { useCoverScreens } from './CoveredScreens';
 import { ScreenPortal } from './ScreenPortal';
 import { SheetContent } from './SheetContent';
 
@@ -39,14 +40,16 @@ function MountedSheet({ isOpen, onClose, initialFocusRef, ...contentProps }) {
     else sheetRef.current?.close();
   }, [isOpen, swipeCount]);
 
+  // The newest listener runs first, so subscribing once lets Back close the topmost sheet.
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
   useEffect(() => {
     if (!isOpen || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => subscription.remove();
-  }, [isOpen, onClose]);
+  }, [isOpen]);
 
   function handleSwipeClose() {
     if (!isOpen) return;
@@ -57,7 +60,6 @@ function MountedSheet({ isOpen, onClose, initialFocusRef, ...contentProps }) {
   return (
     <View
       aria-hidden={!isOpen}
-      accessibilityViewIsModal
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
@@ -102,6 +104,7 @@ export function Sheet({ visible, ...props }) {
   const isOpen = useIsFocused() && Boolean(visible);
   const [isMounted, setIsMounted] = useState(false);
   if (isOpen && !isMounted) setIsMounted(true);
+  useCoverScreens(isOpen);
 
   useEffect(() => {
     if (!isMounted) return undefined;

@@ -11,7 +11,7 @@ import {
   useAppForm,
   useToast,
 } from '../../../components';
-import { formatDateRange, formatDeliverable, getToday, joinDetails } from '../../../lib';
+import { formatDateRange, formatDeliverable, getToday } from '../../../lib';
 import { DISCOVERY_PATHS } from '../cache';
 import { getAllowedDates, getProposedDates } from './applicationDates';
 
@@ -69,7 +69,7 @@ export function ApplySheet({ campaign, visible, onClose }) {
         endName="proposedEnd"
         label="Your dates"
         hint={
-          matchingTrip ? joinDetails(`From your ${matchingTrip.city} trip`, windowHint) : windowHint
+          matchingTrip ? `Suggested from your ${matchingTrip.city} trip\n${windowHint}` : windowHint
         }
         {...allowedDates}
       />

@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
@@ -18,6 +19,7 @@ import { createStyles, radius, spacing } from '../../../theme';
 
 const COVER_HEIGHT = 240;
 const BAR_HEIGHT = 60;
+const STATUS_BAR_SCRIM = ['rgba(0, 0, 0, 0.5)', 'rgba(0, 0, 0, 0)'];
 
 /**
  * A screen that starts with the campaign's cover. Its top bar floats over the cover and turns solid
@@ -68,7 +70,10 @@ export function CoverScreen({ campaign, renderActions, footer, onRefresh, childr
           services={campaign.services}
           thumbnail={false}
           style={{ height: insets.top + COVER_HEIGHT }}
-        />
+        >
+          {/* Keeps the light status bar readable over a bright picture. */}
+          <LinearGradient colors={STATUS_BAR_SCRIM} style={{ height: insets.top * 2 }} />
+        </CampaignCover>
         <View style={styles.panel}>
           <OfflineBanner />
           <View style={styles.content}>{children}</View>

@@ -13,7 +13,7 @@ import {
   StatusChip,
   Text,
 } from '../../../components';
-import { formatDateRange, formatPlace, joinDetails, PLATFORMS, SERVICES } from '../../../lib';
+import { formatDateRange, formatPlace, PLATFORMS, SERVICES } from '../../../lib';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { SaveButton } from '../saved/SaveButton';
 import { getCreatorStatus, getFewSlotsLabel, getUnavailableLabel } from './campaignStatus';
@@ -51,9 +51,14 @@ export const CampaignCard = memo(function CampaignCard({ campaign }) {
           ) : null}
         </View>
         <Column gap="xs" style={styles.details}>
-          <Text variant="caption" muted numberOfLines={1}>
-            {joinDetails(brand.name, formatPlace(campaign.destinationCity, campaign.country))}
-          </Text>
+          <Row gap="xs">
+            <Text variant="caption" muted numberOfLines={1} style={styles.brand}>
+              {brand.name}
+            </Text>
+            <Text variant="caption" muted numberOfLines={1} style={styles.destination}>
+              · {formatPlace(campaign.destinationCity, campaign.country)}
+            </Text>
+          </Row>
           <Text variant="cardTitle" numberOfLines={2}>
             {title}
           </Text>
@@ -105,6 +110,8 @@ const styles = StyleSheet.create({
   dimmed: { opacity: 0.45 },
   services: { marginRight: MIN_TOUCH_SIZE },
   details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  brand: { maxWidth: '50%' },
+  destination: { flex: 1 },
   facts: { marginTop: spacing.xs },
   save: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });
