@@ -5,6 +5,7 @@ import {
   createUniqueSuffix,
   expect,
   getDateFromToday,
+  pickDateRange,
   setOffline,
   signIn,
   test,
@@ -39,11 +40,6 @@ function addTrip(creator, campaign) {
   });
 }
 
-function pickDay(page, date) {
-  const [year, month, day] = date.split('-').map(Number);
-  return page.getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${day}`).click();
-}
-
 test('acceptance check 3: too few followers disables Apply and shows the reason', async ({
   page,
 }) => {
@@ -73,9 +69,7 @@ test('acceptance check 4: an application appears under Applications and in Appli
 
   await getButton(page, 'Apply').click();
   await getButton(page, 'Your dates').click();
-  await pickDay(page, getDateFromToday(8));
-  await pickDay(page, getDateFromToday(10));
-  await getButton(page, 'Done').click();
+  await pickDateRange(page, getDateFromToday(8), getDateFromToday(10));
   await page.getByRole('textbox', { name: 'Message' }).fill('I would open on the terrace at dawn.');
   await getButton(page, 'Send application').click();
   await expect(getButton(page, 'View application')).toBeVisible();

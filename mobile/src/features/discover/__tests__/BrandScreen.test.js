@@ -1,10 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createErrorResponse, createPage, getLocation, renderScreen } from '../../../../test';
+import {
+  createErrorResponse,
+  createPage,
+  getLocation,
+  pressByRole,
+  renderScreen,
+} from '../../../../test';
 import { createBrandDetail, createCampaignCard } from '../../../../test/campaignFactories';
 import { BrandScreen } from '../brand/BrandScreen';
-
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 function renderBrand(handlers) {
   return renderScreen(<BrandScreen />, {
@@ -26,14 +30,14 @@ it('shows the profile and its open campaigns', async () => {
 
 it('saves the brand', async () => {
   await renderBrand();
-  await pressControl('checkbox', 'Save Kyma Caves');
+  await pressByRole('checkbox', 'Save Kyma Caves');
   await screen.findByText('Added to Saved');
   expect(screen.getByRole('checkbox', { name: 'Save Kyma Caves' })).toBeChecked();
 });
 
 it('starts a conversation', async () => {
   await renderBrand();
-  await pressControl('button', 'Message');
+  await pressByRole('button', 'Message');
   expect(getLocation()).toMatchObject({
     pathname: '/conversation/start',
     params: { brandId: 'brand-1' },
@@ -45,8 +49,8 @@ it.each([
   ['Block brand', '/block', { userId: 'brand-owner-1', name: 'Kyma Caves' }],
 ])('opens %s', async (action, pathname, params) => {
   await renderBrand();
-  await pressControl('button', 'More options');
-  await pressControl('button', action);
+  await pressByRole('button', 'More options');
+  await pressByRole('button', action);
   expect(getLocation()).toMatchObject({ pathname, params });
 });
 

@@ -7,6 +7,7 @@ import {
   createReviewerAccount,
   getLocation,
   renderApp,
+  pressButton,
   renderScreen,
   setOnline,
 } from '../../../../test';
@@ -24,7 +25,6 @@ const FULL = { code: 'campaign_full', message: 'Every slot has been filled.' };
 const TOO_FEW_FOLLOWERS = { code: 'too_few_followers', message: 'Needs 10,000 followers.' };
 
 const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => userEvent.press(await findButton(name));
 
 async function renderCampaign(overrides, { api, ...options } = {}) {
   const result = await renderScreen(<CampaignScreen />, {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, createPage, renderScreen } from '../../../../test';
+import { createErrorResponse, createPage, pressByRole, renderScreen } from '../../../../test';
 import {
   createCampaignCard,
   createMatchingTrip,
@@ -32,7 +32,6 @@ const LISBON = {
   isExact: true,
 };
 
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 const getLastSearch = (api) => api.getRequests('GET /campaigns').at(-1).query;
 const getRenderedIds = () => getCreatorStatus.mock.calls.map(([campaign]) => campaign.id);
 
@@ -53,7 +52,7 @@ async function renderDiscover(handlers) {
 }
 
 async function typeDestination(text, options) {
-  await pressControl('button', 'Search');
+  await pressByRole('button', 'Search');
   await userEvent.type(await screen.findByLabelText('Destination'), text, options);
 }
 
@@ -66,15 +65,15 @@ describe('search', () => {
   it('searches for a chosen suggestion', async () => {
     const { api } = await renderDiscover();
     await typeDestination('lisb');
-    await pressControl('button', /Lisbon, Portugal/);
+    await pressByRole('button', /Lisbon, Portugal/);
     await waitFor(() => expect(getLastSearch(api).destination).toBe('Lisbon, Portugal'));
   });
 
   it('offers an earlier search again', async () => {
     await renderDiscover();
     await typeDestination('Tromso', { submitEditing: true });
-    await pressControl('button', 'Clear search');
-    await pressControl('button', 'Search');
+    await pressByRole('button', 'Clear search');
+    await pressByRole('button', 'Search');
     await userEvent.clear(await screen.findByLabelText('Destination'));
     expect(await screen.findByRole('button', { name: 'Tromso' })).toBeOnTheScreen();
   });
@@ -84,7 +83,7 @@ describe('search', () => {
     const { api } = await renderDiscover({
       'GET /campaigns': { ...createPage(), didYouMean: 'Lisbon' },
     });
-    await pressControl('button', 'Did you mean Lisbon?');
+    await pressByRole('button', 'Did you mean Lisbon?');
     await waitFor(() => expect(getLastSearch(api).destination).toBe('Lisbon'));
   });
 
@@ -94,7 +93,7 @@ describe('search', () => {
     await renderDiscover({
       'GET /campaigns': ({ query }) => (query.services ? createPage([DINNER]) : outdatedResponse),
     });
-    await pressControl('button', 'Dining');
+    await pressByRole('button', 'Dining');
     await screen.findByText('Cliff dinner');
     await act(async () => resolveOutdated(createPage([SUITE])));
     expect(screen.queryByText('Caldera suite')).toBeNull();
@@ -107,20 +106,20 @@ describe('filters', () => {
       'GET /campaigns/count': ({ query }) =>
         query.platforms ? { count: 14, isExact: true } : { count: 1000, isExact: false },
     });
-    await pressControl('button', 'Filters');
+    await pressByRole('button', 'Filters');
     await screen.findByRole('button', { name: 'Show 1,000+ campaigns' });
-    await pressControl('checkbox', 'TikTok');
+    await pressByRole('checkbox', 'TikTok');
     expect(await screen.findByRole('button', { name: 'Show 14 campaigns' })).toBeOnTheScreen();
   });
 
   it('sends the filters chosen in the sheet', async () => {
     const { api } = await renderDiscover();
-    await pressControl('button', 'Filters');
-    await pressControl('checkbox', 'Stay');
-    await pressControl('checkbox', 'Dining');
-    await pressControl('checkbox', 'Next 30 days');
-    await pressControl('switch', 'Only ones I qualify for');
-    await pressControl('button', 'Show 2 campaigns');
+    await pressByRole('button', 'Filters');
+    await pressByRole('checkbox', 'Stay');
+    await pressByRole('checkbox', 'Dining');
+    await pressByRole('checkbox', 'Next 30 days');
+    await pressByRole('switch', 'Only ones I qualify for');
+    await pressByRole('button', 'Show 2 campaigns');
     await waitFor(() =>
       expect(getLastSearch(api)).toEqual({
         services: ['dining', 'stay'],
@@ -134,16 +133,16 @@ describe('filters', () => {
 
   it('discards the draft when the sheet is closed', async () => {
     await renderDiscover();
-    await pressControl('button', 'Filters');
-    await pressControl('checkbox', 'Stay');
-    await pressControl('button', 'Close');
+    await pressByRole('button', 'Filters');
+    await pressByRole('checkbox', 'Stay');
+    await pressByRole('button', 'Close');
     expect(screen.queryByRole('button', { name: 'Remove Stay' })).toBeNull();
   });
 
   it('removes one filter with its chip', async () => {
     await storeFilters({ services: ['dining'], platforms: ['youtube'] });
     const { api } = await renderDiscover();
-    await pressControl('button', 'Remove Dining');
+    await pressByRole('button', 'Remove Dining');
     await waitFor(() =>
       expect(getLastSearch(api)).toEqual({ platforms: 'youtube', sort: 'newest' }),
     );
@@ -164,8 +163,8 @@ describe('filters', () => {
 
   it('sends the chosen sort', async () => {
     const { api } = await renderDiscover();
-    await pressControl('button', 'Sort by: Newest');
-    await pressControl('radio', 'Ending soonest');
+    await pressByRole('button', 'Sort by: Newest');
+    await pressByRole('radio', 'Ending soonest');
     await waitFor(() => expect(getLastSearch(api).sort).toBe('ending_soonest'));
   });
 
@@ -174,7 +173,7 @@ describe('filters', () => {
     const { api } = await renderDiscover({
       'GET /campaigns/on-route': { items: [{ trip, campaigns: [SUITE] }] },
     });
-    await pressControl('button', /Show campaigns for Oia/);
+    await pressByRole('button', /Show campaigns for Oia/);
     const { destination, startDate, endDate } = trip;
     await waitFor(() =>
       expect(getLastSearch(api)).toMatchObject({ destination, startDate, endDate }),
@@ -193,7 +192,7 @@ describe('saving', () => {
     let resolveRequest;
     const response = new Promise((resolve) => (resolveRequest = resolve));
     await renderDiscover({ 'PUT /saved/campaigns/campaign-1': () => response });
-    await pressControl('checkbox', 'Save Caldera suite');
+    await pressByRole('checkbox', 'Save Caldera suite');
     expect(
       await screen.findByRole('checkbox', { name: 'Save Caldera suite', checked: true }),
     ).toBeOnTheScreen();
@@ -206,7 +205,7 @@ describe('saving', () => {
     });
     await screen.findByText('Caldera suite');
     api.setHandlers({ 'GET /campaigns': () => new Promise(() => {}) });
-    await pressControl('checkbox', 'Save Caldera suite');
+    await pressByRole('checkbox', 'Save Caldera suite');
     await screen.findByText('Try later.');
     await waitFor(() =>
       expect(screen.getByRole('checkbox', { name: 'Save Caldera suite' })).not.toBeChecked(),
@@ -219,7 +218,7 @@ describe('render counts', () => {
     await renderDiscover();
     await screen.findByText('2 campaigns');
     getCreatorStatus.mockClear();
-    await pressControl('checkbox', 'Save Caldera suite');
+    await pressByRole('checkbox', 'Save Caldera suite');
     await screen.findByText('Added to Saved');
     expect(getRenderedIds()).toEqual(['campaign-1']);
   });

@@ -1,10 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { createPage, renderScreen } from '../../../../test';
+import { createPage, pressByRole, renderScreen } from '../../../../test';
 import { createBrandDetail, createCampaignCard } from '../../../../test/campaignFactories';
 import { SavedScreen } from '../saved/SavedScreen';
-
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 function renderSaved(overrides) {
   const campaign = createCampaignCard({ isSaved: true, ...overrides });
@@ -29,14 +27,14 @@ it('marks a closed campaign', async () => {
 
 it('restores a removed campaign on Undo', async () => {
   await renderSaved();
-  await pressControl('checkbox', 'Save Caldera suite');
+  await pressByRole('checkbox', 'Save Caldera suite');
   await screen.findByText('No saved campaigns');
-  await pressControl('button', 'Undo');
+  await pressByRole('button', 'Undo');
   expect(await screen.findByText('Caldera suite')).toBeOnTheScreen();
 });
 
 it('lists saved brands', async () => {
   await renderSaved();
-  await pressControl('tab', 'Brands');
+  await pressByRole('tab', 'Brands');
   expect(await screen.findByText('Hotel · Oia, Greece')).toBeOnTheScreen();
 });

@@ -92,7 +92,7 @@ export function FilterSheet({ visible, onClose }) {
 
   const footer = (
     <Row>
-      <Button variant="text" label="Clear all" onPress={handleClear} />
+      <Button compact variant="text" label="Clear all" onPress={handleClear} />
       <ShowResultsButton filters={draft} onPress={handleApply} />
     </Row>
   );
