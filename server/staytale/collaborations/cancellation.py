@@ -44,7 +44,7 @@ BLOCK_REASON = "This collaboration is no longer available."
 
 MAX_PREVIEW_LENGTH = 50
 
-OTHER_USER_ID = bindparam("other_user_id")
+OTHER_USER_ID = bindparam("other_user_id", type_=User.id.type)
 IS_ENDED_BY_DELETION = IS_MEMBER & Collaboration.state.not_in(FINAL_STATES)
 IS_ENDED_BY_BLOCK = and_(
     IS_MEMBER,

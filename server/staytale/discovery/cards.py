@@ -16,8 +16,9 @@ from staytale.collaborations.eligibility import (
     build_ineligibility_reasons,
 )
 from staytale.collaborations.models import Collaboration
+from staytale.core.clock import get_today
 from staytale.core.database import db
-from staytale.discovery.listing import USER_ID, get_viewer_parameters
+from staytale.discovery.listing import USER_ID
 from staytale.discovery.models import SavedCampaign
 from staytale.discovery.schemas import CampaignCard, CurrentCollaboration
 from staytale.profiles.models import Brand
@@ -110,7 +111,7 @@ def load_cards(user: User, campaign_ids: Sequence[UUID]) -> list[CampaignCard]:
     """Return the cards of published campaigns that `user` may see, in the given order."""
     if not campaign_ids:
         return []
-    parameters = get_viewer_parameters(user) | {"campaign_ids": campaign_ids}
-    rows = db.session.execute(SELECT_CARDS, parameters).all()
-    card_by_id = {row.id: build_card(row, parameters["today"]) for row in rows}
+    rows = db.session.execute(SELECT_CARDS, {"user_id": user.id, "campaign_ids": campaign_ids})
+    today = get_today()
+    card_by_id = {row.id: build_card(row, today) for row in rows.all()}
     return [card_by_id[campaign_id] for campaign_id in campaign_ids]

@@ -105,7 +105,7 @@ def fetch_cards(
 
 def is_destination_empty(user: User, filters: dict[str, Any]) -> bool:
     """Return whether the destination filter has no match even without the other filters."""
-    destination = {
+    destination: dict[str, Any] = {
         name: filters[name] for name in ("destination_keys", "country") if name in filters
     }
     return bool(destination) and count_matches(user, destination) == 0
