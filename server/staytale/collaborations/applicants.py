@@ -22,7 +22,7 @@ from staytale.core.database import db
 from staytale.core.errors import NotFoundError
 from staytale.core.pagination import PagedStatement, PageQuery
 from staytale.profiles.models import CreatorProfile
-from staytale.profiles.queries import load_social_profiles
+from staytale.profiles.queries import select_social_profiles
 from staytale.profiles.summaries import build_creator_summary
 
 IS_APPLICATION = Collaboration.state == CollaborationState.APPLIED
@@ -55,6 +55,7 @@ APPLICANTS = PagedStatement(
             CreatorProfile.home_country,
         ),
         select_completed_count(Collaboration.creator_id).label("completed_count"),
+        select_social_profiles(Collaboration.creator_id),
     )
     .join(Collaboration.creator_profile)
     .where(Collaboration.campaign_id == bindparam("campaign_id"), IS_APPLICATION),
@@ -82,13 +83,11 @@ def list_applicants(user: User, campaign_id: UUID, query: PageQuery) -> Applican
     if not db.session.scalar(IS_OWN_CAMPAIGN, {"campaign_id": campaign_id, "user_id": user.id}):
         raise NotFoundError()
     rows, next_cursor = APPLICANTS.fetch_page(query, campaign_id=campaign_id)
-    profiles_by_creator = load_social_profiles([row.creator_id for row in rows])
     items = [
         Applicant(
             **row._asdict(),
             creator=build_creator_summary(row.creator_id, row.profile),
             home_country=row.profile.home_country,
-            social_profiles=profiles_by_creator[row.creator_id],
         )
         for row in rows
     ]

@@ -4,12 +4,10 @@ Call a cancel function before the transaction's other writes, because it takes t
 """
 
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
-    Row,
     Select,
     and_,
     bindparam,
@@ -34,7 +32,7 @@ from staytale.collaborations.queries import IS_MEMBER, SELECT_OWN_COLLABORATIONS
 from staytale.collaborations.state_machine import CANCELLABLE_STATES
 from staytale.collaborations.transitions import perform_action, record_transition
 from staytale.core.database import db
-from staytale.core.pagination import AnySelect
+from staytale.core.pagination import AnyRow, AnySelect
 from staytale.profiles.models import Brand, CreatorProfile
 from staytale.profiles.summaries import DELETED_ACCOUNT_NAME
 
@@ -59,7 +57,7 @@ IS_ENDED_BY_BLOCK = and_(
     ),
 )
 
-PreviewRows = Sequence[Row[*tuple[Any, ...]]]
+PreviewRows = Sequence[AnyRow]
 
 
 def select_preview(condition: ColumnElement[bool]) -> AnySelect:

@@ -17,7 +17,8 @@ from staytale.core.schemas import InputModel, Text, ViewModel
 
 ItemT = TypeVar("ItemT")
 AnySelect = Select[*tuple[Any, ...]]
-RowPage = tuple[Sequence[Row[*tuple[Any, ...]]], str | None]
+AnyRow = Row[*tuple[Any, ...]]
+RowPage = tuple[Sequence[AnyRow], str | None]
 
 # Rendered as a literal, because PostgreSQL replans a statement whose limit is a parameter.
 ROW_LIMIT = bindparam("row_limit", type_=Integer, literal_execute=True)
@@ -101,15 +102,21 @@ class PagedStatement:
         condition = build_cursor_condition(self.sort_columns, descending=self.descending)
         return self.first_page.where(condition)
 
-    def fetch_page(self, query: PageQuery, **parameters: Any) -> RowPage:
-        """Return one page of rows and the next cursor."""
+    def fetch_rows(self, query: PageQuery, **parameters: Any) -> Sequence[AnyRow]:
+        """Return up to query.limit + 1 rows; the extra one shows that there is a next page."""
         statement = self.next_page if query.cursor else self.first_page
         if query.cursor:
             parameters |= build_cursor_parameters(query.cursor, self.sort_columns)
-        rows = db.session.execute(statement, parameters | {"row_limit": query.limit + 1}).all()
+        return db.session.execute(statement, parameters | {"row_limit": query.limit + 1}).all()
+
+    def build_page(self, rows: Sequence[AnyRow], query: PageQuery) -> RowPage:
         if len(rows) <= query.limit:
             return rows, None
         return rows[: query.limit], encode_cursor(rows[query.limit - 1][-len(self.sort_columns) :])
+
+    def fetch_page(self, query: PageQuery, **parameters: Any) -> RowPage:
+        """Return one page of rows and the next cursor."""
+        return self.build_page(self.fetch_rows(query, **parameters), query)
 
 
 def fetch_page(

@@ -5,7 +5,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Row, Uuid, any_, bindparam, literal_column, select, true
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, literal_column, select, true
 from sqlalchemy.orm import Bundle
 
 from staytale.auth.models import User
@@ -18,14 +18,13 @@ from staytale.collaborations.eligibility import (
 from staytale.collaborations.models import Collaboration
 from staytale.core.clock import get_today
 from staytale.core.database import db
+from staytale.core.pagination import AnyRow
 from staytale.discovery.listing import USER_ID
 from staytale.discovery.models import SavedCampaign
 from staytale.discovery.schemas import CampaignCard, CurrentCollaboration
 from staytale.profiles.models import Brand
 from staytale.profiles.summaries import build_brand_summary
 from staytale.uploads.schemas import build_image
-
-AnyRow = Row[*tuple[Any, ...]]
 
 # Columns instead of entities, because creating ORM objects would cost more than the query.
 BRAND_COLUMNS: Bundle[Any] = Bundle(

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, exists, select
+from sqlalchemy import bindparam, exists, select
 
 from staytale.auth.models import Role, User
 from staytale.campaigns.models import Campaign, CampaignState
@@ -11,11 +11,10 @@ from staytale.campaigns.schemas import CampaignView
 from staytale.core.clock import get_today
 from staytale.core.database import db
 from staytale.core.errors import NotFoundError
-from staytale.core.pagination import PagedStatement, PageQuery
+from staytale.core.pagination import AnyRow, PagedStatement, PageQuery
 from staytale.discovery.cards import (
     BRAND_COLUMNS,
     SELECT_CREATOR_STATUS,
-    AnyRow,
     build_creator_status,
     load_cards,
 )
@@ -55,11 +54,17 @@ SELECT_CAMPAIGN_BY_ROLE = {
     )
     for role, is_visible in BRAND_VISIBILITY_BY_ROLE.items()
 }
-OPEN_BRAND_CAMPAIGNS = PagedStatement(
-    select().select_from(Campaign).where(and_(IS_OPEN, Campaign.brand_id == bindparam("brand_id"))),
-    (Campaign.created_at, Campaign.id),
-    descending=True,
-)
+OPEN_CAMPAIGNS_BY_ROLE = {
+    role: PagedStatement(
+        select()
+        .select_from(Campaign)
+        .join(Brand)
+        .where(IS_OPEN, Brand.id == bindparam("brand_id"), is_visible),
+        (Campaign.created_at, Campaign.id),
+        descending=True,
+    )
+    for role, is_visible in BRAND_VISIBILITY_BY_ROLE.items()
+}
 
 
 def get_visible_campaign_row(user: User, campaign_id: UUID) -> AnyRow:
@@ -101,10 +106,12 @@ def get_brand(user: User, brand_id: UUID) -> BrandDetail:
 
 
 def list_brand_campaigns(user: User, brand_id: UUID, query: PageQuery) -> CampaignCardPage:
-    brand = get_brand(user, brand_id)
-    rows, next_cursor = OPEN_BRAND_CAMPAIGNS.fetch_page(
-        query, brand_id=brand.id, **get_viewer_parameters(user)
+    rows, next_cursor = OPEN_CAMPAIGNS_BY_ROLE[user.role].fetch_page(
+        query, brand_id=brand_id, **get_viewer_parameters(user)
     )
+    if not rows:
+        # Raises NotFoundError if the list is empty because the brand is hidden.
+        get_brand(user, brand_id)
     cards = load_cards(user, [campaign_id for _, campaign_id in rows])
     if user.role is not Role.CREATOR:
         for card in cards:

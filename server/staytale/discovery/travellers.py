@@ -7,6 +7,7 @@ whereas one on the start date would have to skip every past trip.
 from datetime import date
 from functools import cache
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
@@ -27,9 +28,12 @@ from staytale.collaborations.queries import select_completed_count
 from staytale.core.clock import get_today
 from staytale.core.pagination import (
     ROW_LIMIT,
+    AnyRow,
     AnySelect,
     PagedStatement,
+    RowPage,
     build_cursor_condition,
+    decode_cursor,
 )
 from staytale.core.place_names import build_destination_key, build_name_key
 from staytale.core.schemas import check_date_order
@@ -37,7 +41,7 @@ from staytale.discovery.distance import IS_NEARBY, build_nearby_parameters
 from staytale.discovery.listing import HIDDEN_USER_IDS
 from staytale.discovery.schemas import MatchReason, Traveller, TravellerPage, TravellerQuery
 from staytale.profiles.models import CreatorProfile, SocialProfile
-from staytale.profiles.queries import get_own_brand, load_social_profiles
+from staytale.profiles.queries import get_own_brand, select_social_profiles
 from staytale.profiles.summaries import CreatorSummary
 from staytale.trips.models import Trip
 from staytale.uploads.schemas import build_image
@@ -47,14 +51,18 @@ HAS_CITY_NAME = Trip.city_key == bindparam("city_key")
 HAS_COUNTRY = Trip.country == COUNTRY
 IS_DISTANT = IS_NEARBY.is_not(True)
 
-# Each entry is a tier, a reason and a condition. The conditions exclude one another.
-MATCH_KINDS = [
-    (0, MatchReason.SAME_CITY, HAS_CITY_NAME & HAS_COUNTRY),
-    (0, MatchReason.NEARBY, IS_NEARBY & (Trip.destination_key != bindparam("destination_key"))),
-    (1, MatchReason.SAME_COUNTRY, HAS_COUNTRY & ~HAS_CITY_NAME & IS_DISTANT),
+# The kinds of match in each tier. The conditions exclude one another.
+TIERS = [
+    [
+        (MatchReason.SAME_CITY, HAS_CITY_NAME & HAS_COUNTRY),
+        (MatchReason.NEARBY, IS_NEARBY & (Trip.destination_key != bindparam("destination_key"))),
+    ],
+    [(MatchReason.SAME_COUNTRY, HAS_COUNTRY & ~HAS_CITY_NAME & IS_DISTANT)],
     # An index can skip the brand's own country for two ranges, but not for `!=`.
-    (2, MatchReason.SAME_CITY_NAME, HAS_CITY_NAME & (Trip.country < COUNTRY) & IS_DISTANT),
-    (2, MatchReason.SAME_CITY_NAME, HAS_CITY_NAME & (Trip.country > COUNTRY) & IS_DISTANT),
+    [
+        (MatchReason.SAME_CITY_NAME, HAS_CITY_NAME & (Trip.country < COUNTRY) & IS_DISTANT),
+        (MatchReason.SAME_CITY_NAME, HAS_CITY_NAME & (Trip.country > COUNTRY) & IS_DISTANT),
+    ],
 ]
 IS_IN_DATE_RANGE = and_(
     Trip.end_date >= bindparam("first_date"), Trip.start_date <= bindparam("last_date")
@@ -88,15 +96,15 @@ def select_matches(
 
 
 @cache
-def build_travellers_statement(has_platforms: bool, has_cursor: bool) -> PagedStatement:
+def build_tier_statement(tier: int, has_platforms: bool, has_cursor: bool) -> PagedStatement:
     conditions = [IS_IN_DATE_RANGE, Trip.creator_id.not_in(HIDDEN_USER_IDS)]
     if has_platforms:
         conditions.append(HAS_PLATFORM)
     branches = [
         select_matches(tier, reason, and_(condition, *conditions), has_cursor)
-        for tier, reason, condition in MATCH_KINDS
+        for reason, condition in TIERS[tier]
     ]
-    matches = union_all(*branches).order_by("tier", "end_date", "id").limit(ROW_LIMIT).subquery()
+    matches = union_all(*branches).subquery()
     return PagedStatement(
         select(
             matches.c.match_reason,
@@ -110,6 +118,7 @@ def build_travellers_statement(has_platforms: bool, has_cursor: bool) -> PagedSt
             CreatorProfile.display_name,
             CreatorProfile.avatar_key,
             select_completed_count(Trip.creator_id).label("completed_count"),
+            select_social_profiles(Trip.creator_id),
         )
         .join_from(matches, Trip, Trip.id == matches.c.id)
         .join(CreatorProfile, CreatorProfile.user_id == Trip.creator_id),
@@ -130,11 +139,27 @@ def build_parameters(user: User, query: TravellerQuery) -> dict[str, Any]:
     }
 
 
+def fetch_matches(query: TravellerQuery, parameters: dict[str, Any]) -> RowPage:
+    """Query one tier after another until the page is full."""
+    cursor_tier, cursor_date, _ = (
+        decode_cursor(query.cursor, [int, date, UUID]) if query.cursor else (0, date.min, None)
+    )
+    rows: list[AnyRow] = []
+    for tier in range(len(TIERS)):
+        statement = build_tier_statement(tier, bool(query.platforms), bool(query.cursor))
+        if tier < cursor_tier:
+            continue
+        # In the cursor's tier, the index scan can start at the cursor's date.
+        first_date = max(parameters["first_date"], cursor_date if tier == cursor_tier else date.min)
+        rows += statement.fetch_rows(query, **parameters | {"first_date": first_date})
+        if len(rows) > query.limit:
+            break
+    return statement.build_page(rows, query)
+
+
 def list_travellers(user: User, query: TravellerQuery) -> TravellerPage:
     check_date_order(query.start_date, query.end_date, "endDate")
-    statement = build_travellers_statement(bool(query.platforms), bool(query.cursor))
-    rows, next_cursor = statement.fetch_page(query, **build_parameters(user, query))
-    profiles_by_creator = load_social_profiles([row.creator_id for row in rows])
+    rows, next_cursor = fetch_matches(query, build_parameters(user, query))
     items = [
         Traveller(
             **row._asdict(),
@@ -144,7 +169,6 @@ def list_travellers(user: User, query: TravellerQuery) -> TravellerPage:
                 avatar=build_image(row.avatar_key),
                 is_deleted=False,
             ),
-            social_profiles=profiles_by_creator[row.creator_id],
         )
         for row in rows
     ]

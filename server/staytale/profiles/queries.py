@@ -1,27 +1,17 @@
 """Profile look-ups and visibility conditions that other features use."""
 
-from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, and_, any_, bindparam, exists, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import ColumnElement, Label, and_, bindparam, exists, func, or_, select
+from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from staytale.auth.models import AccountStatus, User
 from staytale.core.database import db
 from staytale.profiles.models import Block, Brand, SocialProfile
-from staytale.profiles.summaries import SocialProfileView
 
 IS_ACTIVE_USER = and_(User.status == AccountStatus.APPROVED, User.deleted_at.is_(None))
 SELECT_OWN_BRAND = select(Brand).where(Brand.owner_user_id == bindparam("user_id"))
-SELECT_SOCIAL_PROFILES = (
-    select(
-        SocialProfile.user_id,
-        *(SocialProfile.__table__.c[name] for name in SocialProfileView.model_fields),
-    )
-    .where(SocialProfile.user_id == any_(bindparam("creator_ids", type_=ARRAY(Uuid))))
-    .order_by(SocialProfile.platform)
-)
 
 
 def get_own_brand(user: User) -> Brand:
@@ -46,8 +36,11 @@ def is_blocked(first_user_id: UUID, second_user_id: UUID) -> bool:
     return bool(db.session.scalar(select(build_blocked_condition(first_user_id, second_user_id))))
 
 
-def load_social_profiles(creator_ids: list[UUID]) -> dict[UUID, list[SocialProfileView]]:
-    profiles_by_creator = defaultdict(list)
-    for row in db.session.execute(SELECT_SOCIAL_PROFILES, {"creator_ids": creator_ids}).all():
-        profiles_by_creator[row.user_id].append(SocialProfileView.model_validate(row._asdict()))
-    return profiles_by_creator
+def select_social_profiles(creator_id: Any) -> Label[Any]:
+    """Select a list of SocialProfileView values as a JSON column. `creator_id` is a column."""
+    profile = SocialProfile.__table__.table_valued()
+    return (
+        select(func.json_agg(aggregate_order_by(profile, SocialProfile.platform)))
+        .where(SocialProfile.user_id == creator_id)
+        .label("social_profiles")
+    )

@@ -111,3 +111,11 @@ def test_row_has_the_creators_statistics(brand_client, create_client, creator):
 
     assert [profile["followers"] for profile in item["socialProfiles"]] == [20_000, 5_000]
     assert (item["creator"]["id"], item["completedCount"]) == (str(creator.id), 1)
+
+
+def test_pages_split_trips_that_end_on_the_same_day(brand_client):
+    trips_by_tier = [TripFactory.create_batch(3, city=city) for city in ("Lisbon", "Porto")]
+
+    ids = list_ids(brand_client, PATH, limit=2)
+
+    assert ids == [trip_id for trips in trips_by_tier for trip_id in sorted(get_ids(*trips))]
