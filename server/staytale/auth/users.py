@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from email_validator import EmailNotValidError, validate_email
-from sqlalchemy import and_, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.sql import ColumnElement
 
@@ -14,6 +14,13 @@ from staytale.core.database import db
 from staytale.core.errors import ForbiddenError, InvalidInputError, NotFoundError
 
 MAX_EMAIL_LENGTH = 254
+
+LOCK_USER = (
+    select(User)
+    .where(User.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def normalize_email(text: str) -> str:
@@ -67,9 +74,7 @@ def get_or_create_user(email: str) -> User:
 
 def lock_user(user_id: UUID, *, include_deleted: bool = False) -> User:
     """Reload the user under a row lock, which serializes edits, decisions and deletion."""
-    user = db.session.get(
-        User, user_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    user = db.session.scalar(LOCK_USER, {"user_id": user_id})
     if user is None or (user.deleted_at and not include_deleted):
         raise NotFoundError("This account no longer exists.")
     return user

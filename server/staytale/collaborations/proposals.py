@@ -3,7 +3,8 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import joinedload
 
 from staytale.auth.models import Role, User
 from staytale.campaigns.models import Campaign, CampaignState
@@ -18,9 +19,21 @@ from staytale.core.database import db
 from staytale.core.errors import InvalidInputError, NotFoundError
 from staytale.core.schemas import check_date_order
 
+SELECT_CAMPAIGN = (
+    select(Campaign)
+    .where(Campaign.id == bindparam("campaign_id"))
+    .options(joinedload(Campaign.brand, innerjoin=True))
+)
+LOCK_USERS = (
+    select(User)
+    .where(User.id.in_([bindparam("creator_id"), bindparam("owner_user_id")]))
+    .with_for_update(read=True)
+    .execution_options(populate_existing=True)
+)
+
 
 def get_campaign(campaign_id: UUID) -> Campaign:
-    campaign = db.session.get(Campaign, campaign_id)
+    campaign = db.session.scalar(SELECT_CAMPAIGN, {"campaign_id": campaign_id})
     if campaign is None:
         raise NotFoundError()
     return campaign
@@ -28,12 +41,8 @@ def get_campaign(campaign_id: UUID) -> Campaign:
 
 def lock_eligibility(creator: User, campaign: Campaign, origin: CollaborationOrigin) -> None:
     """Check eligibility under locks that hold back a deletion, a block or a second proposal."""
-    db.session.scalars(
-        select(User)
-        .where(User.id.in_([creator.id, campaign.brand.owner_user_id]))
-        .with_for_update(read=True)
-        .execution_options(populate_existing=True)
-    ).all()
+    user_ids = {"creator_id": creator.id, "owner_user_id": campaign.brand.owner_user_id}
+    db.session.scalars(LOCK_USERS, user_ids).all()
     check_eligibility(creator, lock_campaign(campaign.id), origin)
 
 

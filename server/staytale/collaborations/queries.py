@@ -37,6 +37,12 @@ SELECT_OWN_COLLABORATIONS = (
 )
 SELECT_COLLABORATION = SELECT_OWN_COLLABORATIONS.where(Collaboration.id == bindparam("id"))
 LOCK_COLLABORATION = SELECT_COLLABORATION.with_for_update(of=Collaboration, key_share=True)
+LOCK_CAMPAIGN = (
+    select(Campaign)
+    .where(Campaign.id == bindparam("id"))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 def get_role(collaboration: Collaboration, user_id: UUID) -> Role:
@@ -74,6 +80,4 @@ def lock_collaboration(user: User, collaboration_id: UUID) -> Collaboration:
 
 def lock_campaign(campaign_id: UUID) -> Campaign:
     """Lock and reload the campaign row, so that concurrent accepts cannot exceed slots."""
-    return db.session.get_one(
-        Campaign, campaign_id, with_for_update={"key_share": True}, populate_existing=True
-    )
+    return db.session.scalars(LOCK_CAMPAIGN, {"id": campaign_id}).one()
