@@ -10,12 +10,16 @@ import { AppState } from 'react-native';
 export function monitorConnectivity(apiUrl) {
   NetInfo.configure({
     reachabilityUrl: `${apiUrl}/health`,
-    reachabilityTest: async (response) => response.ok,
+    async reachabilityTest(response) {
+      onlineManager.setOnline(response.ok);
+      return response.ok;
+    },
     useNativeReachability: false,
   });
+  // On Android, listeners also receive the system's own result, which says nothing about the API.
+  // Only a response from /health therefore sets the online state to true.
   const unsubscribeNetInfo = NetInfo.addEventListener(({ isInternetReachable }) => {
-    // null means that a check is in progress; the previous result stands until it ends.
-    if (typeof isInternetReachable === 'boolean') onlineManager.setOnline(isInternetReachable);
+    if (isInternetReachable === false) onlineManager.setOnline(false);
   });
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
