@@ -14,27 +14,29 @@ import { movePickedFiles } from './fileStore';
 const MAX_PHOTO_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.8;
 
+const JPEG = { format: SaveFormat.JPEG, extension: 'jpg', mime: 'image/jpeg' };
+const PNG = { format: SaveFormat.PNG, extension: 'png', mime: 'image/png' };
+
 const CANCELLED = { status: 'cancelled', files: [] };
 const DENIED = { status: 'denied', files: [] };
 
-/** Re-encodes a picked asset as a JPEG whose longer edge is at most MAX_PHOTO_EDGE_PIXELS. */
+/** Re-encodes a picked asset so that its longer edge is at most MAX_PHOTO_EDGE_PIXELS. */
 async function downscalePhoto(asset) {
+  // As a JPEG, a logo's transparent background would turn black on Android.
+  const { format, extension, mime } = asset.mimeType === PNG.mime ? PNG : JPEG;
   const context = ImageManipulator.manipulate(asset.uri);
   if (Math.max(asset.width, asset.height) > MAX_PHOTO_EDGE_PIXELS) {
     context.resize({ [asset.width > asset.height ? 'width' : 'height']: MAX_PHOTO_EDGE_PIXELS });
   }
   const image = await context.renderAsync();
-  const { uri, width, height } = await image.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: JPEG_QUALITY,
-  });
+  const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
   context.release();
   image.release();
   // The picker's own full-size copy, which still has its location metadata.
   new File(asset.uri).delete();
   const baseName = asset.fileName?.replace(/\.[^.]+$/, '') ?? 'Photo';
   const bytes = new File(uri).size;
-  return { uri, name: `${baseName}.jpg`, mime: 'image/jpeg', bytes, width, height };
+  return { uri, name: `${baseName}.${extension}`, mime, bytes, width, height };
 }
 
 async function convertPhotoResult({ canceled, assets }) {

@@ -10,7 +10,7 @@ jest.mock('expo-image-picker', () => ({
   launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: { manipulate: jest.fn() },
 }));
 
@@ -20,8 +20,8 @@ function createCacheUri(name) {
   return file.uri;
 }
 
-async function pickPhoto(size) {
-  const asset = { uri: createCacheUri('original.heic'), fileName: 'IMG_1.HEIC', ...size };
+async function pickPhoto(properties) {
+  const asset = { uri: createCacheUri('original.heic'), fileName: 'IMG_1.HEIC', ...properties };
   const image = { saveAsync: async () => ({ uri: createCacheUri('output.jpg') }), release() {} };
   const context = { resize: jest.fn(), renderAsync: async () => image, release() {} };
   ImageManipulator.manipulate.mockReturnValue(context);
@@ -41,6 +41,11 @@ it.each([
 it('returns a JPEG under the original stem', async () => {
   const { files } = await pickPhoto({ width: 800, height: 600 });
   expect(files).toMatchObject([{ name: 'IMG_1.jpg', mime: 'image/jpeg', bytes: 7 }]);
+});
+
+it('keeps a PNG as a PNG', async () => {
+  const { files } = await pickPhoto({ fileName: 'logo.png', mimeType: 'image/png' });
+  expect(files).toMatchObject([{ name: 'logo.png', mime: 'image/png' }]);
 });
 
 it('deletes the full-size copy', async () => {
