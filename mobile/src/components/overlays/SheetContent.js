@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../theme';
@@ -9,6 +8,7 @@ import { IconButton } from '../base/IconButton';
 import { Text } from '../base/Text';
 import { FieldScrollContext, useFieldScrolling } from '../layout/fieldScrolling';
 import { Footer } from '../layout/Footer';
+import { useKeyboardHeight } from '../layout/useKeyboardHeight';
 
 // The handle, and a strip of the screen behind the sheet.
 const TOP_CLEARANCE = 48;
@@ -16,7 +16,7 @@ const TOP_CLEARANCE = 48;
 function Content({ title, footer, fullHeight = false, padded = true, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const { scrollRef, contentRef, scroller } = useFieldScrolling();
 
   const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;

@@ -8,6 +8,7 @@ import { radius, spacing } from '../../theme';
 import { Row } from '../base/Flex';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
+import { useKeyboardHeight } from '../layout/useKeyboardHeight';
 import { getErrorMessage } from '../states/getErrorMessage';
 
 // Clears a tab bar or a footer.
@@ -33,7 +34,7 @@ export function useToast() {
 }
 
 export function ToastProvider({ children }) {
-  const insets = useSafeAreaInsets();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, useKeyboardHeight());
   const [toast, setToast] = useState(null);
 
   const api = useMemo(() => {
@@ -65,7 +66,7 @@ export function ToastProvider({ children }) {
           duration={toast.durationMs}
           action={toast.action}
           onDismiss={() => setToast((current) => ({ ...current, isVisible: false }))}
-          wrapperStyle={{ bottom: BOTTOM_OFFSET, paddingBottom: insets.bottom }}
+          wrapperStyle={{ bottom: BOTTOM_OFFSET, paddingBottom: bottomInset }}
           style={styles.toast}
         >
           <Row>
