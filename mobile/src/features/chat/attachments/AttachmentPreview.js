@@ -80,6 +80,29 @@ function ThumbnailStrip({ selections, activeIndex, onSelect }) {
   );
 }
 
+/**
+ * Keeps its own text. State that passes through the sheet's portal arrives a render late, and a
+ * native input then reverts each keystroke first, which moves the cursor and breaks autocorrect.
+ */
+function CaptionInput({ selection: { file, text }, onChangeText, ...props }) {
+  const [typedTextByUri, setTypedTextByUri] = useState({});
+
+  function handleChangeText(nextText) {
+    setTypedTextByUri({ ...typedTextByUri, [file.uri]: nextText });
+    onChangeText(nextText);
+  }
+
+  return (
+    <MessageInput
+      label="Caption"
+      placeholder="Add a caption"
+      value={typedTextByUri[file.uri] ?? text}
+      onChangeText={handleChangeText}
+      {...props}
+    />
+  );
+}
+
 /** A sheet that shows the `selections`, each `{file, text}`, with a caption field for each. */
 export function AttachmentPreview({ selections, onChange, onSend }) {
   const confirm = useConfirm();
@@ -135,11 +158,9 @@ export function AttachmentPreview({ selections, onChange, onSend }) {
       fullHeight
       onClose={handleClose}
       footer={
-        <MessageInput
-          label="Caption"
-          placeholder="Add a caption"
+        <CaptionInput
+          selection={active}
           sendLabel={getTitle(selections)}
-          value={active?.text ?? ''}
           canSend={!isSaving}
           onChangeText={handleCaptionChange}
           onSend={handleSend}
