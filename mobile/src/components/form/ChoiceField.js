@@ -27,7 +27,12 @@ function ChoiceTile({ label, icon, selected, basis, ...props }) {
       {...props}
     >
       <Icon name={icon} size={26} />
-      <Text variant="label" numberOfLines={label.includes(' ') ? 2 : 1} adjustsFontSizeToFit>
+      <Text
+        variant="label"
+        numberOfLines={label.includes(' ') ? 2 : 1}
+        adjustsFontSizeToFit
+        style={styles.tileLabel}
+      >
         {label}
       </Text>
     </Touchable>
@@ -137,6 +142,8 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   narrowTile: { alignItems: 'center', paddingLeft: 0 },
+  // iOS cannot shrink a fixed line height, and reduces the font to its minimum trying.
+  tileLabel: { lineHeight: undefined },
   selectedTile: {
     borderWidth: 2,
     paddingVertical: spacing.md - 1,

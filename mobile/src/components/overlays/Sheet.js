@@ -59,6 +59,8 @@ function MountedSheet({ isOpen, onClose, initialFocusRef, ...contentProps }) {
 
   return (
     <View
+      // A flattened view receives no escape gesture, and its children would be remounted on closing.
+      collapsable={false}
       aria-hidden={!isOpen}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}

@@ -59,7 +59,7 @@ export const CollaborationRow = memo(function CollaborationRow({ collaboration, 
           {deadlineAlert && (
             <Row gap="xs">
               <Icon name="clock-outline" size={14} color={deadlineAlert.tone} />
-              <Text variant="captionStrong" color={deadlineAlert.tone}>
+              <Text variant="captionStrong" color={deadlineAlert.tone} style={styles.deadline}>
                 {deadlineAlert.label}
               </Text>
             </Row>
@@ -73,5 +73,6 @@ export const CollaborationRow = memo(function CollaborationRow({ collaboration, 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
   avatar: { position: 'absolute', right: spacing.xs, bottom: spacing.xs },
+  deadline: { flexShrink: 1 },
   status: { marginTop: 2, rowGap: spacing.xs },
 });
