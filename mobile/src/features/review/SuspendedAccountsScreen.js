@@ -113,5 +113,5 @@ export function SuspendedAccountsScreen() {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  search: { marginHorizontal: spacing.lg, marginTop: spacing.sm, marginBottom: spacing.md },
 });

@@ -73,7 +73,7 @@ export function BlockedAccountsScreen() {
         renderItem={({ item }) => <BlockedAccountRow key={getUserId(item)} block={item} />}
         header={
           blocks.items.length > 0 && (
-            <Text variant="bodySmall" muted style={{ paddingBottom: spacing.md }}>
+            <Text variant="bodySmall" muted style={{ paddingVertical: spacing.sm }}>
               These accounts can’t contact you.
             </Text>
           )
