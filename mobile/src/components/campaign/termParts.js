@@ -147,5 +147,5 @@ export function AdLabelNotice({ compact = false }) {
 
 const styles = StyleSheet.create({
   deliverable: { flexGrow: 1, flexBasis: '45%', padding: spacing.md, gap: spacing.sm },
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
 });

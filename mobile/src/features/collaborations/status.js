@@ -64,10 +64,13 @@ export function getStatus(collaboration, role) {
   if (turn) return { title: `Waiting for the ${turn}`, message: NEXT_STEPS[state][turn].other };
 
   const { actorUserId, createdAt, reason } = timeline.at(-1);
-  const actorName = formatPartyName(getPartyByUserId(collaboration, actorUserId), role);
+  const actor = getPartyByUserId(collaboration, actorUserId);
+  const event = actor.isDeleted
+    ? COLLABORATION_STATES[state].label
+    : `${formatPartyName(actor, role)} ${ENDING_VERBS[state]}`;
   return {
     title: state === 'completed' ? 'All done' : 'This didn’t go ahead',
-    message: `${actorName} ${ENDING_VERBS[state]} on ${formatDate(createdAt)}.`,
+    message: `${event} on ${formatDate(createdAt)}.`,
     reason,
   };
 }

@@ -21,14 +21,20 @@ function Deadline({ deadline, previousDeadline = deadline }) {
   return (
     <Row gap="md">
       <Icon name="calendar-clock-outline" size={22} color="onSurfaceVariant" />
-      <Text style={styles.fill}>
-        Post by <Text variant="bodyStrong">{formatDate(deadline)}</Text>{' '}
+      <Row wrap flex={1} gap="xs">
+        <Text>
+          Post by <Text variant="bodyStrong">{formatDate(deadline)}</Text>
+        </Text>
         {isChanged && (
-          <Text muted style={styles.removed}>
+          <Text
+            muted
+            aria-label={`Previously ${formatDate(previousDeadline)}`}
+            style={styles.removed}
+          >
             {formatDate(previousDeadline)}
           </Text>
         )}
-      </Text>
+      </Row>
       {isChanged && <StatusChip label="Changed" tone="accent" />}
     </Row>
   );
@@ -101,6 +107,5 @@ export function BriefContent({ brief, previousBrief }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   removed: { textDecorationLine: 'line-through' },
 });

@@ -32,7 +32,7 @@ function PostLinks({ links }) {
 }
 
 function LinkCountChip({ linkCount, expectedCount }) {
-  if (linkCount === 0) return <StatusChip label="No link yet" />;
+  if (linkCount === 0) return <StatusChip label="No link" />;
   if (linkCount === expectedCount) return <StatusChip label="Linked" icon="check" tone="success" />;
   return <StatusChip label={`${linkCount} of ${expectedCount}`} tone="warning" />;
 }

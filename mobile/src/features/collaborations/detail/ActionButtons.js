@@ -2,10 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../../api';
 import { Button, Row, Text } from '../../../components';
+import { useIsNarrow } from './useIsNarrow';
 
 /** The footer's `actions`, most important first. The first is accented on the user's turn. */
 export function ActionButtons({ actions, isOwnTurn, acceptRestriction }) {
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrow();
   const isBusy = actions.some((action) => action.loading);
   const note = isOnline ? acceptRestriction : 'Needs a connection';
   const buttons = actions.map(({ name, label, loading, onPress }, index) => (
@@ -13,6 +15,7 @@ export function ActionButtons({ actions, isOwnTurn, acceptRestriction }) {
       key={name}
       label={label}
       variant={isOwnTurn && index === 0 ? 'primary' : 'secondary'}
+      compact={isNarrow}
       loading={loading}
       disabled={
         !isOnline || (isBusy && !loading) || (name === 'accept' && Boolean(acceptRestriction))

@@ -15,7 +15,7 @@ export function CollaborationHeader({ collaboration: { campaign, brand }, otherN
         <CampaignCover cover={campaign.cover} services={campaign.services} size={64} />
         <Column flex={1} gap="xs">
           <Text variant="cardTitle">{campaign.title}</Text>
-          <Text variant="caption" muted>
+          <Text variant="caption" muted numberOfLines={2}>
             {joinDetails(otherName, formatPlace(campaign.destinationCity, campaign.country))}
           </Text>
         </Column>

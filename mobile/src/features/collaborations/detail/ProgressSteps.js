@@ -1,11 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon, Text } from '../../../components';
 import { createStyles, radius, spacing } from '../../../theme';
 import { listProgressSteps } from './progress';
+import { useIsNarrow } from './useIsNarrow';
 
 const MARKER_SIZE = 22;
-const MIN_REGULAR_WIDTH = 360;
 
 function StepMarker({ status }) {
   const styles = useStyles();
@@ -20,10 +20,9 @@ function StepMarker({ status }) {
 /** The six steps of a collaboration. The labels do not scale; the timeline repeats them as text. */
 export function ProgressSteps({ collaboration }) {
   const styles = useStyles();
-  const { width } = useWindowDimensions();
   const steps = listProgressSteps(collaboration);
   const reachedSteps = steps.filter((step) => step.status !== 'upcoming');
-  const fontSize = width < MIN_REGULAR_WIDTH ? 9.5 : 11;
+  const fontSize = useIsNarrow() ? 9.5 : 11;
 
   return (
     <View

@@ -33,7 +33,7 @@ export const SEGMENTS = {
     label: 'Active',
     icon: 'handshake-outline',
     emptyTitle: 'Nothing in progress',
-    creator: { message: 'Once you’re accepted, your briefs live here.', ...FIND_CAMPAIGN },
+    creator: { message: 'Accepted collaborations and their briefs appear here.', ...FIND_CAMPAIGN },
     brand: { message: 'Accept a creator to start on a brief together.', ...REVIEW_APPLICANTS },
   },
   done: {
