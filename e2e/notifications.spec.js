@@ -1,24 +1,8 @@
-import {
-  createCampaign,
-  expect,
-  getDateFromToday,
-  setOffline,
-  signIn,
-  test,
-  waitForSocket,
-} from './support';
+import { expect, setOffline, signIn, test, waitForSocket } from './support';
 import { createConversation, sendMessages } from './support/chat';
+import { createCollaboration } from './support/collaborations';
 
 const getBell = (page, name) => page.getByRole('button', { name, exact: true });
-
-async function createApplication(creator, brand) {
-  const campaign = await createCampaign(brand);
-  return creator.request('POST', `/campaigns/${campaign.id}/applications`, {
-    proposedStart: getDateFromToday(10),
-    proposedEnd: getDateFromToday(12),
-    message: 'I would love to film the terrace.',
-  });
-}
 
 test('a message shows a banner that opens its conversation', async ({ page }) => {
   const { id, path, creator, brand } = await createConversation();
@@ -46,10 +30,9 @@ test('the bell counts notifications until they are all marked as read', async ({
 });
 
 test('a decision refreshes the open screen and opens its collaboration', async ({ page }) => {
-  const { path, creator, brand } = await createConversation();
-  const { id: collaborationId } = await createApplication(creator, brand);
-  await creator.request('POST', '/conversations', { brandId: brand.brand.id, collaborationId });
-  await signIn(page, creator, path);
+  const { id: collaborationId, creator, brand } = await createCollaboration('applied');
+  const query = new URLSearchParams({ brandId: brand.brand.id, collaborationId });
+  await signIn(page, creator, `/conversation/start?${query}`);
   await expect(page.getByText('Applied', { exact: true })).toBeVisible();
   await waitForSocket(page);
 
@@ -61,11 +44,11 @@ test('a decision refreshes the open screen and opens its collaboration', async (
 });
 
 test('a notification that was missed offline is counted after reconnecting', async ({ page }) => {
-  const { creator, brand } = await createConversation();
-  await signIn(page, brand, '/inbox');
+  const { id, creator, brand } = await createCollaboration('applied');
+  await signIn(page, creator, '/inbox');
   await expect(getBell(page, 'Notifications, 1 unread')).toBeVisible();
   await setOffline(page, true);
-  await createApplication(creator, brand);
+  await brand.request('POST', `/collaborations/${id}/accept`);
 
   await setOffline(page, false);
 

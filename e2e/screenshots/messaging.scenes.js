@@ -1,4 +1,4 @@
-import { expect, setOffline, stallRequests, stubRequests, waitForSocket } from '../support';
+import { expect, stallRequests, stubRequests, waitForSocket } from '../support';
 import {
   attachFiles,
   createConversation,
@@ -10,7 +10,7 @@ import {
   sendMessages,
   sendText,
 } from '../support/chat';
-import { createStateScenes } from './states';
+import { createStateScenes, goOffline } from './states';
 
 const MESSAGES_PATH = /\/messages$/;
 const ATTACHMENTS_PATH = /\/attachments$/;
@@ -24,15 +24,6 @@ const clickButton = (page, name) => page.getByRole('button', { name, exact: true
 async function getDemoPath({ user }) {
   const { items } = await user.request('GET', '/conversations?search=Kyma');
   return `/conversation/${items[0].id}`;
-}
-
-async function goOffline({ page, waitUntilIdle }) {
-  await waitUntilIdle();
-  await setOffline(page, true);
-  await page
-    .getByText(/^Offline/)
-    .last()
-    .waitFor();
 }
 
 /** A scene in a new conversation, for steps that change data. `user.conversation` describes it. */

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { ChatProvider } from '../src/features/chat';
 import { ConversationScreen } from '../src/features/chat/conversation/ConversationScreen';
 import { createImage, createPage } from './factories';
+import { pressButton, typeText } from './interactions';
 import { renderScreen } from './renderScreen';
 
 export const USER_ID = 'creator-1';
@@ -100,16 +101,8 @@ export async function renderConversation({
   return result;
 }
 
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  // The handler's promise is not awaited, because it may wait for a dialog.
-  await act(async () => {
-    fireEvent.press(button);
-  });
-}
-
 export async function sendText(text) {
-  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await typeText('Message', text);
   await pressButton('Send');
 }
 

@@ -30,6 +30,7 @@ export * from './form/StringListField';
 export * from './form/SwitchField';
 export * from './form/TextField';
 export * from './form/useAppForm';
+export * from './form/useDebouncedText';
 export * from './form/useField';
 export * from './form/useLeaveGuard';
 export { getFieldErrorMessage } from './form/validationMessages';

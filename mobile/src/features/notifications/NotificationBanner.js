@@ -73,7 +73,7 @@ const useStyles = createStyles((colors) => ({
     paddingRight: spacing.xs,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: colors.outlineVariant,
+    borderColor: colors.outline,
     backgroundColor: colors.surface,
     boxShadow: '0 8px 24px rgba(0, 0, 0, 0.18)',
   },

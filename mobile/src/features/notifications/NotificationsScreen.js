@@ -7,6 +7,7 @@ import {
   EmptyState,
   navigateBack,
   PaginatedList,
+  Row,
   SkeletonList,
   StackScreen,
   Text,
@@ -31,21 +32,23 @@ function NotificationRow({ notification, onPress }) {
     >
       <NotificationIcon notification={notification} />
       <Column flex={1} style={styles.text}>
-        <Text variant={read ? 'body' : 'bodyStrong'} numberOfLines={2}>
-          {title}
-        </Text>
-        <Text variant="bodySmall" muted numberOfLines={3}>
-          {body}
-        </Text>
-      </Column>
-      <Column align="flex-end" gap="sm" style={styles.trailing}>
-        <Text
-          variant={read ? 'caption' : 'captionStrong'}
-          color={read ? 'onSurfaceVariant' : 'accentText'}
-        >
-          {time}
-        </Text>
-        {!read && <View style={styles.dot} />}
+        <Row align="baseline">
+          <Text variant={read ? 'body' : 'bodyStrong'} numberOfLines={3} style={styles.fill}>
+            {title}
+          </Text>
+          <Text
+            variant={read ? 'caption' : 'captionStrong'}
+            color={read ? 'onSurfaceVariant' : 'accentText'}
+          >
+            {time}
+          </Text>
+        </Row>
+        <Row>
+          <Text variant="bodySmall" muted numberOfLines={3} style={styles.fill}>
+            {body}
+          </Text>
+          {!read && <View style={styles.dot} />}
+        </Row>
       </Column>
     </Touchable>
   );
@@ -122,7 +125,7 @@ const useStyles = createStyles((colors) => ({
   },
   unreadRow: { borderColor: colors.outlineVariant, backgroundColor: colors.surface },
   text: { gap: 2 },
-  trailing: { paddingTop: 2 },
+  fill: { flex: 1 },
   dot: { width: 10, height: 10, borderRadius: radius.full, backgroundColor: colors.accent },
   action: { marginRight: spacing.sm },
   skeleton: { padding: spacing.md },

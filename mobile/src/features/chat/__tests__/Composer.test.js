@@ -1,13 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { setOnline } from '../../../../test';
+import { pressButton, setOnline } from '../../../../test';
 import {
   CONVERSATION_ID,
   createMessage,
   getSentPayloads,
   PEER_USER_ID,
-  pressButton,
   renderConversation,
   sendText,
   USER_ID,
@@ -79,6 +79,18 @@ describe('sending', () => {
     setOnline(true);
 
     await waitFor(() => expect(getSentPayloads(socket)).toMatchObject([{ text: 'Hello' }]));
+  });
+
+  it('skips the backoff delay on returning to the foreground', async () => {
+    const { socket } = await renderConversation();
+    act(() => focusManager.setFocused(false));
+    socket.emitWithAck.mockResolvedValueOnce({ status: 503, error: { message: 'Unavailable.' } });
+    await sendText('Hello');
+    await screen.findByText('Queued');
+
+    await act(async () => focusManager.setFocused(true));
+
+    expect(getSentPayloads(socket)).toHaveLength(2);
   });
 
   it('deletes a queued message after a confirmation', async () => {

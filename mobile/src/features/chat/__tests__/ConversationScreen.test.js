@@ -4,7 +4,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 
-import { createErrorResponse, getLocation } from '../../../../test';
+import { createErrorResponse, getLocation, pressButton } from '../../../../test';
 import {
   CONVERSATION_ID,
   createConversation,
@@ -12,7 +12,6 @@ import {
   createMessage,
   MESSAGES_ROUTE,
   PEER_USER_ID,
-  pressButton,
   renderConversation,
   renderInChat,
   USER_ID,

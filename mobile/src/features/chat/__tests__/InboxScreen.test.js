@@ -4,6 +4,7 @@ import {
   createErrorResponse,
   createPage,
   getLocation,
+  pressButton,
   renderApp,
   setOnline,
 } from '../../../../test';
@@ -15,7 +16,6 @@ import {
   createMessage,
   createPhotoAttachment,
   MESSAGES_ROUTE,
-  pressButton,
   renderInChat,
   sendText,
   USER_ID,
@@ -141,6 +141,7 @@ describe('search', () => {
   it('offers to show every conversation when none matches', async () => {
     await renderInbox([createConversation()]);
     await findRow(/Kyma Caves/);
+    setOnline(false);
     searchFor('Zermatt');
     await pressButton('Show all conversations');
     expect(await findRow(/Kyma Caves/)).toBeOnTheScreen();

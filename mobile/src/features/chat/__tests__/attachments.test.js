@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { API_URL, createLocalFile, createPage, setOnline } from '../../../../test';
+import { API_URL, createLocalFile, createPage, pressButton, setOnline } from '../../../../test';
 import {
   CONVERSATION_ID,
   createDocumentAttachment,
@@ -10,7 +10,6 @@ import {
   createPhotoAttachment,
   getSentPayloads,
   MESSAGES_ROUTE,
-  pressButton,
   renderConversation,
   renderInChat,
 } from '../../../../test/chatScreens';

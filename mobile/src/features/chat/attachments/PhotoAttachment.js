@@ -86,5 +86,11 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.full,
     backgroundColor: colors.imageScrim,
   },
-  progress: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: spacing.md },
+  progress: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: spacing.md,
+    backgroundColor: colors.onImage,
+  },
 }));

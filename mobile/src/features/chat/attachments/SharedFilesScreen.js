@@ -86,7 +86,7 @@ function NothingShared({ icon, noun }) {
     <EmptyState
       icon={icon}
       title={`No ${noun} yet`}
-      message={`The ${noun} that either of you sends will be collected here.`}
+      message={`You’ll find the ${noun} from this conversation here.`}
       actionLabel="Back to the conversation"
       onAction={navigateBack}
     />

@@ -8,9 +8,9 @@ import { selectDraft } from '../engine';
 import { MessageInput } from './MessageInput';
 
 const RESTRICTION_MESSAGES = {
-  blocked_by_you: 'You’ve blocked this account. Unblock it to send messages.',
+  blocked_by_you: 'You’ve blocked this account, so you can’t message it.',
   unavailable: 'This account can’t receive messages at the moment.',
-  deleted: 'This account has been deleted. You can still read your messages.',
+  deleted: 'This account has been deleted.',
 };
 
 function RestrictionNotice({ restriction }) {

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+
 import { ActionSheet } from '../../../components';
 import { findLinks } from './links';
 
@@ -47,6 +49,11 @@ function listMenuActions({ message, isOwn, status }, actions) {
 /** The long-press menu of `row`; hidden without one, or when nothing applies to it. */
 export function MessageMenu({ row, actions, onClose }) {
   const menuActions = row ? listMenuActions(row, actions) : [];
+  // A message that is sent while its menu is open may have no action left.
+  const hasNoActions = Boolean(row) && menuActions.length === 0;
+  useEffect(() => {
+    if (hasNoActions) onClose();
+  }, [hasNoActions, onClose]);
   return (
     <ActionSheet
       visible={menuActions.length > 0}

@@ -46,7 +46,7 @@ function FailureDetails({ message, actions }) {
   const styles = useStyles();
   return (
     <View style={styles.failure}>
-      <Text variant="caption" muted align="right">
+      <Text variant="caption" muted align="right" style={styles.reason}>
         {message.errorMessage}
       </Text>
       <Row justify="flex-end" style={styles.failureActions}>
@@ -107,6 +107,7 @@ const useStyles = createStyles((colors) => ({
   separator: { marginTop: spacing.xs, marginBottom: spacing.md },
   line: { flex: 1, height: 1, backgroundColor: colors.outlineVariant },
   status: { paddingHorizontal: 6, paddingVertical: spacing.xs },
-  failure: { alignSelf: 'flex-end', maxWidth: '84%', paddingLeft: 6 },
+  failure: { alignSelf: 'flex-end', maxWidth: '84%' },
+  reason: { paddingHorizontal: 6 },
   failureActions: { marginVertical: spacing.sm },
 }));

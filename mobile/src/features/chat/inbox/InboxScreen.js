@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getLimit } from '../../../api';
+import { getLimit, useIsOnline } from '../../../api';
 import { useAccount } from '../../../auth';
 import {
   EmptyState,
@@ -10,6 +10,7 @@ import {
   SearchField,
   SkeletonList,
   TabScreen,
+  useDebouncedText,
 } from '../../../components';
 import { foldText } from '../../../lib';
 import { spacing } from '../../../theme';
@@ -35,17 +36,20 @@ const renderRow = ({ item }) => <InboxRow conversation={item} />;
 
 /** Loaded rows are filtered at once, and offline; the server's answer adds those not loaded. */
 function useFilteredInbox(search) {
+  const isOnline = useIsOnline();
   const inbox = useInboxQuery();
-  const results = useInboxSearchQuery(inbox.hasNextPage ? search : '');
+  const isTypingPaused = useDebouncedText(search) === search;
+  const results = useInboxSearchQuery(isTypingPaused ? search : '');
   const loadedMatches = useMemo(
     () => inbox.items.filter(({ peer }) => foldText(peer.name).includes(foldText(search))),
     [inbox.items, search],
   );
   if (results.data) return { query: results, conversations: results.items };
   if (!search) return { query: inbox, conversations: inbox.items };
-  const isSearchingServer = inbox.hasNextPage && !results.isPaused;
+  // With every row loaded, or offline, no local match means no match.
+  const isAwaitingServer = inbox.hasNextPage && isOnline;
   return {
-    query: isSearchingServer ? results : { ...inbox, hasNextPage: false },
+    query: isAwaitingServer ? results : { ...inbox, hasNextPage: false },
     conversations: loadedMatches,
   };
 }

@@ -1,24 +1,13 @@
 // Each input has its own query key, so an outdated response can never replace a newer one.
 import { keepPreviousData } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
 
 import { useApiQuery } from '../../../api';
+import { useDebouncedText } from '../../../components';
 import { formatCount, formatNumber } from '../../../lib';
 import { toQueryParameters } from './filters';
 
-const TYPING_DELAY_MS = 200;
-
 // Results for half-typed input are not worth keeping for offline use.
 const TRANSIENT = { gcTime: 60_000, meta: { persist: false } };
-
-function useDebouncedText(text) {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), TYPING_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
 
 /** Reads the destinations that match `text`, or the popular ones when it is blank. */
 export function useDestinationSuggestions(text) {

@@ -6,10 +6,10 @@ import {
   createNotification,
   createPage,
   getLocation,
+  pressButton,
   renderApp,
   renderScreen,
 } from '../../../../test';
-import { pressButton } from '../../../../test/chatScreens';
 import { useApiQuery } from '../../../api';
 import { Text } from '../../../components';
 import { NotificationBell, NotificationReceiver } from '..';
