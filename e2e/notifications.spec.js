@@ -30,25 +30,26 @@ test('the bell counts notifications until they are all marked as read', async ({
 });
 
 test('a decision refreshes the open screen and opens its collaboration', async ({ page }) => {
-  const { id: collaborationId, creator, brand } = await createCollaboration('applied');
-  const query = new URLSearchParams({ brandId: brand.brand.id, collaborationId });
-  await signIn(page, creator, `/conversation/start?${query}`);
-  await expect(page.getByText('Applied', { exact: true })).toBeVisible();
+  const { path, creator, brand, campaign, performAction } = await createCollaboration('applied');
+  await signIn(page, creator, `/conversation/start?brandId=${brand.brand.id}`);
+  const pinnedCollaboration = page.getByRole('button', { name: new RegExp(`^${campaign.title} `) });
+  await expect(page.getByText('Say hello')).toBeVisible();
+  await expect(pinnedCollaboration).toContainText('Applied');
   await waitForSocket(page);
 
-  await brand.request('POST', `/collaborations/${collaborationId}/accept`);
+  await performAction('brand', 'accept');
 
-  await expect(page.getByText('Accepted', { exact: true })).toBeVisible();
+  await expect(pinnedCollaboration).toContainText('Accepted');
   await page.getByTestId('notification-banner').getByRole('button').first().click();
-  await expect(page).toHaveURL(`/collaboration/${collaborationId}`);
+  await expect(page).toHaveURL(path);
 });
 
 test('a notification that was missed offline is counted after reconnecting', async ({ page }) => {
-  const { id, creator, brand } = await createCollaboration('applied');
+  const { creator, performAction } = await createCollaboration('applied');
   await signIn(page, creator, '/inbox');
   await expect(getBell(page, 'Notifications, 1 unread')).toBeVisible();
   await setOffline(page, true);
-  await brand.request('POST', `/collaborations/${id}/accept`);
+  await performAction('brand', 'accept');
 
   await setOffline(page, false);
 
