@@ -1,11 +1,13 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Calendar } from 'react-native-paper-dates';
 import * as z from 'zod';
 
-import { createLocalFile, getLocation, renderScreen } from '../../../test';
+import { createLocalFile, getLocation, pressButton, renderScreen, typeText } from '../../../test';
 import { ApiError } from '../../api';
 import {
   Button,
   CountryField,
+  DateRangeField,
   HashtagsField,
   ImageField,
   LocationField,
@@ -28,9 +30,6 @@ function TestForm({ onSubmit = jest.fn(), field: ExtraField, fieldProps }) {
   );
 }
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
-const typeText = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-
 /** Renders a form with `field`. Returns `submitForm`, which resolves with the submitted values. */
 async function renderField(field, fieldProps, options) {
   const onSubmit = jest.fn();
@@ -48,7 +47,7 @@ async function renderField(field, fieldProps, options) {
 describe('useAppForm', () => {
   it('shows a validation error in the user’s words', async () => {
     await renderScreen(<TestForm />);
-    typeText('Name', 'A very long name');
+    await typeText('Name', 'A very long name');
     await pressButton('Save');
     expect(await screen.findByText('Use 10 characters or fewer.')).toBeVisible();
   });
@@ -60,7 +59,7 @@ describe('useAppForm', () => {
       fieldErrors: { name: 'Taken.' },
     });
     await renderScreen(<TestForm onSubmit={() => Promise.reject(error)} />);
-    typeText('Name', 'Noor');
+    await typeText('Name', 'Noor');
     await pressButton('Save');
     expect(await screen.findByText('Taken.')).toBeVisible();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Noor');
@@ -68,7 +67,7 @@ describe('useAppForm', () => {
 
   it('stays on an edited form when the user keeps editing', async () => {
     await renderScreen(<TestForm />);
-    typeText('Name', 'Noor');
+    await typeText('Name', 'Noor');
     await pressButton('Back');
     await pressButton('Keep editing');
     expect(getLocation().pathname).toBe('/screen');
@@ -76,7 +75,7 @@ describe('useAppForm', () => {
 
   it('leaves an edited form after Discard', async () => {
     await renderScreen(<TestForm />);
-    typeText('Name', 'Noor');
+    await typeText('Name', 'Noor');
     await pressButton('Back');
     await pressButton('Discard');
     await waitFor(() => expect(getLocation().pathname).toBe('/'));
@@ -85,7 +84,7 @@ describe('useAppForm', () => {
   it('leaves without asking after a successful submit', async () => {
     const saveAndLeave = () => new Promise((resolve) => setTimeout(resolve)).then(navigateBack);
     await renderScreen(<TestForm onSubmit={saveAndLeave} />);
-    typeText('Name', 'Noor');
+    await typeText('Name', 'Noor');
     await pressButton('Save');
     await waitFor(() => expect(getLocation().pathname).toBe('/'));
   });
@@ -94,28 +93,37 @@ describe('useAppForm', () => {
 describe('fields', () => {
   it('counts an emoji as one character', async () => {
     await renderScreen(<TestForm />);
-    typeText('Name', '🌍🌍🌍');
+    await typeText('Name', '🌍🌍🌍');
     expect(screen.getByText('3 / 10')).toBeVisible();
   });
 
   it('stores the code of a country found by its alias', async () => {
     const submitForm = await renderField(CountryField);
     await pressButton('Country');
-    fireEvent.changeText(await screen.findByLabelText('Search countries'), 'uk');
+    await typeText('Search countries', 'uk');
     await pressButton('United Kingdom');
     expect(await submitForm()).toMatchObject({ extra: 'GB' });
   });
 
+  it('stores a picked range as local dates', async () => {
+    const submitForm = await renderField(DateRangeField);
+    await pressButton('Dates');
+    const range = { startDate: new Date(2030, 2, 2), endDate: new Date(2030, 2, 3, 23, 59) };
+    act(() => screen.UNSAFE_getByType(Calendar.type).props.onChange(range));
+    await pressButton('Confirm dates');
+    expect(await submitForm()).toMatchObject({ startDate: '2030-03-02', endDate: '2030-03-03' });
+  });
+
   it('stores hashtags without "#"', async () => {
     const submitForm = await renderField(HashtagsField);
-    typeText('Hashtags', '#Lisbon, lisbon #東京');
+    await typeText('Hashtags', '#Lisbon, lisbon #東京');
     expect(await submitForm()).toMatchObject({ extra: ['Lisbon', '東京'] });
   });
 
   it('leaves blank rows out of a string list', async () => {
     const submitForm = await renderField(StringListField, { label: 'Dos', itemLabel: 'Do' });
     await pressButton('Add a do');
-    typeText('Do 1', 'Show the garden');
+    await typeText('Do 1', 'Show the garden');
     await pressButton('Add a do');
     expect(await submitForm()).toMatchObject({ extra: ['Show the garden'] });
   });

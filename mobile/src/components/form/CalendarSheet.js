@@ -20,6 +20,9 @@ import { Sheet } from '../overlays/Sheet';
 const LOCALE = 'en-GB';
 registerTranslation(LOCALE, enGB);
 
+// Fits the title, a month of six weeks and the footer. A range scrolls through months instead.
+const ONE_MONTH_SHEET_HEIGHT = 570;
+
 const toPickerDate = (date) => (date ? parseDate(date) : undefined);
 const fromPickerDate = (pickerDate) => (pickerDate ? toDateString(pickerDate) : null);
 
@@ -92,7 +95,13 @@ function CalendarPicker({ isRange, initialSelection, minDate, maxDate, onConfirm
 /** Calls `onConfirm({ startDate, endDate })`. One picked day is both the start and the end. */
 export function CalendarSheet({ visible, title, onClose, ...pickerProps }) {
   return (
-    <Sheet fullHeight visible={visible} title={title} onClose={onClose}>
+    <Sheet
+      fullHeight
+      heightLimit={pickerProps.isRange ? undefined : ONE_MONTH_SHEET_HEIGHT}
+      visible={visible}
+      title={title}
+      onClose={onClose}
+    >
       <CalendarPicker {...pickerProps} />
     </Sheet>
   );

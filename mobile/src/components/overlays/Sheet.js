@@ -99,6 +99,7 @@ function MountedSheet({ isOpen, onClose, initialFocusRef, ...contentProps }) {
  * @param {object} props
  * @param {() => void} props.onClose Called for the cross, the backdrop, a swipe and Android Back.
  * @param {boolean} [props.fullHeight] Fills the screen; children do their own scrolling.
+ * @param {number} [props.heightLimit] The greatest height on a tall screen.
  * @param {object} [props.initialFocusRef] An input to focus once the sheet has slid in.
  * @param {boolean} [props.padded] Pass false for full-width rows.
  */

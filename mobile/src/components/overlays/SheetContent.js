@@ -13,13 +13,24 @@ import { useKeyboardHeight } from '../layout/useKeyboardHeight';
 // The handle, and a strip of the screen behind the sheet.
 const TOP_CLEARANCE = 48;
 
-function Content({ title, footer, fullHeight = false, padded = true, onClose, children }) {
+function Content({
+  title,
+  footer,
+  fullHeight = false,
+  heightLimit = Infinity,
+  padded = true,
+  onClose,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardHeight();
   const { scrollRef, contentRef, scroller } = useFieldScrolling();
 
-  const maxHeight = windowHeight - insets.top - TOP_CLEARANCE;
+  const maxHeight = Math.min(
+    windowHeight - insets.top - TOP_CLEARANCE,
+    heightLimit + insets.bottom,
+  );
   // A footer already includes the bottom inset.
   const paddingBottom = Math.max(keyboardHeight, insets.bottom) - (footer ? insets.bottom : 0);
 

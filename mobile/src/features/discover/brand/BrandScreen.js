@@ -10,7 +10,6 @@ import {
   Column,
   Divider,
   EmptyState,
-  ErrorState,
   QueryState,
   Row,
   Skeleton,
@@ -97,16 +96,7 @@ export function BrandScreen() {
   const brandQuery = useApiQuery('/brands/{brand_id}', params);
   const campaignsQuery = usePaginatedQuery('/brands/{brand_id}/campaigns', params);
 
-  // A 404 means that the brand was blocked, suspended or deleted, so the cached copy is not shown.
-  if (brandQuery.error?.status === 404) {
-    return (
-      <StackScreen title="Brand">
-        <ErrorState error={brandQuery.error} />
-      </StackScreen>
-    );
-  }
-
-  const hasActions = isCreator && Boolean(brandQuery.data);
+  const hasActions = isCreator && Boolean(brandQuery.data) && brandQuery.error?.status !== 404;
   const messageButton = (
     <Button
       label="Message"

@@ -8,7 +8,6 @@ import {
   ActionMenu,
   Button,
   CampaignTerms,
-  ErrorState,
   QueryState,
   Row,
   Section,
@@ -88,15 +87,8 @@ function CampaignDetail({ id }) {
   );
   const campaign = query.data ?? findCachedRecord(queryClient, id);
 
-  // A 404 means that the campaign is now hidden from this user, so the cached copy is not shown.
-  if (query.error?.status === 404) {
-    return (
-      <StackScreen title="Campaign">
-        <ErrorState error={query.error} />
-      </StackScreen>
-    );
-  }
-  if (!campaign) {
+  // A 404 means that the campaign is now hidden from this user, so no cached copy is shown.
+  if (!campaign || query.error?.status === 404) {
     return (
       <StackScreen title="Campaign">
         <QueryState query={query} skeleton={<CampaignSkeleton hasCover />} />
