@@ -28,7 +28,12 @@ from staytale.collaborations.models import (
     CollaborationState,
 )
 from staytale.collaborations.notifications import notify_other_side
-from staytale.collaborations.queries import IS_MEMBER, SELECT_OWN_COLLABORATIONS, USER_ID
+from staytale.collaborations.queries import (
+    IS_MEMBER,
+    OWN_BRAND_ID,
+    SELECT_OWN_COLLABORATIONS,
+    USER_ID,
+)
 from staytale.collaborations.state_machine import CANCELLABLE_STATES
 from staytale.collaborations.transitions import perform_action, record_transition
 from staytale.core.database import db
@@ -44,17 +49,12 @@ MAX_PREVIEW_LENGTH = 50
 
 OTHER_USER_ID = bindparam("other_user_id", type_=User.id.type)
 IS_ENDED_BY_DELETION = IS_MEMBER & Collaboration.state.not_in(FINAL_STATES)
-IS_ENDED_BY_BLOCK = and_(
-    IS_MEMBER,
-    Collaboration.state.in_(CANCELLABLE_STATES),
-    or_(
-        Collaboration.creator_id == OTHER_USER_ID,
-        Collaboration.brand_id
-        == select(Brand.id)
-        .where(Brand.owner_user_id == OTHER_USER_ID)
-        .correlate(None)
-        .scalar_subquery(),
-    ),
+OTHER_BRAND_ID = (
+    select(Brand.id).where(Brand.owner_user_id == OTHER_USER_ID).correlate(None).scalar_subquery()
+)
+IS_ENDED_BY_BLOCK = Collaboration.state.in_(CANCELLABLE_STATES) & or_(
+    and_(Collaboration.creator_id == USER_ID, Collaboration.brand_id == OTHER_BRAND_ID),
+    and_(Collaboration.creator_id == OTHER_USER_ID, Collaboration.brand_id == OWN_BRAND_ID),
 )
 
 PreviewRows = Sequence[AnyRow]

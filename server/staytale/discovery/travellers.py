@@ -17,7 +17,7 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
-    exists,
+    func,
     literal_column,
     select,
     union_all,
@@ -47,6 +47,7 @@ from staytale.trips.models import Trip
 from staytale.uploads.schemas import build_image
 
 COUNTRY = bindparam("country", type_=Text)
+PLATFORMS = bindparam("platforms", type_=ARRAY(SocialProfile.platform.type))
 HAS_CITY_NAME = Trip.city_key == bindparam("city_key")
 HAS_COUNTRY = Trip.country == COUNTRY
 IS_DISTANT = IS_NEARBY.is_not(True)
@@ -67,10 +68,11 @@ TIERS = [
 IS_IN_DATE_RANGE = and_(
     Trip.end_date >= bindparam("first_date"), Trip.start_date <= bindparam("last_date")
 )
-HAS_PLATFORM = exists().where(
-    SocialProfile.user_id == Trip.creator_id,
-    SocialProfile.platform
-    == any_(bindparam("platforms", type_=ARRAY(SocialProfile.platform.type))),
+# A scalar subquery, because PostgreSQL plans EXISTS as a join, which costs more than running it.
+HAS_PLATFORM = (
+    select(func.bool_or(SocialProfile.platform == any_(PLATFORMS)))
+    .where(SocialProfile.user_id == Trip.creator_id)
+    .scalar_subquery()
 )
 
 
