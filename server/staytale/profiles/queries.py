@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Label, and_, bindparam, exists, func, or_,
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from staytale.auth.models import AccountStatus, User
-from staytale.core.database import db
+from staytale.core.database import Base, db
 from staytale.profiles.models import Block, Brand, SocialProfile
 
 IS_ACTIVE_USER = and_(User.status == AccountStatus.APPROVED, User.deleted_at.is_(None))
@@ -38,7 +38,7 @@ def is_blocked(first_user_id: UUID, second_user_id: UUID) -> bool:
 
 def select_social_profiles(creator_id: Any) -> Label[Any]:
     """Select a list of SocialProfileView values as a JSON column. `creator_id` is a column."""
-    profile = SocialProfile.__table__.table_valued()
+    profile = Base.metadata.tables[SocialProfile.__tablename__].table_valued()
     return (
         select(func.json_agg(aggregate_order_by(profile, SocialProfile.platform)))
         .where(SocialProfile.user_id == creator_id)
