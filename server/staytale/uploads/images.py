@@ -4,7 +4,7 @@ import io
 from dataclasses import dataclass
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 from pillow_heif import register_heif_opener
 
 from staytale.core.errors import TooLargeError, UnsupportedTypeError
@@ -12,6 +12,8 @@ from staytale.core.errors import TooLargeError, UnsupportedTypeError
 MAX_PIXEL_COUNT = 64_000_000
 ORIGINAL_SIZE = (2560, 2560)
 THUMBNAIL_SIZE = (800, 800)
+# Beyond this, the thumbnail would be less than one pixel wide.
+MAX_ASPECT_RATIO = 800
 JPEG_QUALITY = 85
 TOO_MANY_PIXELS_MESSAGE = "That image is too large. Choose one under 64 megapixels."
 
@@ -26,6 +28,14 @@ class EncodedImage:
     height: int
 
 
+def rotate_upright(image: Image.Image) -> Image.Image:
+    # exif_transpose rewrites the remaining tags, and fails on one that a camera stored mistyped.
+    exif = image.getexif()
+    for tag in set(exif) - {ExifTags.Base.Orientation}:
+        del exif[tag]
+    return ImageOps.exif_transpose(image)
+
+
 def decode_image(stream: IO[bytes]) -> Image.Image:
     """Return the upright image, at most ORIGINAL_SIZE."""
     try:
@@ -33,8 +43,10 @@ def decode_image(stream: IO[bytes]) -> Image.Image:
         # Opening reads only the header, so this check precedes the allocation of pixels.
         if image.width * image.height > MAX_PIXEL_COUNT:
             raise TooLargeError(TOO_MANY_PIXELS_MESSAGE)
+        if max(image.size) > MAX_ASPECT_RATIO * min(image.size):
+            raise UnsupportedTypeError("That image is too narrow to show.")
         image.thumbnail(ORIGINAL_SIZE)
-        return ImageOps.exif_transpose(image)
+        return rotate_upright(image)
     except Image.DecompressionBombError:
         raise TooLargeError(TOO_MANY_PIXELS_MESSAGE) from None
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError):
@@ -43,6 +55,9 @@ def decode_image(stream: IO[bytes]) -> Image.Image:
 
 def flatten_image(image: Image.Image) -> Image.Image:
     """Draw the image on white. The new image carries none of the source's metadata."""
+    if image.mode == "I;16":
+        # convert would clip 16-bit grey values to 255 instead of scaling them.
+        image = image.point(lambda value: value / 256)
     foreground = image.convert("RGBA")
     canvas = Image.new("RGB", image.size, "white")
     canvas.paste(foreground, mask=foreground)

@@ -4,6 +4,7 @@ from functools import partial
 from pathlib import PureWindowsPath
 
 import filetype
+from filetype.types.image import Heic
 from gevent.threadpool import ThreadPool
 from sqlalchemy import ColumnElement, delete, func, select
 
@@ -24,6 +25,8 @@ MAX_UPLOAD_BYTES = 20 * 1024 * 1024
 MAX_NAME_INPUT_LENGTH = 1000
 # File systems on the phone allow 255 bytes, including the extension.
 MAX_STEM_BYTES = 240
+# Invisible, but part of Persian and Indic spelling and of emoji sequences.
+JOINERS = "\N{ZERO WIDTH JOINER}\N{ZERO WIDTH NON-JOINER}"
 TOO_LARGE_MESSAGE = "That file is over the 20 MB limit."
 IMAGE_EXTENSIONS = {"jpg", "png", "heic"}
 DOCUMENT_EXTENSIONS = {"pdf", "doc", "docx"}
@@ -32,9 +35,20 @@ DOCUMENT_EXTENSIONS = {"pdf", "doc", "docx"}
 image_thread_pool = ThreadPool(2)
 
 
+class TenBitHeic(Heic):  # type: ignore[misc]
+    """HDR photos and screenshots have the brand `heix`, which filetype does not know."""
+
+    def match(self, content: bytes) -> bool:
+        return content[4:12] == b"ftypheix"
+
+
+filetype.add_type(TenBitHeic())
+
+
 def build_display_name(name: str, extension: str) -> str:
     """Return the last component of `name`, with the extension of the stored content."""
-    path = PureWindowsPath("".join(filter(str.isprintable, " ".join(name.split()))))
+    line = " ".join(name.split())
+    path = PureWindowsPath("".join(char for char in line if char.isprintable() or char in JOINERS))
     known_extensions = IMAGE_EXTENSIONS | DOCUMENT_EXTENSIONS | {"jpeg", "heif"}
     stem = path.stem if path.suffix[1:].lower() in known_extensions else path.name
     short_stem = stem.strip(". ").encode()[:MAX_STEM_BYTES].decode(errors="ignore")

@@ -13,6 +13,9 @@ from tests.support.files import create_image, create_office_file, create_pdf, po
         pytest.param(create_image("JPEG"), "a.jpg", "image", id="jpeg"),
         pytest.param(create_image("PNG"), "a.png", "image", id="png"),
         pytest.param(create_image("HEIF"), "a.jpg", "image", id="heic named jpg"),
+        pytest.param(
+            create_image("HEIF", mode="I;16", color=0), "a.heic", "image", id="10-bit heic"
+        ),
         pytest.param(create_pdf(), "a.pdf", "file", id="pdf"),
         pytest.param(create_office_file("word/document.xml"), "a.docx", "file", id="docx"),
     ],
@@ -49,6 +52,7 @@ def test_size_limit_is_20_mebibytes(uploader, byte_count, expected_status):
     ("name", "expected_name"),
     [
         ("行程 (final).pdf", "行程 (final).pdf"),
+        ("برنامه\u200cها.pdf", "برنامه\u200cها.pdf"),
         ("../a.pdf", "a.pdf"),
         ("C:\\Users\\maya\\plan.PDF", "plan.pdf"),
         ("plan v1.2", "plan v1.2.pdf"),

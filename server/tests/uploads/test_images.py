@@ -1,3 +1,4 @@
+import struct
 from io import BytesIO
 
 import pytest
@@ -58,3 +59,27 @@ def test_small_file_with_too_many_pixels_returns_413(uploader, size):
     content = create_image("PNG", size=size, mode="1", color=0)
 
     assert post_upload(uploader, content).status_code == 413
+
+
+def test_photo_with_a_mistyped_exif_tag_is_served_upright(uploader):
+    short_type, text_type = 3, 2
+    orientation = struct.pack("<HHI4s", ExifTags.Base.Orientation, short_type, 1, b"\x06")
+    resolution = struct.pack("<HHI4s", ExifTags.Base.XResolution, text_type, 3, b"72")
+    exif = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2) + orientation + resolution + bytes(4)
+
+    upload = post_upload(uploader, create_image(size=(60, 40), exif=exif)).json
+
+    assert (upload["width"], upload["height"]) == (40, 60)
+
+
+def test_16_bit_grey_image_keeps_its_brightness(uploader):
+    upload = post_upload(uploader, create_image("PNG", mode="I;16", color=0x8000)).json
+
+    assert download_image(uploader, upload["signedUrl"]).getpixel((0, 0)) == (128, 128, 128)
+
+
+@pytest.mark.parametrize(
+    ("size", "expected_status"), [((1, 800), 201), ((4000, 5), 201), ((9000, 1), 415)]
+)
+def test_image_must_be_wide_enough_for_a_thumbnail(uploader, size, expected_status):
+    assert post_upload(uploader, create_image("PNG", size=size)).status_code == expected_status
