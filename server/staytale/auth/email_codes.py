@@ -1,9 +1,7 @@
 """Sends and verifies the six-digit codes that prove ownership of an email address."""
 
 import hmac
-import re
 import secrets
-import unicodedata
 from datetime import timedelta
 from uuid import UUID
 
@@ -70,7 +68,8 @@ def redeem_email_code(email_code: EmailCode, text: str) -> None:
         raise InvalidInputError(TOO_MANY_FAILURES_MESSAGE)
     if email_code.expires_at <= get_now():
         raise InvalidInputError("That code has expired. Send a new code to try again.")
-    code = re.sub("[^0-9]", "", unicodedata.normalize("NFKC", text))
+    # A numeric keypad types the digits of its own script, such as Arabic or full-width ones.
+    code = "".join(str(int(char)) for char in text if char.isdecimal())
     if len(code) != CODE_LENGTH:
         raise InvalidInputError("Enter all six digits from the email.")
     if not hmac.compare_digest(email_code.code_hash, hash_value("email-code", code)):

@@ -102,6 +102,7 @@ def test_bio_length_counts_code_points(new_client):
     [
         ({"bio": "🌍" * 301}, "bio"),
         ({"bio": "a\x00b"}, "bio"),
+        ({"bio": "a\ud83d"}, "bio"),
         ({"displayName": "   "}, "displayName"),
         ({"homeCountry": "XX"}, "homeCountry"),
         ({"socialProfiles": []}, "socialProfiles"),

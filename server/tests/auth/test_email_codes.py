@@ -46,11 +46,12 @@ def test_invalid_address_is_refused(sign_in, mailbox, email):
     assert mailbox.messages == []
 
 
-def test_pasted_code_keeps_its_leading_zero(sign_in, monkeypatch):
+@pytest.mark.parametrize("text", [" 012 345\n", "٠١٢٣٤٥", "０１２３４５"])
+def test_code_is_accepted_as_pasted_or_typed(sign_in, monkeypatch, text):
     monkeypatch.setattr("secrets.randbelow", lambda _limit: 12345)
     sign_in.submit_email()
 
-    assert sign_in.submit_code(" 012 345\n").status_code == 303
+    assert sign_in.submit_code(text).status_code == 303
 
 
 def test_code_is_stored_hashed(sign_in, session):
