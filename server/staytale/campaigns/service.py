@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, select, update
 
 from staytale.auth.models import User
+from staytale.auth.users import lock_user
 from staytale.campaigns.models import Campaign, CampaignState
 from staytale.campaigns.schemas import CampaignInput
 from staytale.campaigns.validation import check_complete
@@ -60,6 +61,7 @@ def open_draft(campaign: Campaign) -> None:
 
 
 def create_campaign(user: User, values: CampaignInput) -> Campaign:
+    lock_user(user.id)
     campaign = Campaign(brand_id=get_own_brand(user).id, slots_used=0)
     apply_input(user, campaign, values)
     if values.publish:
@@ -97,6 +99,8 @@ def close_campaign(user: User, campaign_id: UUID) -> Campaign:
 
 
 def reopen_campaign(user: User, campaign_id: UUID) -> Campaign:
+    # Without this lock, a campaign that a concurrent account deletion closes would reopen.
+    lock_user(user.id)
     campaign = lock_own_campaign(user, campaign_id)
     check_state(campaign, CampaignState.CLOSED)
     if campaign.slots_used == campaign.slots:

@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from staytale.auth.models import User
+from staytale.auth.users import lock_user
 from staytale.core.clock import get_today
 from staytale.core.database import db
 from staytale.core.errors import ConflictError, InvalidInputError, NotFoundError
@@ -62,7 +63,7 @@ def apply_input(trip: Trip, values: TripInput) -> None:
 def create_trip(user: User, values: TripInput) -> Trip:
     trip = Trip(creator_id=user.id)
     apply_input(trip, values)
-    check_trip_limit(user)
+    check_trip_limit(lock_user(user.id))
     db.session.add(trip)
     db.session.flush()
     return trip

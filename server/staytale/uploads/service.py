@@ -9,6 +9,7 @@ from gevent.threadpool import ThreadPool
 from sqlalchemy import ColumnElement, delete, func, select
 
 from staytale.auth.models import User
+from staytale.auth.users import lock_user
 from staytale.core.config import get_settings
 from staytale.core.database import db, run_after_commit
 from staytale.core.errors import (
@@ -73,8 +74,6 @@ def create_upload(user: User, content: bytes, name: str) -> Upload:
     file_type = filetype.guess(content)
     if file_type is None or file_type.extension not in IMAGE_EXTENSIONS | DOCUMENT_EXTENSIONS:
         raise UnsupportedTypeError("Choose a JPEG, PNG or HEIC photo, or a PDF or Word document.")
-    check_quota(user, len(content))
-
     upload = Upload(storage_key=uuid.uuid4().hex, uploader_id=user.id)
     if file_type.extension in IMAGE_EXTENSIONS:
         image = image_thread_pool.apply(encode_image, (io.BytesIO(content),))
@@ -87,6 +86,9 @@ def create_upload(user: User, content: bytes, name: str) -> Upload:
         upload.kind, upload.mime = UploadKind.FILE, file_type.mime
         upload.name = build_display_name(name, file_type.extension)
     upload.bytes = len(content_by_variant["original"])
+    # The account may have been deleted while the body arrived. Locking only now also keeps the
+    # database connection free during encoding.
+    check_quota(lock_user(user.id), upload.bytes)
     write_files(upload.storage_key, content_by_variant)
     db.session.add(upload)
     return upload
