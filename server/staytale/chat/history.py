@@ -9,7 +9,6 @@ from staytale.auth.models import User
 from staytale.chat.membership import (
     IS_PEER_MEMBER,
     IS_REQUESTED_MEMBER,
-    AnyRow,
     PeerMember,
     fetch_member_row,
     get_membership,
@@ -24,7 +23,7 @@ from staytale.chat.schemas import (
     MessageView,
 )
 from staytale.core.database import db
-from staytale.core.pagination import PagedStatement
+from staytale.core.pagination import AnyRow, PagedStatement
 from staytale.uploads.models import Upload, UploadKind
 from staytale.uploads.schemas import build_upload_view
 

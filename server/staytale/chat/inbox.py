@@ -1,9 +1,8 @@
 """Reads conversations as one of their members sees them."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, and_, any_, bindparam, func, select
+from sqlalchemy import and_, any_, bindparam, func, select
 
 from staytale.auth.models import User
 from staytale.campaigns.models import Campaign
@@ -12,7 +11,6 @@ from staytale.chat.membership import (
     IS_PEER_MEMBER,
     IS_REQUESTED_MEMBER,
     SEND_RESTRICTION,
-    AnyRow,
     PeerMember,
     fetch_member_row,
     get_conversation_room,
@@ -30,25 +28,20 @@ from staytale.chat.schemas import (
 )
 from staytale.collaborations.models import Collaboration
 from staytale.core.database import db
-from staytale.core.pagination import PagedStatement
+from staytale.core.pagination import AnyRow, PagedStatement
+from staytale.core.text_search import build_search_condition
 from staytale.profiles.models import Brand, CreatorProfile
 from staytale.profiles.summaries import DELETED_ACCOUNT_NAME
 from staytale.uploads.models import Upload
 from staytale.uploads.schemas import build_image
 
-
-def fold_text(text: Any) -> ColumnElement[str]:
-    return func.lower(func.unaccent(text))
-
-
 INBOX_ORDER = [ConversationMember.listed_at, ConversationMember.conversation_id]
 SELECT_LISTED_IDS = select(ConversationMember.conversation_id).where(
     ConversationMember.user_id == bindparam("user_id"), ConversationMember.listed_at.is_not(None)
 )
-# As a subquery it is evaluated once instead of once per row.
-FOLDED_SEARCH = select(fold_text(bindparam("search", type_=Text))).scalar_subquery()
-FOLDED_PEER_NAME = fold_text(select_display_name(ConversationMember.peer_user_id))
-SELECT_MATCHING_IDS = SELECT_LISTED_IDS.where(func.strpos(FOLDED_PEER_NAME, FOLDED_SEARCH) > 0)
+SELECT_MATCHING_IDS = SELECT_LISTED_IDS.where(
+    build_search_condition(select_display_name(ConversationMember.peer_user_id))
+)
 LISTED_ID_PAGES = PagedStatement(SELECT_LISTED_IDS, INBOX_ORDER, descending=True)
 MATCHING_ID_PAGES = PagedStatement(SELECT_MATCHING_IDS, INBOX_ORDER, descending=True)
 

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, bindparam, case, exists, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, case, exists, func, select
 from sqlalchemy.orm import aliased
 
 from staytale.auth.models import User
@@ -11,10 +11,9 @@ from staytale.chat.models import Conversation, ConversationMember
 from staytale.chat.schemas import SendRestriction
 from staytale.core.database import db
 from staytale.core.errors import ForbiddenError, NotFoundError
+from staytale.core.pagination import AnyRow
 from staytale.profiles.models import Block, Brand, CreatorProfile
 from staytale.profiles.queries import IS_ACTIVE_USER
-
-AnyRow = Row[*tuple[Any, ...]]
 
 PeerMember = aliased(ConversationMember, name="peer_member")
 IS_PEER_MEMBER = and_(

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from staytale.auth.models import User
 from staytale.chat.history import SELECT_MESSAGES, build_attachment_view, build_message_view
-from staytale.chat.membership import AnyRow, check_can_send, lock_membership
+from staytale.chat.membership import check_can_send, lock_membership
 from staytale.chat.models import Conversation, ConversationMember, Message
 from staytale.chat.schemas import (
     AttachmentView,
@@ -19,6 +19,7 @@ from staytale.chat.schemas import (
 from staytale.core.clock import get_now
 from staytale.core.database import db
 from staytale.core.errors import ApiError, ConflictError
+from staytale.core.pagination import AnyRow
 from staytale.core.realtime import emit_to_users
 from staytale.notifications.models import Notification, NotificationTarget, NotificationType
 from staytale.notifications.service import create_notification, mark_notifications_read

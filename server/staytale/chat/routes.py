@@ -38,12 +38,14 @@ def list_conversations(user: User, query: InboxQuery) -> ConversationPage:
 @blueprint.get("/unread-count")
 @endpoint(Access.MEMBER)
 def count_unread_messages(user: User) -> UnreadMessageCount:
+    """Count the unread messages of all conversations."""
     return inbox.count_unread_messages(user)
 
 
 @blueprint.get("/<uuid:conversation_id>")
 @endpoint(Access.MEMBER)
 def get_conversation(user: User, conversation_id: UUID) -> ConversationView:
+    """Get a conversation with its pinned collaboration and any send restriction."""
     return inbox.get_conversation(user, conversation_id)
 
 

@@ -79,8 +79,8 @@ def build_cursor_parameters(cursor: str, sort_columns: Sequence[Any]) -> dict[st
 
 
 class PagedStatement:
-    """A statement with its sort order. Building it costs more than running it, so a frequent
-    list builds one at import, with bindparam placeholders, and reuses it for every request.
+    """A statement with its sort order. Building it costs more than running it, so a list
+    builds one at import, with bindparam placeholders, and reuses it for every request.
 
     sort_columns must be non-null and jointly unique. They are appended to each row, after the
     statement's own columns.
@@ -117,10 +117,3 @@ class PagedStatement:
     def fetch_page(self, query: PageQuery, **parameters: Any) -> RowPage:
         """Return one page of rows and the next cursor."""
         return self.build_page(self.fetch_rows(query, **parameters), query)
-
-
-def fetch_page(
-    statement: AnySelect, sort_columns: Sequence[Any], query: PageQuery, *, descending: bool = False
-) -> RowPage:
-    """Fetch one page of a statement that was built for this request; see PagedStatement."""
-    return PagedStatement(statement, sort_columns, descending=descending).fetch_page(query)

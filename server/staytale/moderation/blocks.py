@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from staytale.auth.models import AccountStatus, Role, User
@@ -12,7 +12,7 @@ from staytale.collaborations.cancellation import (
 )
 from staytale.core.database import db
 from staytale.core.errors import NotFoundError
-from staytale.core.pagination import PageQuery, fetch_page
+from staytale.core.pagination import PagedStatement, PageQuery
 from staytale.moderation.accounts import (
     build_preview_fields,
     load_account_summaries,
@@ -20,6 +20,12 @@ from staytale.moderation.accounts import (
 )
 from staytale.moderation.schemas import BlockPage, BlockPreview, BlockView
 from staytale.profiles.models import Block
+
+BLOCKS = PagedStatement(
+    select(Block.blocked_id, Block.created_at).where(Block.blocker_id == bindparam("user_id")),
+    [Block.created_at, Block.blocked_id],
+    descending=True,
+)
 
 
 def get_counterpart(user: User, other_user_id: UUID) -> User:
@@ -62,12 +68,7 @@ def unblock_account(user: User, other_user_id: UUID) -> None:
 
 
 def list_blocks(user: User, query: PageQuery) -> BlockPage:
-    rows, next_cursor = fetch_page(
-        select(Block.blocked_id, Block.created_at).where(Block.blocker_id == user.id),
-        [Block.created_at, Block.blocked_id],
-        query,
-        descending=True,
-    )
+    rows, next_cursor = BLOCKS.fetch_page(query, user_id=user.id)
     accounts = load_account_summaries(row.blocked_id for row in rows)
     items = [BlockView(account=accounts[row.blocked_id], created_at=row.created_at) for row in rows]
     return BlockPage(items=items, next_cursor=next_cursor)

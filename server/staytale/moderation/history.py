@@ -1,31 +1,41 @@
 """Suspended accounts and past decisions, newest first."""
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import bindparam, or_, select
 
 from staytale.auth.hashing import hash_value
 from staytale.auth.models import User
-from staytale.core.pagination import PageQuery, fetch_page
+from staytale.core.pagination import PagedStatement, PageQuery
+from staytale.core.text_search import build_search_condition
 from staytale.moderation import review_schemas as schemas
 from staytale.moderation.accounts import ACCOUNT_NAME, load_account_summaries, select_with_profile
 from staytale.moderation.models import Decision
 
-
-def build_search_condition(text: str) -> ColumnElement[bool]:
-    """Match part of a name or address. A deleted account matches only its whole address."""
-    return or_(
-        func.strpos(func.lower(func.unaccent(ACCOUNT_NAME)), func.lower(func.unaccent(text))) > 0,
-        User.email.contains(text.lower(), autoescape=True),
-        User.email_hash == hash_value("email", text.lower()),
-    )
+SELECT_SUSPENDED = select_with_profile(
+    User.id, User.email, User.reviewer_note, User.suspended_at
+).where(User.suspended_at.is_not(None))
+# A deleted account matches only its whole address.
+IS_SEARCH_MATCH = or_(
+    build_search_condition(ACCOUNT_NAME),
+    build_search_condition(User.email),
+    User.email_hash == bindparam("search_hash"),
+)
+SUSPENSION_ORDER = [User.suspended_at, User.id]
+SUSPENDED_ACCOUNTS = PagedStatement(SELECT_SUSPENDED, SUSPENSION_ORDER, descending=True)
+MATCHING_ACCOUNTS = PagedStatement(
+    SELECT_SUSPENDED.where(IS_SEARCH_MATCH), SUSPENSION_ORDER, descending=True
+)
+DECISIONS = PagedStatement(
+    select(Decision, User.email).join(User, User.id == Decision.reviewer_id),
+    [Decision.created_at, Decision.id],
+    descending=True,
+)
 
 
 def list_suspended_accounts(query: schemas.SuspendedAccountQuery) -> schemas.SuspendedAccountPage:
-    statement = select_with_profile(
-        User.id, User.email, User.reviewer_note, User.suspended_at
-    ).where(User.suspended_at.is_not(None))
-    if query.search:
-        statement = statement.where(build_search_condition(query.search))
-    rows, next_cursor = fetch_page(statement, [User.suspended_at, User.id], query, descending=True)
+    statement = MATCHING_ACCOUNTS if query.search else SUSPENDED_ACCOUNTS
+    rows, next_cursor = statement.fetch_page(
+        query, search=query.search, search_hash=hash_value("email", query.search.lower())
+    )
     accounts = load_account_summaries(row.id for row in rows)
     items = [
         schemas.SuspendedAccount(
@@ -40,9 +50,7 @@ def list_suspended_accounts(query: schemas.SuspendedAccountQuery) -> schemas.Sus
 
 
 def list_decisions(query: PageQuery) -> schemas.DecisionPage:
-    statement = select(Decision, User.email).join(User, User.id == Decision.reviewer_id)
-    sort_columns = [Decision.created_at, Decision.id]
-    rows, next_cursor = fetch_page(statement, sort_columns, query, descending=True)
+    rows, next_cursor = DECISIONS.fetch_page(query)
     accounts = load_account_summaries(row.Decision.user_id for row in rows)
     items = [
         schemas.DecisionView(

@@ -1,12 +1,12 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, delete, func, or_, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, func, or_, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from staytale.auth.models import User
 from staytale.core.clock import get_now
 from staytale.core.database import db
-from staytale.core.pagination import PageQuery, fetch_page
+from staytale.core.pagination import PagedStatement, PageQuery
 from staytale.core.realtime import emit_to_users
 from staytale.notifications.models import (
     UNREAD_MESSAGE_CONDITION,
@@ -23,6 +23,11 @@ from staytale.notifications.schemas import (
 MAX_BODY_LENGTH = 160
 MAX_UNREAD_COUNT = 100
 
+NOTIFICATIONS = PagedStatement(
+    select(Notification.__table__).where(Notification.user_id == bindparam("user_id")),
+    [Notification.created_at, Notification.id],
+    descending=True,
+)
 INSERT_NOTIFICATION = insert(Notification)
 # A new message replaces the unread notification of its conversation.
 UPSERT_NOTIFICATION = INSERT_NOTIFICATION.on_conflict_do_update(
@@ -60,12 +65,7 @@ def create_notification(
 
 
 def list_notifications(user: User, query: PageQuery) -> NotificationPage:
-    rows, next_cursor = fetch_page(
-        select(Notification.__table__).where(Notification.user_id == user.id),
-        [Notification.created_at, Notification.id],
-        query,
-        descending=True,
-    )
+    rows, next_cursor = NOTIFICATIONS.fetch_page(query, user_id=user.id)
     items = [NotificationView.model_validate(row) for row in rows]
     return NotificationPage(items=items, next_cursor=next_cursor)
 

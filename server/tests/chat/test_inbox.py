@@ -76,3 +76,9 @@ def test_suspended_peer_is_unavailable(creator, owner, session):
     session.commit()
 
     assert creator.get_conversation()["sendRestriction"] == "unavailable"
+
+
+def test_search_ignores_case_in_other_scripts(creator, start_conversation):
+    start_conversation(creator.user, BrandFactory(name="Гостиница Нева"))
+
+    assert list_names(creator, search="нева") == ["Гостиница Нева"]
