@@ -26,7 +26,6 @@ from staytale.discovery import routes as discovery_routes
 from staytale.moderation import review_routes
 from staytale.moderation import routes as moderation_routes
 from staytale.notifications import routes as notification_routes
-from staytale.profiles import routes as profile_routes
 from staytale.trips import routes as trip_routes
 from staytale.uploads import routes as upload_routes
 
@@ -38,7 +37,6 @@ BLUEPRINTS = [
     reviewer_commands.blueprint,
     upload_routes.blueprint,
     notification_routes.blueprint,
-    profile_routes.blueprint,
     campaign_routes.blueprint,
     trip_routes.blueprint,
     collaboration_routes.blueprint,

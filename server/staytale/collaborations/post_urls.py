@@ -2,23 +2,15 @@
 
 import re
 from dataclasses import dataclass
-from urllib.parse import parse_qs, urlsplit
 
 from staytale.campaigns.fields import DeliverableView
 from staytale.campaigns.models import ContentFormat
 from staytale.profiles.models import PLATFORM_NAMES, Platform
+from staytale.profiles.social_links import find_platform, parse_web_link
 
 POST, REEL, STORY = ContentFormat.POST, ContentFormat.REEL, ContentFormat.STORY
 VIDEO, SHORT = ContentFormat.VIDEO, ContentFormat.SHORT
 
-PLATFORM_BY_HOST = {
-    "instagram.com": Platform.INSTAGRAM,
-    "tiktok.com": Platform.TIKTOK,
-    "vm.tiktok.com": Platform.TIKTOK,
-    "vt.tiktok.com": Platform.TIKTOK,
-    "youtube.com": Platform.YOUTUBE,
-    "youtu.be": Platform.YOUTUBE,
-}
 
 # (pattern of host and path, canonical URL, formats that such a link can show)
 POST_PATTERNS: list[tuple[str, str, tuple[ContentFormat, ...]]] = [
@@ -39,8 +31,6 @@ POST_PATTERNS: list[tuple[str, str, tuple[ContentFormat, ...]]] = [
     (r"youtu\.be/([\w-]+)", "www.youtube.com/watch?v={}", (VIDEO, SHORT)),
 ]
 
-UNKNOWN_SITE_MESSAGE = "Paste a link from Instagram, TikTok or YouTube."
-
 
 @dataclass(frozen=True)
 class PostLink:
@@ -52,18 +42,13 @@ class PostLink:
 
 def parse_post_url(text: str) -> PostLink:
     """Return the canonical link, without tracking parameters. The ValueError is user-facing."""
-    try:
-        parts = urlsplit(text if "://" in text else f"https://{text}")
-    except ValueError:
-        raise ValueError(UNKNOWN_SITE_MESSAGE) from None
-    host = re.sub(r"^(www|m)\.", "", parts.netloc.lower())
-    if parts.scheme not in ("http", "https") or host not in PLATFORM_BY_HOST:
-        raise ValueError(UNKNOWN_SITE_MESSAGE)
-
-    path = parts.path.rstrip("/")
+    url = parse_web_link(text)
+    if url is None or (platform := find_platform(url)) is None:
+        raise ValueError("Paste a link from Instagram, TikTok or YouTube.")
+    host = re.sub(r"^(www|m)\.", "", url.host or "")
+    path = (url.path or "").rstrip("/")
     if path == "/watch":
-        path += "/" + parse_qs(parts.query).get("v", [""])[0]
-    platform = PLATFORM_BY_HOST[host]
+        path += "/" + dict(url.query_params()).get("v", "")
     for pattern, url_template, formats in POST_PATTERNS:
         if match := re.fullmatch(pattern, host + path, re.ASCII):
             return PostLink(f"https://{url_template.format(match[1])}", platform, formats)

@@ -53,7 +53,7 @@ def check_proposed_dates(application: ApplicationInput, campaign: Campaign, toda
         field_errors["proposedStart"] = "Choose today or a later date."
     elif campaign.start_date and application.proposed_start < campaign.start_date:
         field_errors["proposedStart"] = "That’s before the campaign starts."
-    if campaign.has_ended(application.proposed_end):
+    if campaign.end_date and application.proposed_end > campaign.end_date:
         field_errors["proposedEnd"] = "That’s after the campaign ends."
     if field_errors:
         raise InvalidInputError(field_errors=field_errors)

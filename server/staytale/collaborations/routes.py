@@ -35,7 +35,7 @@ blueprint = Blueprint("collaborations", __name__)
 def apply_to_campaign(user: User, campaign_id: UUID, json: ApplicationInput) -> CollaborationDetail:
     """Apply to a campaign. An ineligible creator gets 409 with the reasons."""
     collaboration = proposals.apply_to_campaign(user, campaign_id, json, get_today())
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.post("/campaigns/<uuid:campaign_id>/requests")
@@ -45,7 +45,7 @@ def send_request(
 ) -> CollaborationDetail:
     """Invite a creator to one of the brand's campaigns, whatever their follower count."""
     collaboration = proposals.send_request(user, campaign_id, json)
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.get("/applicants/campaigns")
@@ -80,7 +80,7 @@ def count_collaborations(user: User) -> SegmentCounts:
 @endpoint(Access.MEMBER)
 def get_collaboration(user: User, collaboration_id: UUID) -> CollaborationDetail:
     """Get a collaboration with its terms, timeline, brief history and allowed actions."""
-    return build_detail(queries.get_collaboration(user, collaboration_id), user, get_today())
+    return build_detail(queries.get_collaboration(user, collaboration_id), user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/accept")
@@ -88,7 +88,7 @@ def get_collaboration(user: User, collaboration_id: UUID) -> CollaborationDetail
 def accept_collaboration(user: User, collaboration_id: UUID) -> CollaborationDetail:
     """Accept an application or request. Without a free slot, or after endDate, it gives 409."""
     collaboration = actions.accept_collaboration(user, collaboration_id, get_today())
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/decline")
@@ -96,7 +96,7 @@ def accept_collaboration(user: User, collaboration_id: UUID) -> CollaborationDet
 def decline_collaboration(user: User, collaboration_id: UUID) -> CollaborationDetail:
     """Decline an application or request."""
     collaboration = actions.end_collaboration(user, collaboration_id, CollaborationAction.DECLINE)
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/withdraw")
@@ -104,7 +104,7 @@ def decline_collaboration(user: User, collaboration_id: UUID) -> CollaborationDe
 def withdraw_application(user: User, collaboration_id: UUID) -> CollaborationDetail:
     """Withdraw an application."""
     collaboration = actions.end_collaboration(user, collaboration_id, CollaborationAction.WITHDRAW)
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/brief-versions")
@@ -112,7 +112,7 @@ def withdraw_application(user: User, collaboration_id: UUID) -> CollaborationDet
 def issue_brief(user: User, collaboration_id: UUID, json: BriefInput) -> CollaborationDetail:
     """Issue the first brief, or revise it as the next version."""
     collaboration = briefs.issue_brief(user, collaboration_id, json, get_today())
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/reply")
@@ -122,7 +122,7 @@ def reply_to_brief(
 ) -> CollaborationDetail:
     """Reply to the current brief with travel dates and a content plan."""
     collaboration = briefs.reply_to_brief(user, collaboration_id, json, get_today())
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/request-changes")
@@ -132,7 +132,7 @@ def request_changes(
 ) -> CollaborationDetail:
     """Ask the other side for changes."""
     collaboration = briefs.request_changes(user, collaboration_id, json)
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/approve")
@@ -142,7 +142,7 @@ def approve_reply(
 ) -> CollaborationDetail:
     """Approve the creator's reply, which must be the latest entry."""
     collaboration = briefs.approve_reply(user, collaboration_id, json)
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/post-content")
@@ -152,7 +152,7 @@ def post_content(
 ) -> CollaborationDetail:
     """Submit the whole list of post URLs. It can be replaced until completion."""
     collaboration = actions.post_content(user, collaboration_id, json.post_urls)
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/complete")
@@ -160,7 +160,7 @@ def post_content(
 def complete_collaboration(user: User, collaboration_id: UUID) -> CollaborationDetail:
     """Complete a collaboration whose content is posted."""
     collaboration = actions.end_collaboration(user, collaboration_id, CollaborationAction.COMPLETE)
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/cancel")
@@ -172,4 +172,4 @@ def cancel_collaboration(
     collaboration = actions.end_collaboration(
         user, collaboration_id, CollaborationAction.CANCEL, json.reason
     )
-    return build_detail(collaboration, user, get_today())
+    return build_detail(collaboration, user)

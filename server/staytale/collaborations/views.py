@@ -1,6 +1,5 @@
 """Builds the API's views of a collaboration."""
 
-from datetime import date
 from typing import Any
 
 from staytale.auth.models import User
@@ -20,6 +19,7 @@ from staytale.collaborations.schemas import (
 )
 from staytale.collaborations.state_machine import CANCELLABLE_STATES, list_allowed_actions
 from staytale.collaborations.transitions import get_accept_restriction
+from staytale.core.clock import get_today
 from staytale.core.database import db
 from staytale.profiles.summaries import build_brand_summary, build_creator_summary
 from staytale.uploads.schemas import build_image
@@ -64,12 +64,13 @@ def build_post_links(post_urls: list[str], terms: CampaignTerms) -> list[PostLin
     ]
 
 
-def build_detail(collaboration: Collaboration, user: User, today: date) -> CollaborationDetail:
+def build_detail(collaboration: Collaboration, user: User) -> CollaborationDetail:
     # Flushing gives the rows that this request added their ids and defaults.
     db.session.flush()
     terms = CampaignTerms.model_validate(collaboration.terms)
     actions = list_allowed_actions(collaboration, get_role(collaboration, user.id))
     can_accept = CollaborationAction.ACCEPT in actions
+    restriction = get_accept_restriction(collaboration, get_today()) if can_accept else None
     return CollaborationDetail(
         **vars(build_summary(collaboration)),
         message=collaboration.message,
@@ -83,5 +84,5 @@ def build_detail(collaboration: Collaboration, user: User, today: date) -> Colla
         ],
         post_links=build_post_links(collaboration.post_urls, terms),
         allowed_actions=actions,
-        accept_restriction=get_accept_restriction(collaboration, today) if can_accept else None,
+        accept_restriction=restriction,
     )

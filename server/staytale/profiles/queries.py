@@ -1,7 +1,6 @@
 """Profile look-ups and visibility conditions that other features use."""
 
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import ColumnElement, Label, and_, bindparam, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
@@ -30,10 +29,6 @@ def build_blocked_condition(first_user_id: Any, second_user_id: Any) -> ColumnEl
 
 # The User row is active and has no block with the user in the bound parameter `user_id`.
 IS_AVAILABLE_USER = IS_ACTIVE_USER & ~build_blocked_condition(User.id, bindparam("user_id"))
-
-
-def is_blocked(first_user_id: UUID, second_user_id: UUID) -> bool:
-    return bool(db.session.scalar(select(build_blocked_condition(first_user_id, second_user_id))))
 
 
 def select_social_profiles(creator_id: Any) -> Label[Any]:

@@ -53,14 +53,25 @@ def normalize_handle(platform: Platform, text: str) -> str:
     return handle
 
 
-def get_link_path(platform: Platform, text: str) -> str:
-    """Return the path of a link to `platform`. The scheme may be omitted."""
-    platform_name = PLATFORM_NAMES[platform]
+def parse_web_link(text: str) -> HttpUrl | None:
+    """Return None unless `text` is an HTTP or HTTPS link. The scheme may be omitted."""
     try:
-        url = HttpUrl(text if ":" in text.partition("/")[0] else f"https://{text}")
+        return HttpUrl(text if ":" in text.partition("/")[0] else f"https://{text}")
     except ValidationError:
-        raise ValueError(f"That isn’t a web link. Paste your {platform_name} link.") from None
-    linked_platform = PLATFORM_BY_DOMAIN.get(".".join((url.host or "").split(".")[-2:]))
+        return None
+
+
+def find_platform(url: HttpUrl) -> Platform | None:
+    return PLATFORM_BY_DOMAIN.get(".".join((url.host or "").split(".")[-2:]))
+
+
+def get_link_path(platform: Platform, text: str) -> str:
+    """Return the path of a link to `platform`."""
+    platform_name = PLATFORM_NAMES[platform]
+    url = parse_web_link(text)
+    if url is None:
+        raise ValueError(f"That isn’t a web link. Paste your {platform_name} link.")
+    linked_platform = find_platform(url)
     if linked_platform is None:
         raise ValueError(f"That link doesn’t go to {platform_name}.")
     if linked_platform is not platform:
