@@ -12,8 +12,8 @@ from staytale.core.errors import TooLargeError, UnsupportedTypeError
 MAX_PIXEL_COUNT = 64_000_000
 ORIGINAL_SIZE = (2560, 2560)
 THUMBNAIL_SIZE = (800, 800)
-# Beyond this, the thumbnail would be less than one pixel wide.
-MAX_ASPECT_RATIO = 800
+# Downscaling a much narrower image would round its shorter side to zero pixels.
+MAX_ASPECT_RATIO = 200
 JPEG_QUALITY = 85
 TOO_MANY_PIXELS_MESSAGE = "That image is too large. Choose one under 64 megapixels."
 
@@ -28,12 +28,12 @@ class EncodedImage:
     height: int
 
 
-def rotate_upright(image: Image.Image) -> Image.Image:
+def rotate_upright(image: Image.Image) -> None:
     # exif_transpose rewrites the remaining tags, and fails on one that a camera stored mistyped.
     exif = image.getexif()
     for tag in set(exif) - {ExifTags.Base.Orientation}:
         del exif[tag]
-    return ImageOps.exif_transpose(image)
+    ImageOps.exif_transpose(image, in_place=True)
 
 
 def decode_image(stream: IO[bytes]) -> Image.Image:
@@ -46,7 +46,8 @@ def decode_image(stream: IO[bytes]) -> Image.Image:
         if max(image.size) > MAX_ASPECT_RATIO * min(image.size):
             raise UnsupportedTypeError("That image is too narrow to show.")
         image.thumbnail(ORIGINAL_SIZE)
-        return rotate_upright(image)
+        rotate_upright(image)
+        return image
     except Image.DecompressionBombError:
         raise TooLargeError(TOO_MANY_PIXELS_MESSAGE) from None
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError):
