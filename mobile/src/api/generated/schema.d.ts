@@ -575,7 +575,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** count_unread_messages <GET> */
+        /** Count the unread messages of all conversations. */
         get: operations["countUnreadMessages"];
         put?: never;
         post?: never;
@@ -592,7 +592,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** get_conversation <GET> */
+        /** Get a conversation with its pinned collaboration and any send restriction. */
         get: operations["getConversation"];
         put?: never;
         post?: never;
