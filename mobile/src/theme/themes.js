@@ -67,6 +67,21 @@ export const darkTheme = {
   colors: createPaperColors(darkColors, lightColors),
 };
 
+/** Returns `theme` for the calendar, which draws its selection in the primary Material roles. */
+export function createCalendarTheme(theme) {
+  const { colors, fonts } = theme;
+  return {
+    ...theme,
+    colors: {
+      ...colors,
+      primary: colors.onSurface,
+      primaryContainer: colors.outlineVariant,
+      surface: colors.background,
+    },
+    fonts: { ...fonts, bodySmall: semiboldFonts.bodyMedium },
+  };
+}
+
 export function createNavigationTheme({ dark, colors }) {
   return {
     ...(dark ? DarkTheme : DefaultTheme),

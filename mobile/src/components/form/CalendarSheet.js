@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
 import {
@@ -10,7 +11,7 @@ import {
   parseDate,
   toDateString,
 } from '../../lib';
-import { createStyles, spacing } from '../../theme';
+import { createCalendarTheme, createStyles, spacing, useTheme } from '../../theme';
 import { Button } from '../base/Button';
 import { Column, Row } from '../base/Flex';
 import { Text } from '../base/Text';
@@ -36,6 +37,8 @@ function describeSelection({ startDate, endDate }, isRange) {
 
 function CalendarPicker({ isRange, initialSelection, minDate, maxDate, onConfirm }) {
   const styles = useStyles();
+  const theme = useTheme();
+  const calendarTheme = useMemo(() => createCalendarTheme(theme), [theme]);
   const { width } = useWindowDimensions();
   const [selection, setSelection] = useState(initialSelection);
   const { startDate, endDate } = selection;
@@ -58,17 +61,19 @@ function CalendarPicker({ isRange, initialSelection, minDate, maxDate, onConfirm
   return (
     <>
       <View style={styles.calendar}>
-        <Calendar
-          // The calendar measures its width only once.
-          key={width}
-          locale={LOCALE}
-          startWeekOnMonday
-          validRange={validRange}
-          // Without a selection, the calendar opens at the month of the first of `dates`.
-          dates={[validRange.startDate]}
-          onChange={handleChange}
-          {...dateProps}
-        />
+        <ThemeProvider theme={calendarTheme}>
+          <Calendar
+            // The calendar measures its width only once.
+            key={width}
+            locale={LOCALE}
+            startWeekOnMonday
+            validRange={validRange}
+            // Without a selection, the calendar opens at the month of the first of `dates`.
+            dates={[validRange.startDate]}
+            onChange={handleChange}
+            {...dateProps}
+          />
+        </ThemeProvider>
       </View>
       <Footer style={styles.footer}>
         <Row gap="md">
@@ -112,7 +117,6 @@ const useStyles = createStyles((colors) => ({
     flex: 1,
     borderTopWidth: 1,
     borderTopColor: colors.outlineVariant,
-    backgroundColor: colors.surface,
   },
   // The sheet already keeps its content above the bottom inset.
   footer: { paddingBottom: spacing.md },
