@@ -4,6 +4,7 @@ import { createStyles, getTint, radius, spacing } from '../../theme';
 import { Button } from '../base/Button';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
+import { navigateBack } from '../layout/navigateBack';
 import { getErrorMessage } from './getErrorMessage';
 
 /** An icon, a title, one sentence and an action. `children` go above the action. */
@@ -30,7 +31,7 @@ export function EmptyState({ icon, title, message, actionLabel, onAction, style,
   );
 }
 
-/** A failed load with Retry. A 403 or 404 has no Retry, since it would give the same answer. */
+/** A failed load with Retry. A 403 or 404 offers Go back, since a retry would fail again. */
 export function ErrorState({ error, onRetry, style }) {
   const isUnavailable = [403, 404].includes(error?.status);
   return (
@@ -38,8 +39,8 @@ export function ErrorState({ error, onRetry, style }) {
       icon={isUnavailable ? 'map-marker-question-outline' : 'cloud-alert-outline'}
       title={isUnavailable ? 'Not available' : 'That didn’t load'}
       message={getErrorMessage(error)}
-      actionLabel={isUnavailable ? undefined : 'Retry'}
-      onAction={onRetry}
+      actionLabel={isUnavailable ? 'Go back' : 'Retry'}
+      onAction={isUnavailable ? navigateBack : onRetry}
       style={style}
     />
   );

@@ -58,3 +58,11 @@ it('says that a hidden brand is not available', async () => {
   await renderBrand({ 'GET /brands/brand-1': createErrorResponse(404) });
   expect(await screen.findByText('Not available')).toBeOnTheScreen();
 });
+
+it('leaves the page of a hidden brand with Go back', async () => {
+  await renderBrand({ 'GET /brands/brand-1': createErrorResponse(404) });
+
+  await pressByRole('button', 'Go back');
+
+  expect(getLocation().pathname).toBe('/');
+});
