@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../theme';
 import { Column, Row } from '../base/Flex';
 import { IconButton } from '../base/IconButton';
 import { Text } from '../base/Text';
@@ -17,7 +18,13 @@ export function Stepper({ label, value, onChange, min = 1, max = Infinity, empty
         disabled={isEmpty || (value <= min && !emptyLabel)}
         onPress={() => onChange(value > min ? value - 1 : null)}
       />
-      <Text variant="bodyStrong" align="center" aria-live="polite" style={styles.value}>
+      <Text
+        variant={isEmpty ? 'bodySmall' : 'bodyStrong'}
+        muted={isEmpty}
+        align="center"
+        aria-live="polite"
+        style={styles.value}
+      >
         {isEmpty ? emptyLabel : value}
       </Text>
       <IconButton
@@ -49,4 +56,4 @@ export function StepperField({ control, name, label, hint, style, ...stepperProp
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 36 } });
+const styles = StyleSheet.create({ value: { minWidth: 36, paddingHorizontal: spacing.xs } });

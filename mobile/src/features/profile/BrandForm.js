@@ -80,6 +80,7 @@ export function BrandForm({ onSaved, ...screenProps }) {
             control={control}
             name="city"
             label="City"
+            icon="map-marker-outline"
             placeholder="City or town"
             maxLength={getLimit('BrandInput', 'city')}
             autoCapitalize="words"

@@ -10,6 +10,8 @@ export function AvailabilityStep({ form: { control }, campaign: { slotsUsed, sta
         control={control}
         name="destinationCity"
         label="City"
+        icon="map-marker-outline"
+        placeholder="City, town or island"
         autoCapitalize="words"
         textContentType="addressCity"
         enterKeyHint="done"

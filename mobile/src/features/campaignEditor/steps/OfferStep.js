@@ -40,6 +40,7 @@ export function OfferStep({ form: { control, setFocus } }) {
         max={getCampaignLimit('guestCount', 'maximum')}
       />
       <TextField
+        wrap
         optional
         control={control}
         name="excludedCosts"
