@@ -63,7 +63,7 @@ test('a creator edits the profile and adds a social profile', async ({ page }) =
 
   await page.getByRole('button', { name: 'Save changes' }).click();
 
-  await expect(page.getByRole('link', { name: /@noor\.films.*1\.2M.*Not verified/ })).toBeVisible();
+  await expect(page.getByRole('link', { name: /1\.2M.*@noor\.films.*Not verified/ })).toBeVisible();
   await expect(page.getByText('Night trains and guesthouses.')).toBeVisible();
 });
 

@@ -1,21 +1,10 @@
 import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 
-import {
-  Avatar,
-  Card,
-  Column,
-  Icon,
-  ListGroup,
-  ListRow,
-  Row,
-  Section,
-  StatusChip,
-  Text,
-  useOpenLink,
-} from '../../components';
-import { formatCountry, formatFollowerCount, formatNumber, parseDate, PLATFORMS } from '../../lib';
+import { Avatar, Card, Column, Row, Section, Text } from '../../components';
+import { formatCountry, formatFollowerCount, formatNumber, parseDate } from '../../lib';
 import { spacing } from '../../theme';
+import { SocialProfileList } from './SocialProfileList';
 
 export const AVATAR_SIZE = 104;
 
@@ -29,24 +18,6 @@ function Statistic({ value, label }) {
         {label}
       </Text>
     </Column>
-  );
-}
-
-function SocialProfileRow({ profile }) {
-  const openLink = useOpenLink();
-  const platform = PLATFORMS[profile.platform];
-  const verification = profile.verifiedAt
-    ? { tone: 'info', icon: 'check-decagram', label: 'Verified' }
-    : { label: 'Not verified' };
-  return (
-    <ListRow
-      role="link"
-      leading={<Icon name={platform.icon} size={26} label={platform.label} />}
-      title={`${formatFollowerCount(profile.followers)} followers`}
-      subtitle={`@${profile.handle}`}
-      trailing={<StatusChip {...verification} />}
-      onPress={() => openLink(profile.url)}
-    />
   );
 }
 
@@ -81,11 +52,7 @@ export function CreatorProfile({ creator }) {
         </Section>
       ) : null}
       <Section title="Social profiles">
-        <ListGroup>
-          {creator.socialProfiles.map((profile) => (
-            <SocialProfileRow key={profile.id} profile={profile} />
-          ))}
-        </ListGroup>
+        <SocialProfileList socialProfiles={creator.socialProfiles} />
         <Text variant="caption" muted>
           Our team has checked each verified count against the live profile.
         </Text>

@@ -37,14 +37,14 @@ function CreatorSkeleton() {
 function SafetyMenu({ creator: { id, displayName } }) {
   const actions = [
     {
-      label: 'Report',
+      label: 'Report creator',
       icon: 'flag-outline',
       requiresConnection: true,
       onPress: () =>
         router.push({ pathname: '/report', params: { targetType: 'creator', targetId: id } }),
     },
     {
-      label: 'Block',
+      label: 'Block creator',
       icon: 'cancel',
       destructive: true,
       requiresConnection: true,

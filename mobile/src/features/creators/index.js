@@ -1,2 +1,3 @@
 export { CreatorCardSkeleton } from './CreatorCardSkeleton';
 export { CreatorHeader } from './CreatorHeader';
+export { SocialProfileList } from './SocialProfileList';

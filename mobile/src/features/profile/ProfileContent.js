@@ -3,19 +3,23 @@ import { router } from 'expo-router';
 
 import { useAccount } from '../../auth';
 import { Column, ListGroup, ListRow, Section, Text } from '../../components';
+import { SocialProfileList } from '../creators';
 import { isApproved } from '../navigation';
 import { AccountSection } from './AccountSection';
 import { AppearanceSection } from './AppearanceSection';
 import { ProfileCard } from './ProfileCard';
-import { SocialProfilesSection } from './SocialProfilesSection';
 
-const SAVED_LINK = { icon: 'heart-outline', title: 'Saved campaigns and brands', href: '/saved' };
+const SAVED_LINK = {
+  icon: 'bookmark-outline',
+  title: 'Saved campaigns and brands',
+  href: '/saved',
+};
 const BLOCKED_LINK = { icon: 'cancel', title: 'Blocked accounts', href: '/blocked' };
 const MEMBER_LINKS_BY_ROLE = { creator: [SAVED_LINK, BLOCKED_LINK], brand: [BLOCKED_LINK] };
 
 const HELP_LINKS = [
-  { icon: 'lifebuoy', title: 'Contact support', href: '/legal/support' },
-  { icon: 'file-document-outline', title: 'Terms', href: '/legal/terms' },
+  { icon: 'lifebuoy', title: 'Help and support', href: '/legal/support' },
+  { icon: 'file-document-outline', title: 'Terms of use', href: '/legal/terms' },
   { icon: 'shield-lock-outline', title: 'Privacy notice', href: '/legal/privacy' },
 ];
 
@@ -40,7 +44,9 @@ export function ProfileContent() {
         {memberLinks && <LinkGroup links={memberLinks} />}
       </Column>
       {account.creatorProfile && (
-        <SocialProfilesSection socialProfiles={account.creatorProfile.socialProfiles} />
+        <Section title="Social profiles">
+          <SocialProfileList socialProfiles={account.creatorProfile.socialProfiles} />
+        </Section>
       )}
       <AppearanceSection />
       <Section title="Help and legal">

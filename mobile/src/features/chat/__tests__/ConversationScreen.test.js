@@ -166,8 +166,8 @@ describe('header', () => {
   it.each([
     ['Photos and files', `/conversation/${CONVERSATION_ID}/files`, {}],
     ['View brand', '/brand/brand-1', {}],
-    ['Report', '/report', { targetType: 'brand', targetId: 'brand-1' }],
-    ['Block', '/block', { userId: PEER_USER_ID, name: 'Kyma Caves' }],
+    ['Report brand', '/report', { targetType: 'brand', targetId: 'brand-1' }],
+    ['Block brand', '/block', { userId: PEER_USER_ID, name: 'Kyma Caves' }],
   ])('opens %s', async (label, pathname, params) => {
     await renderConversation();
     await pressButton('More options');

@@ -56,14 +56,13 @@ export function ConversationHeader({ conversation }) {
       onPress: openProfile,
     },
     {
-      label: 'Report',
+      label: `Report ${targetType}`,
       icon: 'flag-outline',
-      destructive: true,
       requiresConnection: true,
       onPress: () => router.push({ pathname: '/report', params: { targetType, targetId } }),
     },
     sendRestriction !== 'blocked_by_you' && {
-      label: 'Block',
+      label: `Block ${targetType}`,
       icon: 'cancel',
       destructive: true,
       requiresConnection: true,

@@ -39,7 +39,6 @@ function listMenuActions({ message, isOwn, status }, actions) {
     !isOwn && {
       label: 'Report message',
       icon: 'flag-outline',
-      destructive: true,
       requiresConnection: true,
       onPress: () => actions.reportMessage(message),
     },

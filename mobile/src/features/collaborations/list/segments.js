@@ -10,7 +10,7 @@ export const SEGMENTS = {
     creator: { message: 'Apply to a campaign and follow its progress here.', ...FIND_CAMPAIGN },
     brand: {
       message: 'Creators who apply to your campaigns appear here.',
-      actionLabel: 'Go to campaigns',
+      actionLabel: 'See your campaigns',
       href: '/campaigns',
     },
   },

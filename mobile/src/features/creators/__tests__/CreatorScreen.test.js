@@ -55,8 +55,8 @@ it('starts a conversation', async () => {
 });
 
 it.each([
-  ['Report', '/report', { targetType: 'creator', targetId: 'creator-1' }],
-  ['Block', '/block', { userId: 'creator-1', name: 'Maya Okafor' }],
+  ['Report creator', '/report', { targetType: 'creator', targetId: 'creator-1' }],
+  ['Block creator', '/block', { userId: 'creator-1', name: 'Maya Okafor' }],
 ])('opens %s from the menu', async (label, pathname, params) => {
   await renderCreator();
   await pressButton('More options');

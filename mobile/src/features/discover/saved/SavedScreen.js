@@ -30,7 +30,7 @@ function NothingSaved({ title, message }) {
       icon="bookmark-outline"
       title={title}
       message={message}
-      actionLabel="Browse campaigns"
+      actionLabel="Discover campaigns"
       onAction={() => router.dismissTo('/discover')}
     />
   );

@@ -19,8 +19,8 @@ beforeEach(() => useAppearanceStore.setState({ appearance: 'system' }));
 it('shows a creator’s social profiles with their verification', async () => {
   await renderScreen(<ProfileScreen />);
 
-  expect(screen.getByRole('link', { name: '@maya.travels' })).toHaveTextContent(
-    /Instagram · 48\.2K followers.*Verified/,
+  expect(screen.getByRole('link', { name: /@maya\.travels/ })).toHaveTextContent(
+    /48\.2K followers.*Verified/,
   );
 });
 
