@@ -21,7 +21,7 @@ export function createErrorResponse(status, body = {}) {
 export function installFakeApi(handlers) {
   const requests = [];
 
-  globalThis.fetch = async (url, { method, headers, body }) => {
+  globalThis.fetch = async (url, { method, headers, body, signal }) => {
     const { pathname, searchParams } = new URL(url);
     const route = `${method} ${pathname}`;
     const queryEntries = [...searchParams.keys()].map((name) => {
@@ -39,7 +39,14 @@ export function installFakeApi(handlers) {
       route in handlers
         ? handlers[route]
         : createErrorResponse(404, { message: `The fake API has no handler for ${route}` });
-    const result = await (typeof handler === 'function' ? handler(request) : handler);
+    // Rejecting on abort, as fetch does, clears the client's timeout for an unanswered request.
+    const result = await new Promise((resolve, reject) => {
+      signal?.addEventListener('abort', () => reject(new Error(`${route} was aborted`)));
+      Promise.resolve(typeof handler === 'function' ? handler(request) : handler).then(
+        resolve,
+        reject,
+      );
+    });
     const response = result instanceof ErrorResponse ? result : { status: 200, body: result };
     return { status: response.status, text: async () => JSON.stringify(response.body ?? null) };
   };

@@ -7,7 +7,7 @@ import { formatCount, formatNumber } from '../../../lib';
 import { toQueryParameters } from './filters';
 
 // Results for half-typed input are not worth keeping for offline use.
-const TRANSIENT = { gcTime: 60_000, meta: { persist: false } };
+const TRANSIENT = { gcTime: 0, meta: { persist: false } };
 
 /** Reads the destinations that match `text`, or the popular ones when it is blank. */
 export function useDestinationSuggestions(text) {
