@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import {
@@ -93,6 +94,21 @@ it('finishes signing in when the redirect relaunches the app', async () => {
   );
 
   await waitForPathname('/choose-role');
+});
+
+it('exchanges the code once when Android also delivers the redirect to the router', async () => {
+  let resolveExchange;
+  const exchange = new Promise((resolve) => (resolveExchange = resolve));
+  const { api } = await renderSignedOut('/', { 'POST /auth/session': () => exchange });
+  await pressButton('Sign in');
+  await screen.findByText('Signing you in…');
+
+  const state = getAuthorizationParams().get('state');
+  await act(async () => router.navigate(`/sign-in-callback?code=abc&state=${state}`));
+  resolveExchange({ token: 'secret' });
+
+  await waitForPathname('/choose-role');
+  expect(api.getRequests('POST /auth/session')).toHaveLength(1);
 });
 
 it('refuses a redirect that this app did not start', async () => {
