@@ -6,14 +6,16 @@ import { ApiContext, useApiClient } from './ApiContext';
 /** @typedef {keyof import('./generated/schema').paths} ApiPath */
 
 /**
- * Reads `path`. The query key is `['get', path, {params}]`.
+ * Reads `path`. The query key is `['get', path, {params}]`. After a 404 the result has no `data`,
+ * because the cached record has since been deleted or hidden from this user.
  * @param {ApiPath} path The OpenAPI path template.
  * @param {{path?: object, query?: object}} [params]
  * @param {Partial<import('@tanstack/react-query').UseQueryOptions>} [options]
  */
 export function useApiQuery(path, params = {}, options = {}) {
   const { getQueryOptions } = use(ApiContext);
-  return useQuery(getQueryOptions('get', path, { params }, options));
+  const query = useQuery(getQueryOptions('get', path, { params }, options));
+  return query.error?.status === 404 ? { ...query, data: undefined } : query;
 }
 
 /**

@@ -2,7 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { createErrorResponse, createPage, renderScreen } from '../../../test';
-import { QueryState } from '../../components';
+import { QueryScreen } from '../../components';
 import { useApiMutation, useApiQuery, usePaginatedQuery } from '..';
 
 function TripList() {
@@ -42,13 +42,13 @@ it.each([
   await waitFor(() => expect(api.getRequests('GET /trips')).toHaveLength(2));
 });
 
-it('replaces a loaded record once its refetch returns 404', async () => {
+it('drops a loaded record once its refetch returns 404', async () => {
   function TripPage() {
     const query = useApiQuery('/trips/{trip_id}', { path: { trip_id: '1' } });
     return (
-      <QueryState query={query}>
+      <QueryScreen title="Trip" query={query}>
         {({ city }) => <Text onPress={() => query.refetch()}>{city}</Text>}
-      </QueryState>
+      </QueryScreen>
     );
   }
   const { api } = await renderScreen(<TripPage />, { api: { 'GET /trips/1': { city: 'Lisbon' } } });

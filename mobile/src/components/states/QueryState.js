@@ -1,4 +1,5 @@
 import { useIsOnline } from '../../api';
+import { StackScreen } from '../layout/StackScreen';
 import { ErrorState, OfflineState } from './EmptyState';
 import { SkeletonList } from './Skeleton';
 
@@ -8,11 +9,24 @@ import { SkeletonList } from './Skeleton';
  */
 export function QueryState({ query, skeleton = <SkeletonList />, children }) {
   const isOnline = useIsOnline();
-  // A 404 means that the record is now hidden from this user, so its cached copy is not shown.
+  // A 404 is final, so it takes precedence over the offline state and the skeleton.
   if (query.error?.status === 404) return <ErrorState error={query.error} />;
   if (query.data !== undefined) return children(query.data);
   if (!isOnline) return <OfflineState />;
   if (query.isError && !query.isFetching)
     return <ErrorState error={query.error} onRetry={query.refetch} />;
   return skeleton;
+}
+
+/**
+ * Renders `children(data)`, which returns a whole screen. Until `query` has data, a screen named
+ * `title` shows its loading, error or offline state.
+ */
+export function QueryScreen({ title, query, skeleton, children }) {
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <StackScreen title={title}>
+      <QueryState query={query} skeleton={skeleton} />
+    </StackScreen>
+  );
 }

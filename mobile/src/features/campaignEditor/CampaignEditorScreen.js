@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import { useApiQuery } from '../../api';
 import { useAccount } from '../../auth';
-import { Card, Column, QueryState, Skeleton, SkeletonGroup, StackScreen } from '../../components';
+import { Card, Column, QueryScreen, Skeleton, SkeletonGroup } from '../../components';
 import { radius, spacing } from '../../theme';
 import { CampaignEditor } from './CampaignEditor';
 import { buildDuplicateCampaign, buildNewCampaign } from './campaignValues';
@@ -31,15 +31,17 @@ function StoredCampaignEditor({ id, isDuplicate, brand }) {
     { staleTime: 0 },
   );
   const title = isDuplicate ? 'New campaign' : 'Edit campaign';
-  if (!query.data) {
-    return (
-      <StackScreen title={title}>
-        <QueryState query={query} skeleton={<EditorSkeleton />} />
-      </StackScreen>
-    );
-  }
-  const campaign = isDuplicate ? buildDuplicateCampaign(query.data) : query.data;
-  return <CampaignEditor title={title} campaign={campaign} brand={brand} />;
+  return (
+    <QueryScreen title={title} query={query} skeleton={<EditorSkeleton />}>
+      {(campaign) => (
+        <CampaignEditor
+          title={title}
+          campaign={isDuplicate ? buildDuplicateCampaign(campaign) : campaign}
+          brand={brand}
+        />
+      )}
+    </QueryScreen>
+  );
 }
 
 /** Edits the campaign `id`, a copy of the campaign `duplicateId`, or a blank one. */

@@ -1,12 +1,4 @@
-import {
-  Card,
-  Column,
-  QueryState,
-  Row,
-  Skeleton,
-  SkeletonGroup,
-  StackScreen,
-} from '../../components';
+import { Card, Column, QueryScreen, Row, Skeleton, SkeletonGroup } from '../../components';
 import { radius } from '../../theme';
 import { useRouteCollaboration } from './queries';
 
@@ -31,16 +23,12 @@ function CollaborationSkeleton() {
   );
 }
 
-/**
- * Loads the route's collaboration. `children(collaboration, refetch)` returns the whole screen;
- * until then, a screen named `title` shows the loading, error or offline state.
- */
+/** Loads the route's collaboration. `children(collaboration, refetch)` returns the whole screen. */
 export function CollaborationLoader({ title, children }) {
   const query = useRouteCollaboration();
-  if (query.data) return children(query.data, query.refetch);
   return (
-    <StackScreen title={title}>
-      <QueryState query={query} skeleton={<CollaborationSkeleton />} />
-    </StackScreen>
+    <QueryScreen title={title} query={query} skeleton={<CollaborationSkeleton />}>
+      {(collaboration) => children(collaboration, query.refetch)}
+    </QueryScreen>
   );
 }

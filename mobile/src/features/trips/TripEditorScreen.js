@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { useApiQuery } from '../../api';
-import { Column, QueryState, Skeleton, SkeletonGroup, StackScreen } from '../../components';
+import { Column, QueryScreen, Skeleton, SkeletonGroup } from '../../components';
 import { radius, spacing } from '../../theme';
 import { TripForm } from './TripForm';
 
@@ -22,11 +22,10 @@ function FormSkeleton() {
 
 function StoredTripEditor({ id }) {
   const query = useApiQuery('/trips/{trip_id}', { path: { trip_id: id } }, { staleTime: 0 });
-  if (query.data) return <TripForm title="Edit trip" trip={query.data} />;
   return (
-    <StackScreen title="Edit trip">
-      <QueryState query={query} skeleton={<FormSkeleton />} />
-    </StackScreen>
+    <QueryScreen title="Edit trip" query={query} skeleton={<FormSkeleton />}>
+      {(trip) => <TripForm title="Edit trip" trip={trip} />}
+    </QueryScreen>
   );
 }
 
