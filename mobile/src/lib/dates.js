@@ -25,6 +25,25 @@ export function addDaysToDate(date, dayCount) {
   return toDateString(addDays(parseISO(date), dayCount));
 }
 
+/** Returns the earlier date; `date` if `otherDate` is missing. */
+export function getEarlierDate(date, otherDate) {
+  return otherDate && otherDate < date ? otherDate : date;
+}
+
+/** Returns the later date; `date` if `otherDate` is missing. */
+export function getLaterDate(date, otherDate) {
+  return otherDate && otherDate > date ? otherDate : date;
+}
+
+/** Returns `{ label, dates }` for a date filter that runs `dayCount` days from today. */
+export function createDatePreset(dayCount) {
+  const today = getToday();
+  return {
+    label: `Next ${dayCount} days`,
+    dates: { startDate: today, endDate: addDaysToDate(today, dayCount) },
+  };
+}
+
 /** Returns the calendar days from today to a date or timestamp; negative for the past. */
 export function getDaysUntil(value) {
   return differenceInCalendarDays(parseISO(value), new Date());
@@ -55,12 +74,21 @@ export function formatDateTime(timestamp) {
   return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
 }
 
+function formatRecentDay(value, { todayText, weekdayPattern }) {
+  const daysAgo = -getDaysUntil(value);
+  if (daysAgo <= 0) return todayText;
+  if (daysAgo === 1) return 'Yesterday';
+  return daysAgo < 7 ? format(parseISO(value), weekdayPattern) : formatDate(value);
+}
+
 /** Formats a timestamp for a list row: "09:41", "Yesterday", "Tue" or "28 Jan". */
 export function formatListTime(timestamp) {
-  const daysAgo = -getDaysUntil(timestamp);
-  if (daysAgo <= 0) return formatTime(timestamp);
-  if (daysAgo === 1) return 'Yesterday';
-  return daysAgo < 7 ? format(parseISO(timestamp), 'EEE') : formatDate(timestamp);
+  return formatRecentDay(timestamp, { todayText: formatTime(timestamp), weekdayPattern: 'EEE' });
+}
+
+/** Formats a date for a heading: "Today", "Yesterday", "Tuesday" or "28 Jan". */
+export function formatDayLabel(date) {
+  return formatRecentDay(date, { todayText: 'Today', weekdayPattern: 'EEEE' });
 }
 
 /** Formats a date or timestamp as "today", "tomorrow", "in 3 weeks" or "2 days ago". */

@@ -1,5 +1,6 @@
 const SUFFIX_MULTIPLIERS = { k: 1e3, m: 1e6, b: 1e9 };
 const BYTES_PER_KILOBYTE = 1024;
+const MAX_BADGE_COUNT = 99;
 
 /** Formats 12500 as "12,500". */
 export function formatNumber(value) {
@@ -9,6 +10,16 @@ export function formatNumber(value) {
 /** Formats "1 slot" or "3 slots". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Formats "14 campaigns", or "1,000+ campaigns" when the server stopped counting. */
+export function formatCampaignCount({ count, isExact }) {
+  return isExact ? formatCount(count, 'campaign') : `${formatNumber(count)}+ campaigns`;
+}
+
+/** Formats "7" or "99+". */
+export function formatBadgeCount(count) {
+  return count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(count);
 }
 
 /** Formats "950", "48.2K", "112K" or "1.2M". Rounds down, so an audience is never overstated. */

@@ -1,4 +1,4 @@
-import { CONTENT_FORMATS } from './labels';
+import { CONTENT_FORMATS, PLATFORMS } from './labels';
 import { formatCount } from './numbers';
 
 /** Counts code points, as the server does for its length limits. */
@@ -47,4 +47,9 @@ export function formatDeliverable({ format, count }) {
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** Formats `platforms` as alternatives: "Instagram or TikTok". */
+export function formatPlatforms(platforms) {
+  return platforms.map((platform) => PLATFORMS[platform].label).join(' or ');
 }

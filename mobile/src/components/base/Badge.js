@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
+import { formatBadgeCount } from '../../lib';
 import { createStyles, radius, spacing } from '../../theme';
 import { Text } from './Text';
-
-const MAX_COUNT = 99;
 
 /** An accent count bubble. Renders nothing for a `count` of 0. */
 export function Badge({ count, style, ...props }) {
@@ -12,7 +11,7 @@ export function Badge({ count, style, ...props }) {
   return (
     <View style={[styles.badge, style]} {...props}>
       <Text variant="micro" color="onAccent" maxFontSizeMultiplier={1.2}>
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

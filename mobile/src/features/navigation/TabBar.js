@@ -1,10 +1,10 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { Pressable, Text, useWindowDimensions, View } from 'react-native';
 
+import { formatBadgeCount } from '../../lib';
 import { createStyles, fontFamily, radius, spacing, useTheme } from '../../theme';
 import { TABS } from './tabs';
 
-const MAX_BADGE_COUNT = 99;
 /** Below this width per tab, labels use a smaller font and tabs are sized by their labels. */
 const MIN_REGULAR_TAB_WIDTH = 70;
 
@@ -30,7 +30,7 @@ function TabButton({ name, isActive, isCompact, unreadCount, onPress }) {
         {unreadCount > 0 && (
           <View style={styles.badge}>
             <Text allowFontScaling={false} numberOfLines={1} style={styles.badgeText}>
-              {unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount}
+              {formatBadgeCount(unreadCount)}
             </Text>
           </View>
         )}

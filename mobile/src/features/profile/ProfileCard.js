@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 
 import { Avatar, Button, Card, Column, Row, Text } from '../../components';
-import { BRAND_TYPES, formatCountry, formatPlace, joinDetails } from '../../lib';
+import { formatBrandDetails, formatCreatorDetails } from '../../lib';
 import { canEditProfile } from '../navigation';
 
 function getIdentity({ role, email, creatorProfile, brand }) {
   if (creatorProfile) {
-    const { displayName, avatar, homeCountry, bio } = creatorProfile;
-    const details = joinDetails('Creator', formatCountry(homeCountry));
+    const { displayName, avatar, bio } = creatorProfile;
+    const details = formatCreatorDetails(creatorProfile);
     return { name: displayName, image: avatar, details, description: bio };
   }
   if (brand) {
-    const { name, logo, type, city, country, description } = brand;
-    const details = joinDetails(BRAND_TYPES[type].label, formatPlace(city, country));
-    return { name, image: logo, details, description };
+    const { name, logo, description } = brand;
+    return { name, image: logo, details: formatBrandDetails(brand), description };
   }
   return { name: role === 'reviewer' ? 'Community team' : 'New member', details: email };
 }

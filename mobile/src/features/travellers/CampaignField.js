@@ -1,10 +1,10 @@
 import { CampaignCover, Field, Icon, ListGroup, ListRow, useField } from '../../components';
-import { formatCount, formatDateRange, joinDetails, PLATFORMS } from '../../lib';
+import { formatCount, formatDateRange, formatPlatforms, joinDetails } from '../../lib';
 
 /** Returns why `traveller` cannot be invited to `campaign`, or null. */
 function getRestriction({ platforms }, { socialProfiles }) {
   if (socialProfiles.some(({ platform }) => platforms.includes(platform))) return null;
-  return `They aren’t on ${platforms.map((platform) => PLATFORMS[platform].label).join(' or ')}`;
+  return `They aren’t on ${formatPlatforms(platforms)}`;
 }
 
 function formatAvailability({ startDate, endDate, slots, slotsUsed }, traveller) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Chip, ChipRow, DateRangeInput, Row, Sheet } from '../../components';
-import { addDaysToDate, formatDateRange, getToday, PLATFORMS, toOptions } from '../../lib';
+import { createDatePreset, formatDateRange, getToday, PLATFORMS, toOptions } from '../../lib';
 import { spacing } from '../../theme';
 
 const NO_DATES = { startDate: undefined, endDate: undefined };
@@ -11,8 +11,6 @@ const PRESET_DAY_COUNTS = [7, 30, 90];
 export const NO_FILTERS = { ...NO_DATES, platforms: [] };
 
 function DateSheet({ visible, startDate, endDate, onChange, onClose }) {
-  const today = getToday();
-
   function applyDates(dates) {
     onChange(dates);
     onClose();
@@ -33,18 +31,12 @@ function DateSheet({ visible, startDate, endDate, onChange, onClose }) {
         label="Dates"
         startDate={startDate}
         endDate={endDate}
-        minDate={today}
+        minDate={getToday()}
         onChange={applyDates}
       />
       <Row wrap style={styles.presets}>
-        {PRESET_DAY_COUNTS.map((dayCount) => (
-          <Chip
-            key={dayCount}
-            label={`Next ${dayCount} days`}
-            onPress={() =>
-              applyDates({ startDate: today, endDate: addDaysToDate(today, dayCount) })
-            }
-          />
+        {PRESET_DAY_COUNTS.map(createDatePreset).map(({ label, dates }) => (
+          <Chip key={label} label={label} onPress={() => applyDates(dates)} />
         ))}
       </Row>
     </Sheet>

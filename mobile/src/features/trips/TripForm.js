@@ -14,7 +14,7 @@ import {
   useAppForm,
   useToast,
 } from '../../components';
-import { addDaysToDate, getToday } from '../../lib';
+import { addDaysToDate, getEarlierDate, getToday } from '../../lib';
 import { useSaveTrip } from './queries';
 
 const MAX_DAYS_AHEAD = getLimit('TripInput', 'endDate', 'x-max-days-ahead');
@@ -93,7 +93,7 @@ export function TripForm({ title, trip = {} }) {
         control={control}
         hint="You can plan up to a year ahead."
         // A trip that is under way can keep its first day.
-        minDate={trip.startDate < today ? trip.startDate : today}
+        minDate={getEarlierDate(today, trip.startDate)}
         maxDate={addDaysToDate(today, MAX_DAYS_AHEAD)}
       />
       <TextField

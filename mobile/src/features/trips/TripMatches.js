@@ -1,17 +1,11 @@
 import { View } from 'react-native';
 
 import { CampaignCover, Icon, Text, Touchable } from '../../components';
-import { formatCount, formatNumber } from '../../lib';
+import { formatCampaignCount } from '../../lib';
 import { createStyles, radius, spacing } from '../../theme';
 import { useOpenTripInDiscover } from '../discover';
 
 const PREVIEW_SIZE = 36;
-
-function formatMatchCount({ matchCount, isMatchCountExact }) {
-  return isMatchCountExact
-    ? formatCount(matchCount, 'campaign')
-    : `${formatNumber(matchCount)}+ campaigns`;
-}
 
 /** The campaigns at a trip's destination and dates, as a link to Discover. */
 export function TripMatches({ trip }) {
@@ -39,7 +33,8 @@ export function TripMatches({ trip }) {
         ))}
       </View>
       <Text variant="label" style={styles.label}>
-        {formatMatchCount(trip)} on your dates
+        {formatCampaignCount({ count: trip.matchCount, isExact: trip.isMatchCountExact })} on your
+        dates
       </Text>
       <Icon name="chevron-right" size={22} color="onSurfaceVariant" />
     </Touchable>

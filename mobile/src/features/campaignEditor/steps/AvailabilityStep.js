@@ -1,9 +1,8 @@
 import { CountryField, DateRangeField, StepperField, TextField } from '../../../components';
-import { getToday, joinDetails } from '../../../lib';
+import { getEarlierDate, getToday, joinDetails } from '../../../lib';
 import { getCampaignLimit } from '../campaignValues';
 
 export function AvailabilityStep({ form: { control }, campaign: { slotsUsed, startDate } }) {
-  const today = getToday();
   return (
     <>
       <TextField
@@ -22,7 +21,7 @@ export function AvailabilityStep({ form: { control }, campaign: { slotsUsed, sta
         control={control}
         hint="Creators propose their own dates inside this window."
         // A campaign that is under way can keep its first day.
-        minDate={startDate && startDate < today ? startDate : today}
+        minDate={getEarlierDate(getToday(), startDate)}
       />
       <StepperField
         control={control}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../../auth';
 import { ActionMenu, Column, StackHeader, Text, Touchable } from '../../../components';
-import { BRAND_TYPES, formatCountry, formatPlace, joinDetails } from '../../../lib';
+import { formatBrandDetails, formatCreatorDetails } from '../../../lib';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { useChatState } from '../ChatContext';
 import { selectIsPeerTyping } from '../engine';
@@ -12,8 +12,8 @@ import { PeerAvatar } from '../PeerAvatar';
 function describePeer({ isDeleted, brandType, city, country }) {
   if (isDeleted) return null;
   return brandType
-    ? joinDetails(BRAND_TYPES[brandType].label, formatPlace(city, country))
-    : joinDetails('Creator', formatCountry(country));
+    ? formatBrandDetails({ type: brandType, city, country })
+    : formatCreatorDetails({ homeCountry: country });
 }
 
 function PeerTitle({ conversation: { id, peer }, onPress }) {

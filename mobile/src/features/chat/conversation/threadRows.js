@@ -1,17 +1,7 @@
-import { format } from 'date-fns/format';
-
-import { formatDate, getDaysUntil, parseDate, toDateString } from '../../../lib';
+import { formatDayLabel, parseDate, toDateString } from '../../../lib';
 import { getMessageKey, getMessageStatus } from '../engine';
 
 const MAX_GROUP_INTERVAL_MS = 5 * 60 * 1000;
-
-/** Formats "Today", "Yesterday", "Tuesday" or "28 Jan". */
-function formatDayLabel(date) {
-  const daysAgo = -getDaysUntil(date);
-  if (daysAgo <= 0) return 'Today';
-  if (daysAgo === 1) return 'Yesterday';
-  return daysAgo < 7 ? format(parseDate(date), 'EEEE') : formatDate(date);
-}
 
 function continuesGroup(previousRow, row) {
   if (!previousRow || !row || row.dayLabel || row.unreadCount > 0) return false;

@@ -14,7 +14,7 @@ import {
   useAppForm,
   useToast,
 } from '../../../components';
-import { PLATFORMS } from '../../../lib';
+import { formatPlatforms } from '../../../lib';
 import { CollaborationLoader } from '../CollaborationLoader';
 import { useCollaborationAction } from '../queries';
 import { getUnavailableReason } from '../status';
@@ -41,7 +41,6 @@ function ContentForm({ collaboration }) {
     },
   });
   const rows = useWatch({ control: form.control, name: 'postUrls' });
-  const platformNames = terms.platforms.map((platform) => PLATFORMS[platform].label).join(' or ');
 
   function setRows(nextRows) {
     form.clearErrors();
@@ -73,8 +72,8 @@ function ContentForm({ collaboration }) {
       }
     >
       <Text muted>
-        Paste the link to each live post on {platformNames}. One is enough for now, and you can add
-        the rest later.
+        Paste the link to each live post on {formatPlatforms(terms.platforms)}. One is enough for
+        now, and you can add the rest later.
       </Text>
       <Column gap="md">
         {rows.map((_, index) => (

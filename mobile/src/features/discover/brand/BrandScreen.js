@@ -17,11 +17,11 @@ import {
   StackScreen,
   Text,
 } from '../../../components';
+import { formatBrandDetails } from '../../../lib';
 import { radius, spacing } from '../../../theme';
 import { CampaignCardSkeleton } from '../cards/CampaignCard';
 import { CampaignList } from '../cards/CampaignList';
 import { SaveButton } from '../saved/SaveButton';
-import { formatBrandDetails } from './formatBrandDetails';
 
 const LOGO_SIZE = 72;
 

@@ -8,7 +8,7 @@ import {
   formatDateRange,
   formatNumber,
   formatPlace,
-  PLATFORMS,
+  formatPlatforms,
   SERVICES,
 } from '../../../lib';
 import { getFewSlotsLabel } from '../cards/campaignStatus';
@@ -22,10 +22,9 @@ function getAvailability(campaign) {
 }
 
 function formatAudience({ minFollowers, platforms }) {
-  const platformNames = platforms.map((platform) => PLATFORMS[platform].label).join(' or ');
   const audience =
     minFollowers > 0 ? `${formatNumber(minFollowers)}+ followers` : 'Any audience size';
-  return `${audience} on ${platformNames}`;
+  return `${audience} on ${formatPlatforms(platforms)}`;
 }
 
 /** The part of the screen that a card's data can fill. A draft may lack dates and platforms. */

@@ -1,5 +1,4 @@
-const getLaterDate = (first, second) => (first > second ? first : second);
-const getEarlierDate = (first, second) => (first < second ? first : second);
+import { getEarlierDate, getLaterDate } from '../../../lib';
 
 /** Returns the dates that can be proposed: the campaign's window from `today` on. */
 export function getAllowedDates(campaign, today) {

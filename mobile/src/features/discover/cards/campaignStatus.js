@@ -1,4 +1,9 @@
-import { COLLABORATION_STATES, formatCount, formatFollowerCount, PLATFORMS } from '../../../lib';
+import {
+  COLLABORATION_STATES,
+  formatCount,
+  formatFollowerCount,
+  formatPlatforms,
+} from '../../../lib';
 
 const FEW_SLOTS_THRESHOLD = 2;
 
@@ -26,8 +31,7 @@ export function getCreatorStatus(campaign) {
   const unavailableLabel = getUnavailableLabel(campaign);
   if (unavailableLabel) return { label: unavailableLabel, icon: 'lock-outline', tone: 'neutral' };
   if (hasReason(campaign, 'platform_missing')) {
-    const platformNames = platforms.map((platform) => PLATFORMS[platform].label).join(' or ');
-    return { label: `Needs ${platformNames}`, tone: 'warning' };
+    return { label: `Needs ${formatPlatforms(platforms)}`, tone: 'warning' };
   }
   if (hasReason(campaign, 'too_few_followers')) {
     return { label: `Needs ${formatFollowerCount(minFollowers)} followers`, tone: 'warning' };

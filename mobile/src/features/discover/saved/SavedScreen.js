@@ -14,8 +14,8 @@ import {
   SkeletonList,
   StackScreen,
 } from '../../../components';
+import { formatBrandDetails } from '../../../lib';
 import { spacing } from '../../../theme';
-import { formatBrandDetails } from '../brand/formatBrandDetails';
 import { CampaignList } from '../cards/CampaignList';
 import { SaveButton } from './SaveButton';
 

@@ -1,12 +1,13 @@
 import { useApiQuery } from '../../../api';
 import { Chip, DateRangeInput, Field } from '../../../components';
-import { addDaysToDate, getToday } from '../../../lib';
+import { createDatePreset, getToday } from '../../../lib';
 import { FilterChipRow } from './FilterChipRow';
 import { NO_DATES } from './filters';
 
 const MAX_TRIP_PRESET_COUNT = 3;
+const PRESET_DAY_COUNTS = [30, 90];
 
-function listPresets(trips, today) {
+function listPresets(trips) {
   const tripPresets = trips
     .slice(0, MAX_TRIP_PRESET_COUNT)
     .map(({ id, city, startDate, endDate }) => ({
@@ -15,10 +16,9 @@ function listPresets(trips, today) {
       icon: 'bag-suitcase-outline',
       dates: { startDate, endDate },
     }));
-  const rangePresets = [30, 90].map((dayCount) => ({
+  const rangePresets = PRESET_DAY_COUNTS.map((dayCount) => ({
     key: dayCount,
-    label: `Next ${dayCount} days`,
-    dates: { startDate: today, endDate: addDaysToDate(today, dayCount) },
+    ...createDatePreset(dayCount),
   }));
   return [...tripPresets, ...rangePresets];
 }
@@ -26,20 +26,19 @@ function listPresets(trips, today) {
 /** A date range with presets for the creator's next trips and the coming months. */
 export function DateFilter({ startDate, endDate, onChange }) {
   const trips = useApiQuery('/trips', { query: { state: 'planned' } }).data?.items ?? [];
-  const today = getToday();
   return (
     <Field label="Dates">
       <DateRangeInput
         clearable
         label="Dates"
         placeholder="Any dates"
-        minDate={today}
+        minDate={getToday()}
         startDate={startDate}
         endDate={endDate}
         onChange={onChange}
       />
       <FilterChipRow>
-        {listPresets(trips, today).map(({ key, label, icon, dates }) => {
+        {listPresets(trips).map(({ key, label, icon, dates }) => {
           const isSelected = dates.startDate === startDate && dates.endDate === endDate;
           return (
             <Chip

@@ -12,11 +12,11 @@ import {
   Sheet,
   SwitchRow,
 } from '../../../components';
-import { PLATFORMS, SERVICES, toOptions } from '../../../lib';
+import { formatCampaignCount, PLATFORMS, SERVICES, toOptions } from '../../../lib';
 import { DateFilter } from './DateFilter';
 import { FilterChipRow } from './FilterChipRow';
 import { NO_FILTERS } from './filters';
-import { formatCampaignCount, useDestinationSuggestions, useDraftCount } from './queries';
+import { useDestinationSuggestions, useDraftCount } from './queries';
 import { useSearchStore } from './searchStore';
 
 /** Keeps its own text, since state that passes through the sheet's portal arrives a render late. */

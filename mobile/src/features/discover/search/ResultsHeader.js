@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionSheet, Button, Row, Text } from '../../../components';
-import { toOptions } from '../../../lib';
+import { formatCampaignCount, toOptions } from '../../../lib';
 import { spacing } from '../../../theme';
 import { SORTS } from './filters';
-import { formatCampaignCount, useCampaignCount } from './queries';
+import { useCampaignCount } from './queries';
 import { useSearchStore } from './searchStore';
 
 /** The number of results and the sort control. */

@@ -12,8 +12,9 @@ import {
   SkeletonList,
   Text,
 } from '../../../components';
+import { formatCampaignCount } from '../../../lib';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../../theme';
-import { formatCampaignCount, useDestinationSuggestions } from './queries';
+import { useDestinationSuggestions } from './queries';
 import { useSearchStore } from './searchStore';
 
 function DestinationRow({ icon, ...props }) {

@@ -3,7 +3,6 @@ import { keepPreviousData } from '@tanstack/react-query';
 
 import { useApiQuery } from '../../../api';
 import { useDebouncedText } from '../../../components';
-import { formatCount, formatNumber } from '../../../lib';
 import { toQueryParameters } from './filters';
 
 // Results for half-typed input are not worth keeping for offline use.
@@ -30,9 +29,4 @@ export function useDraftCount(filters) {
     { ...filters, destination },
     { ...TRANSIENT, placeholderData: keepPreviousData },
   );
-}
-
-/** Formats "14 campaigns", or "1,000+ campaigns" when the server stopped counting. */
-export function formatCampaignCount({ count, isExact }) {
-  return isExact ? formatCount(count, 'campaign') : `${formatNumber(count)}+ campaigns`;
 }

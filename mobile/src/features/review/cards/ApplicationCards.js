@@ -1,11 +1,5 @@
 import { Avatar, Card, Column, Icon, Notice, Row, Text } from '../../../components';
-import {
-  BRAND_TYPES,
-  formatCountry,
-  formatPlace,
-  formatRelativeDay,
-  joinDetails,
-} from '../../../lib';
+import { formatBrandDetails, formatCountry, formatRelativeDay } from '../../../lib';
 import { BRAND_REJECTION, CREATOR_REJECTION } from '../notePrompts';
 import { useDecision } from '../useDecision';
 import { CardHeader } from './CardHeader';
@@ -88,14 +82,14 @@ export function CreatorApplicationCard({ item }) {
 }
 
 export function BrandApplicationCard({ item }) {
-  const { name, logo, type, city, country, description } = item.brand;
+  const { name, logo, description } = item.brand;
   return (
     <ApplicationCard
       item={item}
       kind="brand"
       name={name}
       image={logo}
-      details={joinDetails(BRAND_TYPES[type].label, formatPlace(city, country))}
+      details={formatBrandDetails(item.brand)}
       rejectionPrompt={BRAND_REJECTION}
     >
       <Text>{description}</Text>
