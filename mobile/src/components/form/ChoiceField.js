@@ -1,19 +1,16 @@
-import { useWindowDimensions } from 'react-native';
-
 import { createStyles, radius, spacing } from '../../theme';
 import { Chip } from '../base/Chip';
 import { Row } from '../base/Flex';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { useIsNarrow } from '../layout/useIsNarrow';
 import { Field } from './Field';
 import { useField } from './useField';
 
-const NARROW_SCREEN_WIDTH = 350;
-
 function ChoiceTile({ label, icon, selected, basis, ...props }) {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <Touchable
       aria-label={label}

@@ -48,6 +48,11 @@ export function Avatar({ name, image, kind = 'creator', size = 48, style }) {
   );
 }
 
+/** The `Avatar` of `account`, which is `{ role, name, image, isDeleted }`. */
+export function AccountAvatar({ account: { role, name, image, isDeleted }, ...props }) {
+  return <Avatar kind={role} name={isDeleted ? undefined : name} image={image} {...props} />;
+}
+
 const styles = StyleSheet.create({
   avatar: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
 });

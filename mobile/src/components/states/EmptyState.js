@@ -1,20 +1,24 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStyles, getTint, radius, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Button } from '../base/Button';
-import { Icon } from '../base/Icon';
+import { IconCircle } from '../base/IconCircle';
 import { Text } from '../base/Text';
 import { navigateBack } from '../layout/navigateBack';
 import { getErrorMessage } from './getErrorMessage';
 
 /** An icon, a title, one sentence and an action. `children` go above the action. */
 export function EmptyState({ icon, title, message, actionLabel, onAction, style, children }) {
-  const styles = useStyles();
   return (
     <View style={[styles.container, style]}>
-      <View style={styles.circle}>
-        <Icon name={icon} size={48} color="accentText" />
-      </View>
+      <IconCircle
+        icon={icon}
+        color="accentText"
+        tintColor="accent"
+        size={104}
+        iconSize={48}
+        style={styles.icon}
+      />
       <Text variant="section" align="center">
         {title}
       </Text>
@@ -57,7 +61,7 @@ export function OfflineState({ style }) {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
     alignItems: 'center',
@@ -66,15 +70,7 @@ const useStyles = createStyles((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xxl,
   },
-  circle: {
-    width: 104,
-    height: 104,
-    marginBottom: spacing.md,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-    backgroundColor: getTint(colors.accent),
-  },
+  icon: { marginBottom: spacing.md },
   message: { maxWidth: 320 },
   action: { marginTop: spacing.md, minWidth: 128 },
-}));
+});

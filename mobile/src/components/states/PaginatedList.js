@@ -1,43 +1,33 @@
 import { FlashList } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
-import { ActivityIndicator, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
-import { useIsOnline } from '../../api';
-import { spacing, useTheme } from '../../theme';
-import { Button } from '../base/Button';
-import { Text } from '../base/Text';
+import { spacing } from '../../theme';
 import { useRefreshProps } from '../layout/useRefreshProps';
+import { PageStatus } from './PageStatus';
 import { QueryState } from './QueryState';
 
 const KEEP_SCROLL_OFFSET = { disabled: true };
+const NEXT_PAGE_MESSAGES = {
+  loading: 'Loading more',
+  failed: 'We couldn’t load any more.',
+  offline: 'More will load when you’re back online.',
+};
 
 function getItemId(item) {
   return String(item.id);
 }
 
 /** Returns the items of an infinite query's `{ pages }` or of a single `{ items }` response. */
-export function getListItems(data) {
+function getListItems(data) {
   return data?.pages?.flatMap((page) => page.items) ?? data?.items ?? [];
 }
 
 function NextPageStatus({ query }) {
-  const { colors } = useTheme();
-  const isOnline = useIsOnline();
   if (!query.hasNextPage) return null;
   const hasFailed = query.isFetchNextPageError && !query.isFetchingNextPage;
   return (
-    <View style={styles.footer}>
-      {isOnline && !hasFailed ? (
-        <ActivityIndicator aria-label="Loading more" color={colors.onSurfaceVariant} />
-      ) : (
-        <Text variant="bodySmall" muted align="center">
-          {isOnline ? 'We couldn’t load any more.' : 'More will load when you’re back online.'}
-        </Text>
-      )}
-      {isOnline && hasFailed && (
-        <Button label="Retry" variant="secondary" compact onPress={() => query.fetchNextPage()} />
-      )}
-    </View>
+    <PageStatus messages={NEXT_PAGE_MESSAGES} hasFailed={hasFailed} onRetry={query.fetchNextPage} />
   );
 }
 
@@ -120,5 +110,4 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   state: { flexGrow: 1, paddingHorizontal: spacing.lg },
   content: { paddingBottom: spacing.sm },
-  footer: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
 });

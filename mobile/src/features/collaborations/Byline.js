@@ -1,8 +1,7 @@
 import { useAccount } from '../../auth';
-import { Column, Row, Text } from '../../components';
+import { AccountAvatar, Column, Row, Text } from '../../components';
 import { formatDateTime, joinDetails } from '../../lib';
 import { formatPartyName, getPartyByUserId } from './parties';
-import { PartyAvatar } from './PartyAvatar';
 
 /** A `title` beside the author's picture, above their name and the time. */
 export function Byline({ collaboration, title, authorUserId, createdAt }) {
@@ -10,7 +9,7 @@ export function Byline({ collaboration, title, authorUserId, createdAt }) {
   const author = getPartyByUserId(collaboration, authorUserId);
   return (
     <Row gap="md">
-      <PartyAvatar party={author} size={36} />
+      <AccountAvatar account={author} size={36} />
       <Column flex={1}>
         <Text variant="bodyStrong" role="heading">
           {title}

@@ -1,7 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-
-import { Icon } from '../../components';
-import { getTint, radius, useTheme } from '../../theme';
+import { IconCircle } from '../../components';
 
 export const NOTIFICATION_ICON_SIZE = 44;
 
@@ -14,21 +11,6 @@ const APPEARANCES = {
 };
 
 export function NotificationIcon({ notification: { type, targetType } }) {
-  const { colors } = useTheme();
   const { icon, color } = targetType === 'account' ? ACCOUNT_APPEARANCE : APPEARANCES[type];
-  return (
-    <View style={[styles.circle, { backgroundColor: getTint(colors[color]) }]}>
-      <Icon name={icon} size={22} color={color} />
-    </View>
-  );
+  return <IconCircle icon={icon} color={color} size={NOTIFICATION_ICON_SIZE} />;
 }
-
-const styles = StyleSheet.create({
-  circle: {
-    width: NOTIFICATION_ICON_SIZE,
-    height: NOTIFICATION_ICON_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-  },
-});

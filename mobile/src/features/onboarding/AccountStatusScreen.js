@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
 
 import { useAccount, useAccountQuery } from '../../auth';
-import { Button, Card, Column, Icon, StackScreen, Text } from '../../components';
-import { getTint, radius, useTheme } from '../../theme';
+import { Button, Card, Column, IconCircle, StackScreen, Text } from '../../components';
 import { ProfileCard } from '../profile';
 import { PageHeading } from './PageHeading';
 import { ProfileButton } from './ProfileButton';
@@ -40,7 +38,6 @@ function StatusAction({ account }) {
 export function AccountStatusScreen() {
   const account = useAccount();
   const { refetch } = useAccountQuery();
-  const { colors } = useTheme();
   const { icon, color, title, message } = STATUSES[account.status];
   const isPending = account.status === 'pending';
 
@@ -52,9 +49,7 @@ export function AccountStatusScreen() {
       footer={!isPending && <StatusAction account={account} />}
     >
       <Column gap="xl">
-        <View style={[styles.circle, { backgroundColor: getTint(colors[color]) }]}>
-          <Icon name={icon} size={36} color={color} />
-        </View>
+        <IconCircle icon={icon} color={color} size={72} />
         <PageHeading title={title} message={message} />
         <Column gap="md">
           {isPending && <ReviewSteps account={account} />}
@@ -74,13 +69,3 @@ export function AccountStatusScreen() {
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  circle: {
-    width: 72,
-    height: 72,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
-  },
-});

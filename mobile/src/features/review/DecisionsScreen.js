@@ -1,5 +1,6 @@
 import { usePaginatedQuery } from '../../api';
 import {
+  AccountAvatar,
   Card,
   EmptyState,
   navigateBack,
@@ -10,7 +11,6 @@ import {
   Text,
 } from '../../components';
 import { formatDateTime } from '../../lib';
-import { AccountAvatar } from '../safety';
 import { CardHeader } from './cards/CardHeader';
 
 const DECISION_TYPES = {

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { usePaginatedQuery } from '../../api';
 import {
+  AccountAvatar,
   Button,
   Card,
   EmptyState,
@@ -17,7 +18,6 @@ import {
 } from '../../components';
 import { formatDate } from '../../lib';
 import { spacing } from '../../theme';
-import { AccountAvatar } from '../safety';
 import { CardHeader } from './cards/CardHeader';
 import { useDecision } from './useDecision';
 

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 
 import { useApiQuery } from '../../api';
 import {
+  AccountAvatar,
   Button,
   Column,
   EmptyState,
@@ -16,7 +17,6 @@ import {
 } from '../../components';
 import { radius, spacing } from '../../theme';
 import { CancelledCollaborations } from '../profile';
-import { AccountAvatar } from './AccountAvatar';
 import { useBlockMutation } from './queries';
 
 const AVATAR_SIZE = 72;

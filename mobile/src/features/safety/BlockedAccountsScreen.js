@@ -1,5 +1,6 @@
 import { usePaginatedQuery } from '../../api';
 import {
+  AccountAvatar,
   Button,
   Card,
   Column,
@@ -15,7 +16,6 @@ import {
 } from '../../components';
 import { formatDate } from '../../lib';
 import { spacing } from '../../theme';
-import { AccountAvatar } from './AccountAvatar';
 import { useBlockMutation } from './queries';
 
 const getUserId = ({ account }) => account.userId;

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Field, Icon, ListGroup, ListRow, Text, useField } from '../../components';
+import { Field, ListGroup, RadioRow, Text, useField } from '../../components';
 import { toOptions } from '../../lib';
 import { REPORT_REASONS } from './labels';
 
@@ -16,26 +16,15 @@ export function ReasonField({ control, name }) {
       )}
       <View role="radiogroup" aria-label="Reason">
         <ListGroup>
-          {toOptions(REPORT_REASONS).map((option) => {
-            const isSelected = option.value === value;
-            return (
-              <ListRow
-                key={option.value}
-                role="radio"
-                aria-checked={isSelected}
-                title={option.label}
-                subtitle={option.description}
-                trailing={
-                  <Icon
-                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                    size={24}
-                    color={isSelected ? 'accentText' : 'outline'}
-                  />
-                }
-                onPress={() => onChange(option.value)}
-              />
-            );
-          })}
+          {toOptions(REPORT_REASONS).map((option) => (
+            <RadioRow
+              key={option.value}
+              selected={option.value === value}
+              title={option.label}
+              subtitle={option.description}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
         </ListGroup>
       </View>
     </Field>

@@ -1,2 +1,1 @@
-export { AccountAvatar } from './AccountAvatar';
 export { REPORT_REASONS, REPORT_TARGETS } from './labels';

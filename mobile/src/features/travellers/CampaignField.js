@@ -1,4 +1,4 @@
-import { CampaignCover, Field, Icon, ListGroup, ListRow, useField } from '../../components';
+import { CampaignCover, Field, ListGroup, RadioRow, useField } from '../../components';
 import { formatCount, formatDateRange, formatPlatforms, joinDetails } from '../../lib';
 
 /** Returns why `traveller` cannot be invited to `campaign`, or null. */
@@ -23,27 +23,17 @@ export function CampaignField({ control, name, campaigns, traveller }) {
       <ListGroup>
         {campaigns.map((campaign) => {
           const restriction = getRestriction(campaign, traveller);
-          const isSelected = campaign.id === value;
           return (
-            <ListRow
+            <RadioRow
               key={campaign.id}
-              role="radio"
-              aria-checked={isSelected}
+              selected={campaign.id === value}
               disabled={Boolean(restriction)}
               leading={
                 <CampaignCover cover={campaign.cover} services={campaign.services} size={48} />
               }
               title={campaign.title}
               subtitle={restriction ?? formatAvailability(campaign, traveller)}
-              trailing={
-                restriction ? null : (
-                  <Icon
-                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                    size={24}
-                    color={isSelected ? 'accentText' : 'outline'}
-                  />
-                )
-              }
+
               onPress={() => onChange(campaign.id)}
             />
           );

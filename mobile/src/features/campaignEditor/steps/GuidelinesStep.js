@@ -1,29 +1,9 @@
-import { AdLabelNotice, HashtagsField, StringListField } from '../../../components';
-import { getCampaignLimit } from '../campaignValues';
+import { AdLabelNotice, GuidelineFields, HashtagsField } from '../../../components';
 
 export function GuidelinesStep({ form: { control } }) {
   return (
     <>
-      <StringListField
-        optional
-        control={control}
-        name="dos"
-        label="Dos"
-        itemLabel="Do"
-        icon="check"
-        placeholder="Film the terrace at first light"
-        maxItems={getCampaignLimit('dos', 'maxItems')}
-      />
-      <StringListField
-        optional
-        control={control}
-        name="donts"
-        label="Don’ts"
-        itemLabel="Don’t"
-        icon="close"
-        placeholder="Don’t film other guests"
-        maxItems={getCampaignLimit('donts', 'maxItems')}
-      />
+      <GuidelineFields optional control={control} schemaName="CampaignInput" />
       <HashtagsField optional control={control} name="hashtags" label="Required hashtags" />
       <AdLabelNotice />
     </>

@@ -1,15 +1,18 @@
 import { useEffect } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '../../../api';
-import { Button, Text } from '../../../components';
-import { spacing, useTheme } from '../../../theme';
+import { PageStatus } from '../../../components';
 import { useChatEngine, useChatState } from '../ChatContext';
 import { selectHistory } from '../engine';
 
+const MESSAGES = {
+  loading: 'Loading earlier messages',
+  failed: 'We couldn’t load earlier messages.',
+  offline: 'Earlier messages will load when you’re back online.',
+};
+
 /** The top of a thread that has more history on the server. */
 export function OlderMessagesStatus({ conversationId }) {
-  const { colors } = useTheme();
   const engine = useChatEngine();
   const isOnline = useIsOnline();
   const status = useChatState((state) => selectHistory(state, conversationId).olderStatus);
@@ -20,34 +23,11 @@ export function OlderMessagesStatus({ conversationId }) {
     if (isOnline && olderStatus === 'error') engine.loadOlderMessages(conversationId);
   }, [engine, conversationId, isOnline]);
 
-  if (isOnline && status !== 'error') {
-    return (
-      <ActivityIndicator
-        aria-label="Loading earlier messages"
-        color={colors.onSurfaceVariant}
-        style={styles.status}
-      />
-    );
-  }
   return (
-    <View style={styles.status}>
-      <Text variant="bodySmall" muted align="center">
-        {isOnline
-          ? 'We couldn’t load earlier messages.'
-          : 'Earlier messages will load when you’re back online.'}
-      </Text>
-      {isOnline && (
-        <Button
-          label="Retry"
-          variant="secondary"
-          compact
-          onPress={() => engine.loadOlderMessages(conversationId)}
-        />
-      )}
-    </View>
+    <PageStatus
+      messages={MESSAGES}
+      hasFailed={status === 'error'}
+      onRetry={() => engine.loadOlderMessages(conversationId)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  status: { alignItems: 'center', gap: spacing.sm, padding: spacing.lg },
-});

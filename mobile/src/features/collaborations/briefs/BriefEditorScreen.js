@@ -2,8 +2,8 @@ import { getLimit, getSchema } from '../../../api';
 import {
   AdLabelNotice,
   DateField,
+  GuidelineFields,
   HashtagsField,
-  StringListField,
   Text,
   TextField,
 } from '../../../components';
@@ -59,24 +59,7 @@ function BriefForm({ collaboration }) {
         hint={getStayHint(collaboration)}
         minDate={getToday()}
       />
-      <StringListField
-        control={control}
-        name="dos"
-        label="Dos"
-        itemLabel="Do"
-        icon="check"
-        placeholder="Show the view at sunrise"
-        maxItems={getLimit('BriefInput', 'dos', 'maxItems')}
-      />
-      <StringListField
-        control={control}
-        name="donts"
-        label="Don’ts"
-        itemLabel="Don’t"
-        icon="close"
-        placeholder="Don’t film other guests"
-        maxItems={getLimit('BriefInput', 'donts', 'maxItems')}
-      />
+      <GuidelineFields control={control} schemaName="BriefInput" />
       <HashtagsField control={control} name="hashtags" />
       <TextField
         control={control}

@@ -1,8 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../../../api';
-import { Button, Row, Text } from '../../../components';
-import { useIsNarrow } from './useIsNarrow';
+import { Button, Row, Text, useIsNarrow } from '../../../components';
 
 /** The footer's `actions`, most important first. The first is accented on the user's turn. */
 export function ActionButtons({ actions, isOwnTurn, acceptRestriction }) {

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
 
-import { Icon, Text } from '../../../components';
+import { Icon, Text, useIsNarrow } from '../../../components';
 import { createStyles, radius, spacing } from '../../../theme';
 import { listProgressSteps } from './progress';
-import { useIsNarrow } from './useIsNarrow';
 
 const MARKER_SIZE = 22;
 

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import {
+  AccountAvatar,
   CampaignCover,
   Card,
   CollaborationStateChip,
@@ -15,7 +16,6 @@ import { formatDate, joinDetails } from '../../../lib';
 import { spacing } from '../../../theme';
 import { getDeadlineAlert } from '../deadline';
 import { getOtherParty } from '../parties';
-import { PartyAvatar } from '../PartyAvatar';
 
 export const COVER_SIZE = 76;
 
@@ -43,7 +43,9 @@ export const CollaborationRow = memo(function CollaborationRow({ collaboration, 
       <Row gap="md">
         <CampaignCover cover={campaign.cover} services={campaign.services} size={COVER_SIZE}>
           {/* A brand's rows share a few covers, so the creator's picture tells them apart. */}
-          {role === 'brand' && <PartyAvatar party={otherParty} size={32} style={styles.avatar} />}
+          {role === 'brand' && (
+            <AccountAvatar account={otherParty} size={32} style={styles.avatar} />
+          )}
         </CampaignCover>
         <Column flex={1} gap="xs">
           <Text variant="bodyStrong" numberOfLines={2}>

@@ -1,8 +1,17 @@
 import { router } from 'expo-router';
 
-import { Card, Column, IconButton, Row, StatusChip, Text, useConfirm } from '../../../components';
+import {
+  AccountAvatar,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  StatusChip,
+  Text,
+  useConfirm,
+} from '../../../components';
 import { formatCount, formatRelativeDay } from '../../../lib';
-import { AccountAvatar, REPORT_REASONS } from '../../safety';
+import { REPORT_REASONS } from '../../safety';
 import { SUSPENSION } from '../notePrompts';
 import { useDecision } from '../useDecision';
 import { CardHeader } from './CardHeader';

@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { ActionMenu, Card, Row, StatusChip } from '../../../components';
+import { AccountAvatar, ActionMenu, Card, Row, StatusChip } from '../../../components';
 import { formatNumber, formatRelativeDay, PLATFORMS } from '../../../lib';
-import { AccountAvatar } from '../../safety';
 import { SOCIAL_PROFILE_REFUSAL, SUSPENSION } from '../notePrompts';
 import { NoteSheet } from '../NoteSheet';
 import { useDecision } from '../useDecision';
