@@ -1,50 +1,44 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { Button, Card, Row, SocialStats, Text, useConfirm, useToast } from '../../components';
+import { Button, Card, Row, SocialStats, Text, useRunAction } from '../../components';
 import { formatDateRange, joinDetails } from '../../lib';
+import { useCollaborationAction } from '../collaborations';
 import { CreatorHeader } from '../creators';
-import { useDecisionMutation } from './queries';
 
 export function ApplicantCard({ applicant, campaign }) {
-  const confirm = useConfirm();
-  const toast = useToast();
-  const accept = useDecisionMutation('accept');
-  const decline = useDecisionMutation('decline');
+  const runAction = useRunAction();
   const { id, creator, proposedStart, proposedEnd, completedCount, message } = applicant;
+  const accept = useCollaborationAction(id, 'accept');
+  const decline = useCollaborationAction(id, 'decline');
   const name = creator.displayName;
-  const request = { params: { path: { collaboration_id: id } } };
   // A decided card stays inactive until the refetched list removes it.
   const isAccepting = accept.isPending || accept.isSuccess;
   const isDeclining = decline.isPending || decline.isSuccess;
 
-  async function handleAccept() {
-    const isLastSlot = campaign.slots - campaign.slotsUsed === 1;
-    if (isLastSlot && campaign.state === 'open') {
-      const isConfirmed = await confirm({
+  function handleAccept() {
+    const closesCampaign = campaign.state === 'open' && campaign.slots - campaign.slotsUsed === 1;
+    runAction(accept.send, {
+      confirmation: closesCampaign && {
         title: `Give ${name} the last slot?`,
         message: 'The campaign will close to new applications.',
         confirmLabel: 'Accept and close',
-      });
-      if (!isConfirmed) return;
-    }
-    const action = { label: 'Open', onPress: () => router.push(`/collaboration/${id}`) };
-    await accept
-      .mutateAsync(request)
-      .then(() => toast.success(`${name} is in. Send a brief next.`, action), toast.error);
+      },
+      successMessage: `${name} is in. Send a brief next.`,
+      toastAction: { label: 'Open', onPress: () => router.push(`/collaboration/${id}`) },
+    });
   }
 
-  async function handleDecline() {
-    const isConfirmed = await confirm({
-      title: `Decline ${name}?`,
-      message: 'We’ll let them know. This can’t be undone.',
-      confirmLabel: 'Decline application',
-      destructive: true,
+  function handleDecline() {
+    runAction(decline.send, {
+      confirmation: {
+        title: `Decline ${name}?`,
+        message: 'We’ll let them know. This can’t be undone.',
+        confirmLabel: 'Decline application',
+        destructive: true,
+      },
+      successMessage: 'Application declined',
     });
-    if (!isConfirmed) return;
-    await decline
-      .mutateAsync(request)
-      .then(() => toast.success('Application declined'), toast.error);
   }
 
   return (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { useApiMutation } from '../../api';
-import { useConfirm, useToast } from '../../components';
+import { useRunAction } from '../../components';
 import { CAMPAIGN_PATHS } from './queries';
 
 export function openCampaignEditor(params) {
@@ -10,40 +10,33 @@ export function openCampaignEditor(params) {
 
 /** Returns the `ActionMenu` actions that the campaign's state allows. */
 export function useCampaignActions({ id, title, state }) {
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runAction = useRunAction();
   const options = { invalidates: CAMPAIGN_PATHS };
   const close = useApiMutation('post', '/campaigns/{campaign_id}/close', options);
   const reopen = useApiMutation('post', '/campaigns/{campaign_id}/reopen', options);
   const remove = useApiMutation('delete', '/campaigns/{campaign_id}', options);
 
-  async function runMutation(mutation, successMessage) {
-    try {
-      await mutation.mutateAsync({ params: { path: { campaign_id: id } } });
-      toast.success(successMessage);
-    } catch (error) {
-      toast.error(error);
-    }
+  function runMutation(mutation, successMessage, confirmation) {
+    const params = { path: { campaign_id: id } };
+    runAction(() => mutation.mutateAsync({ params }), { confirmation, successMessage });
   }
 
-  async function handleClose() {
-    const isConfirmed = await confirm({
+  function handleClose() {
+    runMutation(close, 'Campaign closed', {
       title: 'Close this campaign?',
       message: 'It leaves Discover. You can still accept creators who applied, or reopen it later.',
       confirmLabel: 'Close campaign',
       destructive: true,
     });
-    if (isConfirmed) await runMutation(close, 'Campaign closed');
   }
 
-  async function handleDelete() {
-    const isConfirmed = await confirm({
+  function handleDelete() {
+    runMutation(remove, 'Draft deleted', {
       title: 'Delete this draft?',
       message: `“${title}” will be gone for good.`,
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (isConfirmed) await runMutation(remove, 'Draft deleted');
   }
 
   const stateAction = {

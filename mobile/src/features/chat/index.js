@@ -1,2 +1,3 @@
 export { ChatProvider } from './ChatProvider';
 export { useUnreadMessageCount } from './queries';
+export { startConversation } from './startConversation';

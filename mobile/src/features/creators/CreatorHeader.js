@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { Avatar, Column, IconButton, Row, Text, Touchable } from '../../components';
 import { spacing } from '../../theme';
-import { openConversation } from './navigation';
+import { startConversation } from '../chat';
 
 /** The top of a creator's card: a link to their page, a line of `details` and a Message button. */
 export function CreatorHeader({ creator, details, collaborationId }) {
@@ -27,7 +27,9 @@ export function CreatorHeader({ creator, details, collaborationId }) {
       <IconButton
         icon="chat-outline"
         label={`Message ${creator.displayName}`}
-        onPress={() => openConversation(creator.id, collaborationId)}
+        onPress={() =>
+          startConversation({ creatorId: creator.id, ...(collaborationId && { collaborationId }) })
+        }
       />
     </Row>
   );

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 
 import { useApiQuery } from '../../api';
 import { useAccount } from '../../auth';
@@ -12,8 +12,9 @@ import {
   StackScreen,
 } from '../../components';
 import { radius, spacing } from '../../theme';
+import { startConversation } from '../chat';
+import { createBlockAction, createReportAction } from '../safety';
 import { AVATAR_SIZE, CreatorProfile } from './CreatorProfile';
-import { openConversation } from './navigation';
 
 function CreatorSkeleton() {
   return (
@@ -36,20 +37,8 @@ function CreatorSkeleton() {
 
 function SafetyMenu({ creator: { id, displayName } }) {
   const actions = [
-    {
-      label: 'Report creator',
-      icon: 'flag-outline',
-      requiresConnection: true,
-      onPress: () =>
-        router.push({ pathname: '/report', params: { targetType: 'creator', targetId: id } }),
-    },
-    {
-      label: 'Block creator',
-      icon: 'cancel',
-      destructive: true,
-      requiresConnection: true,
-      onPress: () => router.push({ pathname: '/block', params: { userId: id, name: displayName } }),
-    },
+    createReportAction('creator', id),
+    createBlockAction('creator', { userId: id, name: displayName }),
   ];
   return <ActionMenu title={displayName} actions={actions} />;
 }
@@ -65,7 +54,11 @@ export function CreatorScreen() {
       actions={hasActions && <SafetyMenu creator={query.data} />}
       footer={
         hasActions && (
-          <Button icon="chat-outline" label="Message" onPress={() => openConversation(id)} />
+          <Button
+            icon="chat-outline"
+            label="Message"
+            onPress={() => startConversation({ creatorId: id })}
+          />
         )
       }
       onRefresh={query.refetch}

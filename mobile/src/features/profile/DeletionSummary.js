@@ -1,13 +1,12 @@
 import {
-  CollaborationStateChip,
+  CancelledCollaborations,
   Column,
   ListGroup,
   ListRow,
   Notice,
-  Section,
   Text,
 } from '../../components';
-import { formatCount, formatDate, getDaysUntil } from '../../lib';
+import { formatDate, getDaysUntil } from '../../lib';
 
 const ERASED_DATA_BY_ROLE = {
   creator: 'Your email address, profile, trips, saved items, post links, photos and files.',
@@ -22,28 +21,6 @@ function getReapplicationWarning({ status, resubmitOn }) {
     return `Deleting doesn’t shorten the wait. You can apply again from ${formatDate(resubmitOn)}.`;
   }
   return null;
-}
-
-export function CancelledCollaborations({ collaborations, totalCount }) {
-  const unlistedCount = totalCount - collaborations.length;
-  return (
-    <Section title={`${formatCount(totalCount, 'collaboration')} will be cancelled`}>
-      <ListGroup>
-        {collaborations.map(({ id, title, otherPartyName, state }) => (
-          <ListRow
-            key={id}
-            title={title}
-            subtitle={otherPartyName}
-            trailing={<CollaborationStateChip state={state} />}
-          />
-        ))}
-        {unlistedCount > 0 && <ListRow title={`And ${unlistedCount} more`} />}
-      </ListGroup>
-      <Text variant="caption" muted>
-        We’ll let the other side know.
-      </Text>
-    </Section>
-  );
 }
 
 /** Explains what deleting `account` erases, keeps and cancels. */

@@ -2,4 +2,3 @@ export { useAppearanceSync } from './appearance';
 export { BrandForm } from './BrandForm';
 export { CreatorForm } from './CreatorForm';
 export { ProfileCard } from './ProfileCard';
-export { CancelledCollaborations } from './DeletionSummary';

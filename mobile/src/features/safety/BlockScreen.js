@@ -4,6 +4,7 @@ import { useApiQuery } from '../../api';
 import {
   AccountAvatar,
   Button,
+  CancelledCollaborations,
   Column,
   EmptyState,
   ListGroup,
@@ -16,7 +17,6 @@ import {
   useToast,
 } from '../../components';
 import { radius, spacing } from '../../theme';
-import { CancelledCollaborations } from '../profile';
 import { useBlockMutation } from './queries';
 
 const AVATAR_SIZE = 72;

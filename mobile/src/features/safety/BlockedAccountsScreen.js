@@ -11,8 +11,7 @@ import {
   SkeletonList,
   StackScreen,
   Text,
-  useConfirm,
-  useToast,
+  useRunAction,
 } from '../../components';
 import { formatDate } from '../../lib';
 import { spacing } from '../../theme';
@@ -21,20 +20,19 @@ import { useBlockMutation } from './queries';
 const getUserId = ({ account }) => account.userId;
 
 function BlockedAccountRow({ block: { account, createdAt } }) {
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runAction = useRunAction();
   const unblock = useBlockMutation('delete');
 
-  async function handleUnblock() {
-    const isConfirmed = await confirm({
+  function handleUnblock() {
+    const confirmation = {
       title: `Unblock ${account.name}?`,
       message: 'You’ll be able to see and contact each other again.',
       confirmLabel: 'Unblock',
+    };
+    runAction(() => unblock.mutateAsync({ params: { path: { user_id: account.userId } } }), {
+      confirmation,
+      successMessage: `${account.name} is unblocked`,
     });
-    if (!isConfirmed) return;
-    await unblock
-      .mutateAsync({ params: { path: { user_id: account.userId } } })
-      .then(() => toast.success(`${account.name} is unblocked`), toast.error);
   }
 
   return (

@@ -1,1 +1,2 @@
+export { createBlockAction, createReportAction } from './actions';
 export { REPORT_REASONS, REPORT_TARGETS } from './labels';

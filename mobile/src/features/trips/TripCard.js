@@ -10,8 +10,7 @@ import {
   Row,
   Text,
   Touchable,
-  useConfirm,
-  useToast,
+  useRunAction,
 } from '../../components';
 import { formatDateRange, formatPlace, formatTripTiming, joinDetails, parseDate } from '../../lib';
 import { createStyles, radius, spacing } from '../../theme';
@@ -35,8 +34,7 @@ function DateTile({ date, isPast }) {
 
 export function TripCard({ trip }) {
   const styles = useStyles();
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runAction = useRunAction();
   const deleteTrip = useDeleteTrip(trip.id);
   const destination = formatPlace(trip.city, trip.country);
   const isPast = trip.state === 'past';
@@ -45,14 +43,14 @@ export function TripCard({ trip }) {
     router.push({ pathname: '/trip-editor', params: { id: trip.id } });
   }
 
-  async function handleDelete() {
-    const isConfirmed = await confirm({
+  function handleDelete() {
+    const confirmation = {
       title: `Delete your trip to ${trip.city}?`,
       message: 'Your applications and collaborations aren’t affected.',
       confirmLabel: 'Delete',
       destructive: true,
-    });
-    if (isConfirmed) await deleteTrip().then(() => toast.success('Trip deleted'), toast.error);
+    };
+    runAction(deleteTrip, { confirmation, successMessage: 'Trip deleted' });
   }
 
   const actions = [

@@ -5,6 +5,7 @@ import { useAccount } from '../../../auth';
 import { ActionMenu, Column, StackHeader, Text, Touchable } from '../../../components';
 import { formatBrandDetails, formatCreatorDetails } from '../../../lib';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
+import { createBlockAction, createReportAction } from '../../safety';
 import { useChatState } from '../ChatContext';
 import { selectIsPeerTyping } from '../engine';
 import { PeerAvatar } from '../PeerAvatar';
@@ -55,20 +56,8 @@ export function ConversationHeader({ conversation }) {
       icon: targetType === 'brand' ? 'storefront-outline' : 'account-outline',
       onPress: openProfile,
     },
-    {
-      label: `Report ${targetType}`,
-      icon: 'flag-outline',
-      requiresConnection: true,
-      onPress: () => router.push({ pathname: '/report', params: { targetType, targetId } }),
-    },
-    sendRestriction !== 'blocked_by_you' && {
-      label: `Block ${targetType}`,
-      icon: 'cancel',
-      destructive: true,
-      requiresConnection: true,
-      onPress: () =>
-        router.push({ pathname: '/block', params: { userId: peer.userId, name: peer.name } }),
-    },
+    createReportAction(targetType, targetId),
+    sendRestriction !== 'blocked_by_you' && createBlockAction(targetType, peer),
   ];
   const actions = [
     {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { ActionSheet } from '../../../components';
+import { createReportAction } from '../../safety';
 import { findLinks } from './links';
 
 const MAX_LINK_COUNT = 3;
@@ -36,12 +37,7 @@ function listMenuActions({ message, isOwn, status }, actions) {
       destructive: true,
       onPress: () => actions.deleteMessage(message),
     },
-    !isOwn && {
-      label: 'Report message',
-      icon: 'flag-outline',
-      requiresConnection: true,
-      onPress: () => actions.reportMessage(message),
-    },
+    !isOwn && createReportAction('message', message.id),
   ].filter(Boolean);
 }
 

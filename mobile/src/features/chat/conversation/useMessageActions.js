@@ -1,9 +1,7 @@
 import { setStringAsync } from 'expo-clipboard';
-import { openURL } from 'expo-linking';
-import { router } from 'expo-router';
 import { useMemo } from 'react';
 
-import { useConfirm, useToast } from '../../../components';
+import { useConfirm, useOpenLink, useToast } from '../../../components';
 import { useChatEngine } from '../ChatContext';
 
 /** Returns what can be done with a message. The object is stable, for memoized rows. */
@@ -11,10 +9,11 @@ export function useMessageActions() {
   const engine = useChatEngine();
   const confirm = useConfirm();
   const toast = useToast();
+  const openLink = useOpenLink();
 
   return useMemo(
     () => ({
-      openLink: (href) => openURL(href).catch(() => toast.error('That link couldn’t be opened.')),
+      openLink,
 
       async copyText({ text }) {
         await setStringAsync(text);
@@ -38,10 +37,7 @@ export function useMessageActions() {
         // The connection may have returned while the dialog was open.
         if (!wasUnsent || isUnsent()) toast.error('That message is already on its way.');
       },
-
-      reportMessage: ({ id }) =>
-        router.push({ pathname: '/report', params: { targetType: 'message', targetId: id } }),
     }),
-    [engine, confirm, toast],
+    [engine, confirm, toast, openLink],
   );
 }

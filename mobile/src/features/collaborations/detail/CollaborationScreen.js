@@ -11,6 +11,8 @@ import {
   Section,
   StackScreen,
 } from '../../../components';
+import { startConversation } from '../../chat';
+import { createReportAction } from '../../safety';
 import { CollaborationLoader } from '../CollaborationLoader';
 import { ContentLinks } from '../content/ContentLinks';
 import { getOtherParty } from '../parties';
@@ -26,11 +28,6 @@ import { useActions } from './useActions';
 const TITLE = 'Collaboration';
 const FOOTER_ACTION_COUNT = 2;
 
-function openChat(collaborationId, otherParty) {
-  const params = { collaborationId, [`${otherParty.role}Id`]: otherParty.id };
-  router.push({ pathname: '/conversation/start', params });
-}
-
 function listPartyMenuItems({ role, id, isDeleted }) {
   if (isDeleted) return [];
   return [
@@ -39,12 +36,7 @@ function listPartyMenuItems({ role, id, isDeleted }) {
       icon: role === 'brand' ? 'storefront-outline' : 'account-outline',
       onPress: () => router.push(`/${role}/${id}`),
     },
-    {
-      label: `Report ${role}`,
-      icon: 'flag-outline',
-      onPress: () =>
-        router.push({ pathname: '/report', params: { targetType: role, targetId: id } }),
-    },
+    createReportAction(role, id),
   ];
 }
 
@@ -81,7 +73,9 @@ function CollaborationDetail({ collaboration, onRefresh }) {
       label="Open chat"
       icon="chat-outline"
       variant="secondary"
-      onPress={() => openChat(id, otherParty)}
+      onPress={() =>
+        startConversation({ collaborationId: id, [`${otherParty.role}Id`]: otherParty.id })
+      }
     />
   );
 

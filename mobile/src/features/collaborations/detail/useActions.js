@@ -1,23 +1,19 @@
 import { router } from 'expo-router';
 
-import { useConfirm, useToast } from '../../../components';
+import { useRunAction } from '../../../components';
 import { getLatestEntry, getLatestEntryId } from '../briefs/history';
 import { useCollaborationAction } from '../queries';
 
 /** Returns `onPress` and `loading` for an action that needs no form. */
 function useDirectAction(collaborationId, actionPath, { body, confirmation, successMessage }) {
-  const confirm = useConfirm();
-  const toast = useToast();
+  const runAction = useRunAction();
   const mutation = useCollaborationAction(collaborationId, actionPath);
 
-  async function handlePress() {
-    if (confirmation && !(await confirm({ cancelLabel: 'Not now', ...confirmation }))) return;
-    try {
-      await mutation.send(body);
-      toast.success(successMessage);
-    } catch (error) {
-      toast.error(error);
-    }
+  function handlePress() {
+    runAction(() => mutation.send(body), {
+      confirmation: confirmation && { cancelLabel: 'Not now', ...confirmation },
+      successMessage,
+    });
   }
 
   return { onPress: handlePress, loading: mutation.isPending };

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { useApiQuery, useInvalidatePaths, usePaginatedQuery } from '../../../api';
@@ -19,6 +19,8 @@ import {
 } from '../../../components';
 import { formatBrandDetails } from '../../../lib';
 import { radius, spacing } from '../../../theme';
+import { startConversation } from '../../chat';
+import { createBlockAction, createReportAction } from '../../safety';
 import { CampaignCardSkeleton } from '../cards/CampaignCard';
 import { CampaignList } from '../cards/CampaignList';
 import { SaveButton } from '../saved/SaveButton';
@@ -44,22 +46,8 @@ function BrandSkeleton() {
 
 function BrandActions({ brand }) {
   const actions = [
-    {
-      label: 'Report brand',
-      icon: 'flag-outline',
-      onPress: () =>
-        router.push({ pathname: '/report', params: { targetType: 'brand', targetId: brand.id } }),
-    },
-    {
-      label: 'Block brand',
-      icon: 'cancel',
-      destructive: true,
-      onPress: () =>
-        router.push({
-          pathname: '/block',
-          params: { userId: brand.ownerUserId, name: brand.name },
-        }),
-    },
+    createReportAction('brand', brand.id),
+    createBlockAction('brand', { userId: brand.ownerUserId, name: brand.name }),
   ];
   return (
     <>
@@ -101,7 +89,7 @@ export function BrandScreen() {
     <Button
       label="Message"
       icon="chat-outline"
-      onPress={() => router.push({ pathname: '/conversation/start', params: { brandId: id } })}
+      onPress={() => startConversation({ brandId: id })}
     />
   );
   const empty = (

@@ -17,6 +17,8 @@ import {
   Text,
 } from '../../../components';
 import { radius } from '../../../theme';
+import { startConversation } from '../../chat';
+import { createBlockAction, createReportAction } from '../../safety';
 import { findCachedRecord } from '../cache';
 import { SaveButton } from '../saved/SaveButton';
 import { ApplyFooter } from './ApplyFooter';
@@ -40,32 +42,15 @@ function CampaignSkeleton({ hasCover = false }) {
 }
 
 function CreatorActions({ campaign, variant }) {
+  const { brand } = campaign;
   const actions = [
     {
-      label: `Message ${campaign.brand.name}`,
+      label: `Message ${brand.name}`,
       icon: 'chat-outline',
-      onPress: () =>
-        router.push({ pathname: '/conversation/start', params: { brandId: campaign.brand.id } }),
+      onPress: () => startConversation({ brandId: brand.id }),
     },
-    {
-      label: 'Report campaign',
-      icon: 'flag-outline',
-      onPress: () =>
-        router.push({
-          pathname: '/report',
-          params: { targetType: 'campaign', targetId: campaign.id },
-        }),
-    },
-    {
-      label: 'Block brand',
-      icon: 'cancel',
-      destructive: true,
-      onPress: () =>
-        router.push({
-          pathname: '/block',
-          params: { userId: campaign.brand.ownerUserId, name: campaign.brand.name },
-        }),
-    },
+    createReportAction('campaign', campaign.id),
+    createBlockAction('brand', { userId: brand.ownerUserId, name: brand.name }),
   ];
   return (
     <>

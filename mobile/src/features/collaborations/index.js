@@ -1,0 +1,1 @@
+export { useCollaborationAction } from './queries';
