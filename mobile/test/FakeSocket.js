@@ -14,10 +14,6 @@ export class FakeSocket {
     return !this.connected;
   }
 
-  get volatile() {
-    return this;
-  }
-
   timeout() {
     return this;
   }

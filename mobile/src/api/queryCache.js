@@ -38,7 +38,7 @@ function trimQuery({ state, ...query }) {
 }
 
 /** Serializes the most recently updated queries that fit MAX_STORED_LENGTH. */
-export function serializeCache(persistedClient) {
+function serializeCache(persistedClient) {
   const newestFirst = persistedClient.clientState.queries
     .map(trimQuery)
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);

@@ -1,5 +1,5 @@
 export { useAppearanceStore } from './appearanceStore';
 export { AppThemeProvider } from './AppThemeProvider';
-export { createCalendarTheme, darkTheme, lightTheme } from './themes';
+export { createCalendarTheme } from './themes';
 export * from './tokens';
 export { createStyles, useTheme } from './useTheme';

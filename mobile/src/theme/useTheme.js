@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { lightTheme } from './themes';
@@ -7,7 +7,7 @@ export const ThemeContext = createContext(lightTheme);
 
 /** Returns the active Paper theme: `{ dark, colors }`. */
 export function useTheme() {
-  return useContext(ThemeContext);
+  return use(ThemeContext);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { useContext, useRef, useState } from 'react';
+import { use, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { createStyles, fontFamily, radius, spacing, useTheme } from '../../theme';
@@ -39,7 +39,7 @@ export function Input({
 }) {
   const styles = useStyles();
   const { colors, dark } = useTheme();
-  const scroller = useContext(FieldScrollContext);
+  const scroller = use(FieldScrollContext);
   const boxRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
 

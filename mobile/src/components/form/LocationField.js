@@ -14,23 +14,16 @@ const FAILURE_HINTS = {
 };
 
 /**
- * "Use my location": stores the device's coordinates in the fields `latName` and `lngName`.
+ * "Use my location": stores the device's coordinates in the fields `lat` and `lng`.
  *
  * @param {object} props
  * @param {object} [props.confirmation] `confirm` options for a question to ask first.
  */
-export function LocationField({
-  control,
-  latName = 'lat',
-  lngName = 'lng',
-  hint,
-  confirmation,
-  style,
-}) {
+export function LocationField({ control, hint, confirmation, style }) {
   const { location } = useAdapters();
   const confirm = useConfirm();
-  const { frameRef, ...lat } = useField({ control, name: latName });
-  const lng = useField({ control, name: lngName });
+  const { frameRef, ...lat } = useField({ control, name: 'lat' });
+  const lng = useField({ control, name: 'lng' });
   const [status, setStatus] = useState('idle');
 
   function setCoordinates(coordinates) {

@@ -1,4 +1,4 @@
-import { useContext, useImperativeHandle, useRef } from 'react';
+import { use, useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 
 import { FieldScrollContext } from '../layout/fieldScrolling';
@@ -11,7 +11,7 @@ import { getFieldErrorMessage } from './validationMessages';
 export function useField({ control, name }) {
   const { field, fieldState } = useController({ control, name });
   const { ref: registerField, value, onChange, onBlur } = field;
-  const scroller = useContext(FieldScrollContext);
+  const scroller = use(FieldScrollContext);
   const frameRef = useRef(null);
   const inputRef = useRef(null);
 

@@ -18,7 +18,6 @@ export function useImageUpload({ cropToSquare, onUploaded }) {
   const [progress, setProgress] = useState(0);
   const upload = useMutation({
     mutationKey: IMAGE_UPLOAD_KEY,
-    networkMode: 'always',
     mutationFn: (file) => uploadFile(file, { onProgress: setProgress }),
     onMutate: () => setProgress(0),
     onSuccess: (response) => onUploaded(response),

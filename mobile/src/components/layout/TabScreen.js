@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +17,7 @@ export const HeaderAccessoryContext = createContext(null);
 export function TabScreen({ title, actions, offlineMessage, scroll = false, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const accessory = useContext(HeaderAccessoryContext);
+  const accessory = use(HeaderAccessoryContext);
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Row style={styles.header}>

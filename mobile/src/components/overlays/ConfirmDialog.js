@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState } from 'react';
+import { createContext, useCallback, use, useState } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 
@@ -14,7 +14,7 @@ const ConfirmContext = createContext(null);
  * whether the user agreed.
  */
 export function useConfirm() {
-  return useContext(ConfirmContext);
+  return use(ConfirmContext);
 }
 
 export function ConfirmProvider({ children }) {

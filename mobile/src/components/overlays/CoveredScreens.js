@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const SetSheetCountContext = createContext(null);
@@ -21,7 +21,7 @@ export function CoveredScreens({ children }) {
 
 /** Marks the screens as covered while `isOpen`. A sheet inside a sheet has nothing to mark. */
 export function useCoverScreens(isOpen) {
-  const setSheetCount = useContext(SetSheetCountContext);
+  const setSheetCount = use(SetSheetCountContext);
   useEffect(() => {
     if (!isOpen || !setSheetCount) return undefined;
     setSheetCount((count) => count + 1);

@@ -3,14 +3,14 @@ import {
   NavigationRouteContext,
   PreventRemoveContext,
 } from 'expo-router/react-navigation';
-import { useContext } from 'react';
+import { use } from 'react';
 import { Portal } from 'react-native-paper';
 
 /** A `Portal` whose children keep their screen's navigation contexts, which form hooks need. */
 export function ScreenPortal({ children }) {
-  const navigation = useContext(NavigationContext);
-  const route = useContext(NavigationRouteContext);
-  const preventRemove = useContext(PreventRemoveContext);
+  const navigation = use(NavigationContext);
+  const route = use(NavigationRouteContext);
+  const preventRemove = use(PreventRemoveContext);
   return (
     <Portal>
       <NavigationContext value={navigation}>

@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { createContext, useContext, useMemo, useState } from 'react';
+import { createContext, use, useMemo, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,7 +30,7 @@ const ToastContext = createContext(null);
  * gives a haptic. `action` is `{ label, onPress }`.
  */
 export function useToast() {
-  return useContext(ToastContext);
+  return use(ToastContext);
 }
 
 export function ToastProvider({ children }) {

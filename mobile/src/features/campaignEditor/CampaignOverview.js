@@ -21,23 +21,19 @@ import { STEPS } from './steps';
 
 function StepRow({ step, values, errors, onPress }) {
   const error = step.fields.map((field) => getFieldErrorMessage(errors[field])).find(Boolean);
-  const problem = error ?? listMissingFields(values, step.fields)[0]?.message;
-  const problemColor = error ? 'error' : 'warning';
+  const issue = error ?? listMissingFields(values, step.fields)[0]?.message;
+  const issueColor = error ? 'error' : 'warning';
   return (
     <Touchable onPress={onPress} style={styles.row}>
       <Icon
-        name={problem ? 'alert-circle-outline' : step.icon}
+        name={issue ? 'alert-circle-outline' : step.icon}
         size={22}
-        color={problem ? problemColor : 'onSurface'}
+        color={issue ? issueColor : 'onSurface'}
       />
       <Column flex={1}>
         <Text variant="bodyStrong">{step.label}</Text>
-        <Text
-          variant="caption"
-          color={problem ? problemColor : 'onSurfaceVariant'}
-          numberOfLines={2}
-        >
-          {problem ?? step.summarize(values)}
+        <Text variant="caption" color={issue ? issueColor : 'onSurfaceVariant'} numberOfLines={2}>
+          {issue ?? step.summarize(values)}
         </Text>
       </Column>
       <Icon name="chevron-right" size={22} color="onSurfaceVariant" />

@@ -37,16 +37,16 @@ export function getBrandValues(brand) {
   };
 }
 
-const profileInput = getSchema('CreatorProfileInput');
-const socialProfileInput = getSchema('SocialProfileInput');
+const profileInputSchema = getSchema('CreatorProfileInput');
+const socialProfileInputSchema = getSchema('SocialProfileInput');
 
-const followerText = string()
+const followerTextSchema = string()
   .transform(parseFollowerCount)
   .pipe(number('Enter a number, such as 12,500 or 12.5K.'))
-  .pipe(socialProfileInput.shape.followers);
+  .pipe(socialProfileInputSchema.shape.followers);
 
-export const creatorSchema = profileInput.extend({
-  socialProfiles: array(socialProfileInput.extend({ followers: followerText })),
+export const creatorSchema = profileInputSchema.extend({
+  socialProfiles: array(socialProfileInputSchema.extend({ followers: followerTextSchema })),
 });
 
 export const brandSchema = getSchema('BrandInput');

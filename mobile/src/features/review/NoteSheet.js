@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getLimit, getSchema } from '../../api';
 import { Button, Chip, Column, Row, Sheet, Text, TextField, useAppForm } from '../../components';
 
-const NOTE_SCHEMA = z.object({
+const noteSchema = z.object({
   note: z
     .string()
     .trim()
@@ -17,7 +17,7 @@ const NOTE_SCHEMA = z.object({
  */
 export function NoteSheet({ visible, prompt, name, decision, onClose }) {
   const form = useAppForm({
-    schema: NOTE_SCHEMA,
+    schema: noteSchema,
     defaultValues: { note: '' },
     confirmLeave: false,
     async onSubmit(body) {

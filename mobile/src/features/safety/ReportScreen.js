@@ -19,7 +19,7 @@ import {
 import { REPORT_REASONS, REPORT_TARGETS } from './labels';
 import { ReasonField } from './ReasonField';
 
-const REPORT_SCHEMA = z
+const reportSchema = z
   .object({
     reason: z.enum(Object.keys(REPORT_REASONS), 'Choose a reason.'),
     comment: z.string().trim().pipe(getSchema('ReportInput').shape.comment),
@@ -65,7 +65,7 @@ export function ReportScreen() {
   const { targetType, targetId } = useLocalSearchParams();
   const report = useApiMutation('post', '/reports');
   const form = useAppForm({
-    schema: REPORT_SCHEMA,
+    schema: reportSchema,
     defaultValues: { reason: null, comment: '' },
     async onSubmit(values) {
       await report.mutateAsync({ body: { targetType, targetId, ...values } });

@@ -18,7 +18,7 @@ import { addDaysToDate, getEarlierDate, getToday } from '../../lib';
 import { useSaveTrip } from './queries';
 
 const MAX_DAYS_AHEAD = getLimit('TripInput', 'endDate', 'x-max-days-ahead');
-const LOCATION_QUESTION = {
+const LOCATION_CONFIRMATION = {
   title: 'Are you at this destination now?',
   message: 'We save where your phone is, so only use it once you’ve arrived.',
   confirmLabel: 'Yes, I’m here',
@@ -108,7 +108,7 @@ export function TripForm({ title, trip = {} }) {
       />
       <LocationField
         control={control}
-        confirmation={LOCATION_QUESTION}
+        confirmation={LOCATION_CONFIRMATION}
         hint="Already there? Brands within 50 km can then find you. They never see your position."
       />
     </StackScreen>

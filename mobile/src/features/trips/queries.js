@@ -1,12 +1,12 @@
 import { useApiMutation } from '../../api';
 
 // Discover's route row and a campaign's prefilled dates depend on trips.
-const options = { invalidates: ['/trips', '/campaigns'] };
+const INVALIDATION = { invalidates: ['/trips', '/campaigns'] };
 
 /** Returns `saveTrip(body)`, which creates a trip when `tripId` is undefined. */
 export function useSaveTrip(tripId) {
-  const create = useApiMutation('post', '/trips', options);
-  const update = useApiMutation('put', '/trips/{trip_id}', options);
+  const create = useApiMutation('post', '/trips', INVALIDATION);
+  const update = useApiMutation('put', '/trips/{trip_id}', INVALIDATION);
   return (body) =>
     tripId
       ? update.mutateAsync({ params: { path: { trip_id: tripId } }, body })
@@ -14,6 +14,6 @@ export function useSaveTrip(tripId) {
 }
 
 export function useDeleteTrip(tripId) {
-  const { mutateAsync } = useApiMutation('delete', '/trips/{trip_id}', options);
+  const { mutateAsync } = useApiMutation('delete', '/trips/{trip_id}', INVALIDATION);
   return () => mutateAsync({ params: { path: { trip_id: tripId } } });
 }

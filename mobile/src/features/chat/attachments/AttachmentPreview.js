@@ -109,7 +109,7 @@ export function AttachmentPreview({ selections, onChange, onSend }) {
   const toast = useToast();
   const [activeUri, setActiveUri] = useState(null);
   const [isSaving, setIsSaving] = useState(false);
-  const active = selections.find(({ file }) => file.uri === activeUri) ?? selections[0];
+  const activeSelection = selections.find(({ file }) => file.uri === activeUri) ?? selections[0];
   const hasSeveral = selections.length > 1;
 
   async function handleClose() {
@@ -126,9 +126,9 @@ export function AttachmentPreview({ selections, onChange, onSend }) {
   }
 
   async function handleSend() {
-    const tooLong = selections.find(({ text }) => !isWithinTextLimit(text));
-    if (tooLong) {
-      setActiveUri(tooLong.file.uri);
+    const overlongSelection = selections.find(({ text }) => !isWithinTextLimit(text));
+    if (overlongSelection) {
+      setActiveUri(overlongSelection.file.uri);
       return;
     }
     setIsSaving(true);
@@ -143,23 +143,25 @@ export function AttachmentPreview({ selections, onChange, onSend }) {
 
   function handleCaptionChange(text) {
     onChange(
-      selections.map((selection) => (selection === active ? { ...active, text } : selection)),
+      selections.map((selection) =>
+        selection === activeSelection ? { ...activeSelection, text } : selection,
+      ),
     );
   }
 
   function handleRemove() {
-    onChange(selections.filter((selection) => selection !== active));
+    onChange(selections.filter((selection) => selection !== activeSelection));
   }
 
   return (
     <Sheet
-      visible={Boolean(active)}
+      visible={Boolean(activeSelection)}
       title={getTitle(selections)}
       fullHeight
       onClose={handleClose}
       footer={
         <CaptionInput
-          selection={active}
+          selection={activeSelection}
           sendLabel={getTitle(selections)}
           canSend={!isSaving}
           onChangeText={handleCaptionChange}
@@ -167,11 +169,13 @@ export function AttachmentPreview({ selections, onChange, onSend }) {
         />
       }
     >
-      {active && <LargePreview file={active.file} onRemove={hasSeveral && handleRemove} />}
+      {activeSelection && (
+        <LargePreview file={activeSelection.file} onRemove={hasSeveral && handleRemove} />
+      )}
       {hasSeveral && (
         <ThumbnailStrip
           selections={selections}
-          activeIndex={selections.indexOf(active)}
+          activeIndex={selections.indexOf(activeSelection)}
           onSelect={(index) => setActiveUri(selections[index].file.uri)}
         />
       )}

@@ -75,10 +75,7 @@ export function createChatEngine({
     backoff,
   });
 
-  const loading = records.schedule(async () => {
-    await Promise.all([queue.load(), cache.load(), drafts.load()]);
-    store.setState({ isLoaded: true });
-  });
+  const loading = records.schedule(() => Promise.all([queue.load(), cache.load(), drafts.load()]));
 
   function handleMessage(message) {
     history.receiveMessage(message);

@@ -54,7 +54,6 @@ const EMPTY_HISTORY = {
 };
 
 export const INITIAL_STATE = {
-  isLoaded: false,
   /** @type {QueuedMessage[]} */
   queue: [],
   /** @type {Record<string, History>} */

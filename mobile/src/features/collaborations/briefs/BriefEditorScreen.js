@@ -14,7 +14,7 @@ import { EntryFormScreen } from './EntryFormScreen';
 import { getLatestEntry } from './history';
 import { useEntryForm } from './useEntryForm';
 
-const SCHEMA = getSchema('BriefInput');
+const briefSchema = getSchema('BriefInput');
 
 function getStayHint({ briefVersions, proposedStart, proposedEnd }) {
   const reply = getLatestEntry(briefVersions, 'reply');
@@ -31,7 +31,7 @@ function BriefForm({ collaboration }) {
     action: 'issue_brief',
     actionPath: 'brief-versions',
     successMessage: 'Brief sent',
-    schema: SCHEMA,
+    schema: briefSchema,
     defaultValues: { dos, donts, hashtags, deadline, comment: '' },
   });
   const { control } = form;

@@ -7,7 +7,7 @@ import { EntryFormScreen } from './EntryFormScreen';
 import { useEntryForm } from './useEntryForm';
 
 const TITLE = 'Request changes';
-const SCHEMA = getSchema('ChangeRequestInput');
+const changeRequestSchema = getSchema('ChangeRequestInput');
 
 function ChangeRequestForm({ collaboration }) {
   const latestEntry = collaboration.briefVersions.at(-1);
@@ -15,7 +15,7 @@ function ChangeRequestForm({ collaboration }) {
     action: 'request_changes',
     actionPath: 'request-changes',
     successMessage: 'Change request sent',
-    schema: SCHEMA,
+    schema: changeRequestSchema,
     defaultValues: { comment: '' },
   });
 

@@ -9,7 +9,7 @@ import { getLatestEntry } from './history';
 import { useEntryForm } from './useEntryForm';
 
 const TITLE = 'Reply to brief';
-const SCHEMA = getSchema('BriefReplyInput');
+const replySchema = getSchema('BriefReplyInput');
 
 function getPlanHint({ deliverables }) {
   const descriptions = deliverables.map(
@@ -26,7 +26,7 @@ function ReplyForm({ collaboration }) {
     action: 'reply',
     actionPath: 'reply',
     successMessage: 'Reply sent',
-    schema: SCHEMA,
+    schema: replySchema,
     defaultValues: {
       travelStart: previousReply?.travelStart ?? collaboration.proposedStart,
       travelEnd: previousReply?.travelEnd ?? collaboration.proposedEnd,

@@ -22,7 +22,7 @@ import { ContentLinks } from './ContentLinks';
 import { extractUrls, formatPostUrl } from './postUrls';
 
 const TITLE = 'Post links';
-const SCHEMA = getSchema('PostedContentInput');
+const contentSchema = getSchema('PostedContentInput');
 const MAX_URL_COUNT = getLimit('PostedContentInput', 'postUrls', 'maxItems');
 
 function ContentForm({ collaboration }) {
@@ -30,7 +30,7 @@ function ContentForm({ collaboration }) {
   const toast = useToast();
   const posting = useCollaborationAction(id, 'post-content');
   const form = useAppForm({
-    schema: SCHEMA,
+    schema: contentSchema,
     defaultValues: {
       postUrls: [...postLinks.map((link) => formatPostUrl(link.url)), ''].slice(0, MAX_URL_COUNT),
     },

@@ -2,13 +2,13 @@ import { getLimit, getSchema } from '../../../api';
 import { Button, Sheet, Text, TextField, useAppForm, useToast } from '../../../components';
 import { useCollaborationAction } from '../queries';
 
-const SCHEMA = getSchema('CancellationInput');
+const cancellationSchema = getSchema('CancellationInput');
 
 export function CancelSheet({ collaborationId, otherName, visible, onClose }) {
   const toast = useToast();
   const cancellation = useCollaborationAction(collaborationId, 'cancel');
   const form = useAppForm({
-    schema: SCHEMA,
+    schema: cancellationSchema,
     defaultValues: { reason: '' },
     confirmLeave: false,
     async onSubmit(values) {

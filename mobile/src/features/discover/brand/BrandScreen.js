@@ -84,7 +84,7 @@ export function BrandScreen() {
   const brandQuery = useApiQuery('/brands/{brand_id}', params);
   const campaignsQuery = usePaginatedQuery('/brands/{brand_id}/campaigns', params);
 
-  const hasActions = isCreator && Boolean(brandQuery.data) && brandQuery.error?.status !== 404;
+  const hasActions = isCreator && Boolean(brandQuery.data);
   const messageButton = (
     <Button
       label="Message"

@@ -15,7 +15,7 @@ import { formatDateRange, formatDeliverable, getToday } from '../../../lib';
 import { DISCOVERY_PATHS } from '../cache';
 import { getAllowedDates, getProposedDates } from './applicationDates';
 
-const schema = getSchema('ApplicationInput');
+const applicationSchema = getSchema('ApplicationInput');
 
 /** The form outlives the sheet, so closing it or a refusal keeps what was typed. */
 export function ApplySheet({ campaign, visible, onClose }) {
@@ -32,7 +32,7 @@ export function ApplySheet({ campaign, visible, onClose }) {
     onError: (error) => error.status === 409 && onClose(),
   });
   const form = useAppForm({
-    schema,
+    schema: applicationSchema,
     // `values` follows a refreshed campaign or trip, except in fields that the user has edited.
     values: { ...getProposedDates(matchingTrip, allowedDates), message: '' },
     resetOptions: { keepDirtyValues: true },

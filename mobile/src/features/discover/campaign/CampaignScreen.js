@@ -8,12 +8,12 @@ import {
   ActionMenu,
   Button,
   CampaignTerms,
+  QueryScreen,
   QueryState,
   Row,
   Section,
   Skeleton,
   SkeletonGroup,
-  StackScreen,
   Text,
 } from '../../../components';
 import { radius } from '../../../theme';
@@ -72,13 +72,9 @@ function CampaignDetail({ id }) {
   );
   const campaign = query.data ?? findCachedRecord(queryClient, id);
 
-  // A 404 means that the campaign is now hidden from this user, so no cached copy is shown.
+  // A 404 means that the campaign is now hidden from this user, so a list's cached card is not shown.
   if (!campaign || query.error?.status === 404) {
-    return (
-      <StackScreen title="Campaign">
-        <QueryState query={query} skeleton={<CampaignSkeleton hasCover />} />
-      </StackScreen>
-    );
+    return <QueryScreen title="Campaign" query={query} skeleton={<CampaignSkeleton hasCover />} />;
   }
 
   const isCreator = account.role === 'creator';

@@ -5,8 +5,6 @@ import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import { Column } from '../base/Flex';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
-import { Field } from './Field';
-import { useField } from './useField';
 
 /** A labelled switch whose whole row is the touch target. */
 export function SwitchRow({ label, hint, value, onChange }) {
@@ -38,15 +36,6 @@ export function SwitchRow({ label, hint, value, onChange }) {
         <View style={styles.thumb} />
       </View>
     </Touchable>
-  );
-}
-
-export function SwitchField({ control, name, style, ...rowProps }) {
-  const { value, onChange, error, frameRef } = useField({ control, name });
-  return (
-    <Field ref={frameRef} error={error} style={style}>
-      <SwitchRow value={value} onChange={onChange} {...rowProps} />
-    </Field>
   );
 }
 
