@@ -19,6 +19,10 @@ export default function AppLayout() {
         <Stack.Protected guard={role === 'brand'}>
           <Stack.Screen name="campaign-editor" />
         </Stack.Protected>
+        <Stack.Protected guard={role === 'reviewer'}>
+          <Stack.Screen name="decisions" />
+          <Stack.Screen name="suspended-accounts" />
+        </Stack.Protected>
       </Stack>
     </ChatProvider>
   );

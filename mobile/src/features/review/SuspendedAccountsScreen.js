@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePaginatedQuery } from '../../api';
+import { getLimit, usePaginatedQuery } from '../../api';
 import {
   AccountAvatar,
   Button,
@@ -15,6 +15,7 @@ import {
   SkeletonList,
   StackScreen,
   useConfirm,
+  useDebouncedText,
 } from '../../components';
 import { formatDate } from '../../lib';
 import { spacing } from '../../theme';
@@ -68,7 +69,7 @@ function SuspendedAccountCard({ item: { account, email, note, suspendedAt } }) {
 
 export function SuspendedAccountsScreen() {
   const [text, setText] = useState('');
-  const search = text.trim();
+  const search = useDebouncedText(text.trim());
   const query = usePaginatedQuery(
     '/reviews/suspended-accounts',
     { query: { search } },
@@ -80,6 +81,7 @@ export function SuspendedAccountsScreen() {
         placeholder="Name or email address"
         autoCapitalize="none"
         value={text}
+        maxLength={getLimit('SuspendedAccountQuery', 'search')}
         onChangeText={setText}
         style={styles.search}
       />

@@ -39,11 +39,14 @@ it.each([
   expect(tabs.map((tab) => tab.props.accessibilityLabel)).toEqual(expectedLabels);
 });
 
-it('keeps a creator out of the campaign editor', async () => {
-  await renderApp('/campaign-editor');
+it.each(['/campaign-editor', '/decisions', '/suspended-accounts'])(
+  'keeps a creator out of %s',
+  async (path) => {
+    await renderApp(path);
 
-  await waitForPathname('/discover');
-});
+    await waitForPathname('/discover');
+  },
+);
 
 it('keeps a brand out of a creator’s tab', async () => {
   await renderApp('/trips', { account: createBrandAccount() });
