@@ -11,6 +11,9 @@ const INPUT_SCHEMAS_PATH = 'mobile/src/api/generated/inputSchemas.json';
 const COUNTRIES_PATH = 'mobile/src/lib/generated/countries.json';
 const OUTPUT_PATHS = [OPENAPI_PATH, TYPES_PATH, INPUT_SCHEMAS_PATH, COUNTRIES_PATH];
 
+/** These go to COUNTRIES_PATH instead of INPUT_SCHEMAS_PATH. */
+const COUNTRY_KEYWORDS = ['x-display-names', 'x-aliases'];
+
 const readOutput = (path) => (existsSync(path) ? readFileSync(path, 'utf8') : null);
 
 /** Returns the names of the component schemas that `value` references, transitively. */
@@ -25,7 +28,7 @@ function collectSchemaNames(value, schemas, names = new Set()) {
 function compactKeyword(key, value) {
   if (key === '$ref') return value.replace('#/components/schemas/', '#/$defs/');
   const isAnnotation = ['title', 'description'].includes(key) && typeof value === 'string';
-  return isAnnotation || key === 'x-display-names' ? undefined : value;
+  return isAnnotation || COUNTRY_KEYWORDS.includes(key) ? undefined : value;
 }
 
 /** Serializes every schema but those that only responses use, one per line. */
@@ -44,13 +47,17 @@ function serializeInputSchemas({ paths, components: { schemas } }) {
   return `{\n${lines.join(',\n')}\n}\n`;
 }
 
+function serializeCountries({ components: { schemas } }) {
+  const { 'x-display-names': names, 'x-aliases': aliases } = schemas.CountryCode;
+  return `${JSON.stringify({ names, aliases }, null, 2)}\n`;
+}
+
 const previousOutputs = OUTPUT_PATHS.map(readOutput);
 
 runCommand('scripts/in-server', ['python', '-m', 'staytale.openapi']);
 const document = JSON.parse(readOutput(OPENAPI_PATH));
 writeFileSync(INPUT_SCHEMAS_PATH, serializeInputSchemas(document));
-const countryNames = document.components.schemas.CountryCode?.['x-display-names'];
-if (countryNames) writeFileSync(COUNTRIES_PATH, `${JSON.stringify(countryNames, null, 2)}\n`);
+writeFileSync(COUNTRIES_PATH, serializeCountries(document));
 writeFileSync(TYPES_PATH, astToString(await generateTypes(document, { silent: true })));
 
 const stalePaths = OUTPUT_PATHS.filter(

@@ -1,20 +1,5 @@
-import countryNames from './generated/countries.json';
+import countries from './generated/countries.json';
 import { foldText } from './text';
-
-// Everyday names that the generated list lacks.
-const ALIASES = {
-  AE: ['UAE', 'Emirates'],
-  CI: ['Ivory Coast'],
-  CV: ['Cabo Verde'],
-  CZ: ['Czech Republic'],
-  GB: ['UK', 'Great Britain', 'England', 'Scotland', 'Wales', 'Northern Ireland'],
-  MM: ['Burma'],
-  NL: ['Holland'],
-  SZ: ['Swaziland'],
-  TL: ['East Timor'],
-  TR: ['Turkey'],
-  US: ['USA', 'US', 'United States of America'],
-};
 
 function getSearchTerm(text) {
   return foldText(text)
@@ -22,16 +7,16 @@ function getSearchTerm(text) {
     .replace(/ and\b/g, '');
 }
 
-const COUNTRIES = Object.entries(countryNames)
+const COUNTRIES = Object.entries(countries.names)
   .map(([code, name]) => ({
     code,
     name,
-    terms: [name, ...(ALIASES[code] ?? [])].map(getSearchTerm),
+    terms: [name, ...(countries.aliases[code] ?? [])].map(getSearchTerm),
   }))
   .sort((first, second) => (first.terms[0] < second.terms[0] ? -1 : 1));
 
 export function formatCountry(code) {
-  return countryNames[code] ?? '';
+  return countries.names[code] ?? '';
 }
 
 /** Formats "Lisbon, Portugal"; either part may be missing. */

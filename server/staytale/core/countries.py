@@ -17,6 +17,27 @@ COUNTRY_NAMES: dict[str, str] = {
     if code.isalpha() and code not in NON_COUNTRY_CODES
 }
 
+# Names in common use that differ from the CLDR name.
+COUNTRY_ALIASES = {
+    "AE": ["UAE", "Emirates"],
+    "CD": ["DR Congo", "DRC"],
+    "CI": ["Ivory Coast"],
+    "CV": ["Cabo Verde"],
+    "CZ": ["Czech Republic"],
+    "GB": ["UK", "Britain", "Great Britain", "England", "Scotland", "Wales", "Northern Ireland"],
+    "HK": ["Hong Kong"],
+    "LC": ["Saint Lucia"],
+    "MM": ["Myanmar", "Burma"],
+    "MO": ["Macao", "Macau"],
+    "NL": ["Holland", "The Netherlands"],
+    "NZ": ["NZ"],
+    "PS": ["Palestine"],
+    "SZ": ["Swaziland"],
+    "TL": ["East Timor"],
+    "TR": ["Turkey"],
+    "US": ["US", "USA", "America", "United States of America"],
+}
+
 
 def check_country_code(code: str) -> str:
     if code not in COUNTRY_NAMES:
@@ -30,6 +51,12 @@ CountryCode = TypeAliasType(
     Annotated[
         str,
         AfterValidator(check_country_code),
-        Field(json_schema_extra={"enum": [*COUNTRY_NAMES], "x-display-names": {**COUNTRY_NAMES}}),
+        Field(
+            json_schema_extra={
+                "enum": [*COUNTRY_NAMES],
+                "x-display-names": {**COUNTRY_NAMES},
+                "x-aliases": {code: [*names] for code, names in COUNTRY_ALIASES.items()},
+            }
+        ),
     ],
 )

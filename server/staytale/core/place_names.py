@@ -4,31 +4,10 @@ import re
 
 from anyascii import anyascii
 
-from staytale.core.countries import COUNTRY_NAMES
+from staytale.core.countries import COUNTRY_ALIASES, COUNTRY_NAMES
 
 # Transliteration can expand one character to dozens, and an index entry has a size limit.
 MAX_FOLDED_LENGTH = 200
-
-# Names in common use that differ from the CLDR name.
-COUNTRY_ALIASES = {
-    "AE": ["UAE"],
-    "CD": ["DR Congo", "DRC"],
-    "CI": ["Ivory Coast"],
-    "CV": ["Cabo Verde"],
-    "CZ": ["Czech Republic"],
-    "GB": ["UK", "Britain", "Great Britain", "England", "Scotland", "Wales", "Northern Ireland"],
-    "HK": ["Hong Kong"],
-    "LC": ["Saint Lucia"],
-    "MM": ["Myanmar", "Burma"],
-    "MO": ["Macao", "Macau"],
-    "NL": ["Holland", "The Netherlands"],
-    "NZ": ["NZ"],
-    "PS": ["Palestine"],
-    "SZ": ["Swaziland"],
-    "TL": ["East Timor"],
-    "TR": ["Turkey"],
-    "US": ["US", "USA", "America", "United States of America"],
-}
 
 
 def split_words(text: str) -> list[str]:
