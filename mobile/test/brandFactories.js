@@ -1,5 +1,4 @@
-import { addDaysToDate, getToday } from '../src/lib';
-import { createSocialProfile } from './factories';
+import { createSocialProfile, getDateFromToday } from './factories';
 
 export function createOwnCampaign(overrides) {
   return {
@@ -16,8 +15,8 @@ export function createOwnCampaign(overrides) {
     donts: [],
     hashtags: ['oia'],
     minFollowers: 20000,
-    startDate: addDaysToDate(getToday(), 10),
-    endDate: addDaysToDate(getToday(), 60),
+    startDate: getDateFromToday(10),
+    endDate: getDateFromToday(60),
     slots: 3,
     slotsUsed: 1,
     guestCount: 2,
@@ -43,8 +42,8 @@ export function createApplicant(overrides) {
     ...createCreatorFields(),
     id: 'collaboration-1',
     message: 'I film slow mornings.',
-    proposedStart: addDaysToDate(getToday(), 20),
-    proposedEnd: addDaysToDate(getToday(), 23),
+    proposedStart: getDateFromToday(20),
+    proposedEnd: getDateFromToday(23),
     ...overrides,
   };
 }
@@ -55,8 +54,8 @@ export function createTraveller(overrides) {
     id: 'trip-1',
     city: 'Oia',
     country: 'GR',
-    startDate: addDaysToDate(getToday(), 20),
-    endDate: addDaysToDate(getToday(), 27),
+    startDate: getDateFromToday(20),
+    endDate: getDateFromToday(27),
     notes: null,
     matchReason: 'same_city',
     ...overrides,

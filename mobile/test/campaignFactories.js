@@ -1,6 +1,4 @@
-import { addDaysToDate, getToday } from '../src/lib';
-
-export const getDateFromToday = (dayCount) => addDaysToDate(getToday(), dayCount);
+import { getDateFromToday } from './factories';
 
 export function createBrandDetail(overrides) {
   return {

@@ -1,3 +1,9 @@
+import { addDaysToDate, getToday } from '../src/lib';
+
+export function getDateFromToday(dayCount) {
+  return addDaysToDate(getToday(), dayCount);
+}
+
 export function createPage(items = [], nextCursor = null) {
   return { items, nextCursor };
 }

@@ -1,8 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -44,10 +44,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// Query results arrive on a timer, outside any act() scope that a test opened.
-notifyManager.setNotifyFunction((notify) => act(notify));
-
 beforeEach(async () => {
   onlineManager.setOnline(true);
   await AsyncStorage.clear();
 });
+
+afterEach(() => jest.useRealTimers());

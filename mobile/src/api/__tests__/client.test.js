@@ -12,8 +12,6 @@ function installUnresponsiveApi() {
     });
 }
 
-afterEach(() => jest.useRealTimers());
-
 it('sends the bearer token and the time zone', async () => {
   const api = installFakeApi({ 'GET /me': {} });
 

@@ -21,7 +21,6 @@ async function relaunchAfter(fillCache, nextUserId = 'user-1') {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('restores a query at the next launch', async () => {
   const restored = await relaunchAfter((cache) => cache.setQueryData(['trips'], ['Lisbon']));

@@ -14,7 +14,6 @@ function refuseConnection(socket, code) {
 }
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
 
 it('reconnects after a transient refusal', () => {
   const { socket } = startConnection();

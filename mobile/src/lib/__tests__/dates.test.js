@@ -8,7 +8,6 @@ import {
 } from '../dates';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2030, 1, 14, 12) }));
-afterEach(() => jest.useRealTimers());
 
 it.each([
   ['2030-03-04', '2030-03-04', '4 Mar'],

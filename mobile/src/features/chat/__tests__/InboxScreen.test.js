@@ -5,8 +5,10 @@ import {
   createPage,
   getLocation,
   pressButton,
+  pressByRole,
   renderApp,
   setOnline,
+  typeText,
 } from '../../../../test';
 import {
   CONVERSATION_ID,
@@ -70,7 +72,7 @@ describe('rows', () => {
   it('marks a draft', async () => {
     await renderAppAtInbox();
     await pressButton(/Kyma Caves/);
-    fireEvent.changeText(await screen.findByLabelText('Message'), 'Would the 14th');
+    await typeText('Message', 'Would the 14th');
     await pressButton('Back');
     expect(await findRow(/Draft: Would the 14th/)).toBeOnTheScreen();
   });
@@ -187,7 +189,7 @@ it('warns about unsent messages before signing out', async () => {
   await pressButton(/Kyma Caves/);
   await sendText('Hello');
   await pressButton('Back');
-  fireEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await pressByRole('tab', 'Profile');
 
   await pressButton('Sign out');
 

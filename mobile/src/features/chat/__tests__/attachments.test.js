@@ -1,7 +1,15 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
-import { API_URL, createLocalFile, createPage, pressButton, setOnline } from '../../../../test';
+import {
+  API_URL,
+  createLocalFile,
+  createPage,
+  pressButton,
+  pressByRole,
+  setOnline,
+  typeText,
+} from '../../../../test';
 import {
   CONVERSATION_ID,
   createDocumentAttachment,
@@ -54,8 +62,8 @@ describe('picking', () => {
     const { adapters } = await renderConversation();
     setOnline(false);
     await pickFiles(adapters, 'Photo library', PHOTOS);
-    fireEvent.press(await screen.findByRole('tab', { name: 'Preview b.jpg' }));
-    fireEvent.changeText(screen.getByLabelText('Caption'), 'Second');
+    await pressByRole('tab', 'Preview b.jpg');
+    await typeText('Caption', 'Second');
 
     await pressButton('Send 2 photos');
 
@@ -83,7 +91,7 @@ describe('picking', () => {
   it('asks before discarding a caption', async () => {
     const { adapters } = await renderConversation();
     await pickFiles(adapters, 'Document', [PDF]);
-    fireEvent.changeText(await screen.findByLabelText('Caption'), 'My rates');
+    await typeText('Caption', 'My rates');
     await pressButton('Close');
     expect(screen.getByText('Discard without sending?')).toBeOnTheScreen();
   });
@@ -216,7 +224,7 @@ it('lists shared photos and documents separately', async () => {
   });
   await screen.findByLabelText('Open photo Terrace.jpg');
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Documents' }));
+  await pressByRole('tab', 'Documents');
 
   expect(await screen.findByText('Arrival guide.pdf')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Open photo Terrace.jpg')).toBeNull();

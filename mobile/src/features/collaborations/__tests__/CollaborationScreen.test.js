@@ -1,12 +1,13 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import {
   createBrandAccount,
   createErrorResponse,
   getLocation,
-  setOnline,
   pressButton,
+  setOnline,
+  typeText,
 } from '../../../../test';
 import {
   COLLABORATION_PATH,
@@ -15,7 +16,7 @@ import {
   createReply,
   createTimeline,
   renderCollaborationScreen,
-} from '../../../../test/collaborations';
+} from '../../../../test/collaborationScreens';
 import { CollaborationScreen } from '../detail/CollaborationScreen';
 
 const REQUEST = {
@@ -106,7 +107,7 @@ it('sends the reason for a cancellation', async () => {
 
   await pressButton('More options');
   await pressButton('Cancel collaboration');
-  fireEvent.changeText(await screen.findByLabelText('Reason'), 'My flight was cancelled.');
+  await typeText('Reason', 'My flight was cancelled.');
   await pressButton('Cancel collaboration');
 
   await screen.findByText('Collaboration cancelled');

@@ -1,14 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   createBrandAccount,
   createErrorResponse,
   createPage,
+  getDateFromToday,
   getLocation,
+  pressButton,
+  pressByRole,
+  pressText,
   renderScreen,
 } from '../../../../test';
-import { createCollaboration } from '../../../../test/collaborations';
-import { addDaysToDate, getToday } from '../../../lib';
+import { createCollaboration } from '../../../../test/collaborationScreens';
 import { CollabsScreen } from '../list/CollabsScreen';
 
 function renderCollabs(itemsBySegment, { api, ...options } = {}) {
@@ -39,7 +42,7 @@ it('opens on the segment that awaits the user', async () => {
 it('lists another segment when it is pressed', async () => {
   await renderCollabs({ done: [createCollaboration({ state: 'completed', turn: null })] });
 
-  fireEvent.press(await screen.findByRole('tab', { name: 'Done, 1' }));
+  await pressByRole('tab', 'Done, 1');
 
   expect(await screen.findByText('Completed')).toBeOnTheScreen();
 });
@@ -58,7 +61,7 @@ it.each([
   [0, 'Due today'],
   [3, 'Due in 3 days'],
 ])('labels a deadline %i days away as "%s"', async (dayCount, expectedLabel) => {
-  const deadline = addDaysToDate(getToday(), dayCount);
+  const deadline = getDateFromToday(dayCount);
   await renderCollabs({ active: [createCollaboration({ deadline })] });
 
   expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
@@ -73,7 +76,7 @@ it('names the creator for a brand', async () => {
 it('opens a collaboration', async () => {
   await renderCollabs({ active: [createCollaboration()] });
 
-  fireEvent.press(await screen.findByText('Three nights in a caldera suite'));
+  await pressText('Three nights in a caldera suite');
 
   expect(getLocation().pathname).toBe('/collaboration/collaboration-1');
 });
@@ -81,7 +84,7 @@ it('opens a collaboration', async () => {
 it('leads a creator without applications to Discover', async () => {
   await renderCollabs({});
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Discover campaigns' }));
+  await pressButton('Discover campaigns');
 
   expect(getLocation().pathname).toBe('/discover');
 });

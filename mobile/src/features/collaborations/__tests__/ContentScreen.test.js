@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
-import { createErrorResponse, pressButton } from '../../../../test';
+import { createErrorResponse, pressButton, typeText } from '../../../../test';
 import {
   COLLABORATION_PATH,
   createCollaboration,
   renderCollaborationScreen,
-} from '../../../../test/collaborations';
+} from '../../../../test/collaborationScreens';
 import { ContentScreen } from '../content/ContentScreen';
 
 jest.mock('expo-linking', () => ({
@@ -51,7 +51,7 @@ it('takes the URL out of shared text and ignores blank rows', async () => {
   const { api } = await renderContent();
 
   await pressButton('Add another link');
-  fireEvent.changeText(screen.getByLabelText('Link 3'), `Watch this ${SECOND_URL} now`);
+  await typeText('Link 3', `Watch this ${SECOND_URL} now`);
 
   expect(await sendLinks(api)).toEqual(['instagram.com/reel/First', SECOND_URL]);
 });
@@ -59,7 +59,7 @@ it('takes the URL out of shared text and ignores blank rows', async () => {
 it('removes a link', async () => {
   const { api } = await renderContent();
 
-  fireEvent.changeText(await screen.findByLabelText('Link 2'), SECOND_URL);
+  await typeText('Link 2', SECOND_URL);
   await pressButton('Remove link 1');
 
   expect(await sendLinks(api)).toEqual([SECOND_URL]);
@@ -69,7 +69,7 @@ it('shows a field error and keeps the link', async () => {
   const fieldErrors = { 'postUrls.1': 'We need a link to the post itself.' };
   await renderContent(createErrorResponse(422, { fieldErrors }));
 
-  fireEvent.changeText(await screen.findByLabelText('Link 2'), 'instagram.com/maya');
+  await typeText('Link 2', 'instagram.com/maya');
   await pressButton('Send links');
 
   expect(await screen.findByText('We need a link to the post itself.')).toBeOnTheScreen();

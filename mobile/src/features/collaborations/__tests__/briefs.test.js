@@ -1,17 +1,18 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createBrandAccount,
   createErrorResponse,
   getLocation,
   pressButton,
+  typeText,
 } from '../../../../test';
 import {
   COLLABORATION_PATH,
   createBrief,
   createCollaboration,
   renderCollaborationScreen,
-} from '../../../../test/collaborations';
+} from '../../../../test/collaborationScreens';
 import { BriefEditorScreen } from '../briefs/BriefEditorScreen';
 import { ChangeRequestScreen } from '../briefs/ChangeRequestScreen';
 import { HistoryScreen } from '../briefs/HistoryScreen';
@@ -22,7 +23,7 @@ const PLAN = 'One reel at sunrise.';
 const SECOND_BRIEF = createBrief({ id: 'entry-2', version: 2, dos: ['Show the garden'] });
 
 async function sendReply() {
-  fireEvent.changeText(await screen.findByLabelText('Content plan'), PLAN);
+  await typeText('Content plan', PLAN);
   await pressButton('Send reply');
 }
 
@@ -65,7 +66,7 @@ describe('brief editor', () => {
     const route = `POST ${COLLABORATION_PATH}/brief-versions`;
     const { api } = await renderEditor({}, { [route]: createCollaboration() });
 
-    fireEvent.changeText(await screen.findByLabelText('Do 1'), 'Show the garden');
+    await typeText('Do 1', 'Show the garden');
     await pressButton('Send version 2');
 
     await screen.findByText('Brief sent');
@@ -117,7 +118,7 @@ describe('change request', () => {
     const api = { [`POST ${COLLABORATION_PATH}/request-changes`]: createCollaboration() };
     await renderCollaborationScreen(<ChangeRequestScreen />, createCollaboration(), { api });
 
-    fireEvent.changeText(await screen.findByLabelText('What should change?'), 'A later deadline');
+    await typeText('What should change?', 'A later deadline');
     await pressButton('Send change request');
 
     await waitFor(() => expect(getLocation().pathname).toBe('/'));

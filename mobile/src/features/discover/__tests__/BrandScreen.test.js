@@ -1,13 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  createBrandDetail,
+  createCampaignCard,
   createErrorResponse,
   createPage,
   getLocation,
   pressByRole,
   renderScreen,
 } from '../../../../test';
-import { createBrandDetail, createCampaignCard } from '../../../../test/campaignFactories';
 import { BrandScreen } from '../brand/BrandScreen';
 
 function renderBrand(handlers) {

@@ -2,21 +2,19 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
   createBrandAccount,
+  createCampaignCard,
+  createCampaignDetail,
   createErrorResponse,
+  createMatchingTrip,
   createPage,
   createReviewerAccount,
+  getDateFromToday,
   getLocation,
-  renderApp,
   pressButton,
+  renderApp,
   renderScreen,
   setOnline,
 } from '../../../../test';
-import {
-  createCampaignCard,
-  createCampaignDetail,
-  createMatchingTrip,
-  getDateFromToday,
-} from '../../../../test/campaignFactories';
 import { CampaignScreen } from '../campaign/CampaignScreen';
 
 const READ = 'GET /campaigns/campaign-1';

@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
-import { createErrorResponse, createPage, pressByRole, renderScreen } from '../../../../test';
 import {
   createCampaignCard,
+  createErrorResponse,
   createMatchingTrip,
+  createPage,
   getDateFromToday,
-} from '../../../../test/campaignFactories';
+  pressByRole,
+  renderScreen,
+} from '../../../../test';
 import { getUserStorageKey } from '../../../lib/storageKeys';
 import { getCreatorStatus } from '../cards/campaignStatus';
 import { DiscoverScreen } from '../search/DiscoverScreen';
@@ -220,6 +223,7 @@ describe('render counts', () => {
     getCreatorStatus.mockClear();
     await pressByRole('checkbox', 'Save Caldera suite');
     await screen.findByText('Added to Saved');
+    await screen.findByRole('checkbox', { name: 'Save Caldera suite', checked: true });
     expect(getRenderedIds()).toEqual(['campaign-1']);
   });
 

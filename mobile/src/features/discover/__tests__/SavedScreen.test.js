@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { createPage, pressByRole, renderScreen } from '../../../../test';
-import { createBrandDetail, createCampaignCard } from '../../../../test/campaignFactories';
+import {
+  createBrandDetail,
+  createCampaignCard,
+  createPage,
+  pressByRole,
+  renderScreen,
+} from '../../../../test';
 import { SavedScreen } from '../saved/SavedScreen';
 
 function renderSaved(overrides) {

@@ -1,4 +1,4 @@
-import { createCampaignCard } from '../../../../test/campaignFactories';
+import { createCampaignCard } from '../../../../test';
 import { getCreatorStatus, getFewSlotsLabel } from '../cards/campaignStatus';
 
 it.each([

@@ -102,12 +102,10 @@ describe('banner', () => {
 
   it('disappears after five seconds', async () => {
     const { socket } = await renderScreen(<NotificationReceiver />);
-    jest.useFakeTimers();
     await deliver(socket, BRIEF);
     expect(queryBanner()).toBeOnTheScreen();
 
     await act(() => jest.advanceTimersByTimeAsync(5000));
-    jest.useRealTimers();
 
     expect(queryBanner()).toBeNull();
   });

@@ -1,7 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { createCreatorAccount, getLocation, renderScreen } from '../../../../test';
-import { addDaysToDate, formatDate, getToday } from '../../../lib';
+import {
+  createCreatorAccount,
+  getDateFromToday,
+  getLocation,
+  renderScreen,
+} from '../../../../test';
+import { formatDate, getToday } from '../../../lib';
 import { AccountStatusScreen } from '../AccountStatusScreen';
 
 function createRejectedAccount(resubmitOn) {
@@ -23,7 +28,7 @@ it('shows a rejected user the reviewer’s note', async () => {
 });
 
 it('disables resubmission until its date', async () => {
-  const tomorrow = addDaysToDate(getToday(), 1);
+  const tomorrow = getDateFromToday(1);
 
   await renderScreen(<AccountStatusScreen />, { account: createRejectedAccount(tomorrow) });
 

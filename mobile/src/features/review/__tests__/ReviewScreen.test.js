@@ -5,18 +5,16 @@ import {
   createBrandAccount,
   createErrorResponse,
   createPage,
+  createPendingCreator,
+  createReport,
   createReviewerAccount,
+  createSocialChange,
   getLocation,
   pressButton,
   pressByRole,
   renderScreen,
   typeText,
 } from '../../../../test';
-import {
-  createPendingCreator,
-  createReport,
-  createSocialChange,
-} from '../../../../test/moderationFactories';
 import { ReviewScreen } from '../ReviewScreen';
 
 jest.mock('expo-linking', () => ({

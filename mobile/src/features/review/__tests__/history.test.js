@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  createAccountSummary,
   createPage,
   createReviewerAccount,
   pressButton,
   renderScreen,
   typeText,
 } from '../../../../test';
-import { createAccountSummary } from '../../../../test/moderationFactories';
 import { DecisionsScreen } from '../DecisionsScreen';
 import { SuspendedAccountsScreen } from '../SuspendedAccountsScreen';
 

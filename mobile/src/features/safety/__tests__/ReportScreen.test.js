@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  createAccountSummary,
   createCreatorAccount,
   createErrorResponse,
   getLocation,
@@ -9,7 +10,6 @@ import {
   renderScreen,
   typeText,
 } from '../../../../test';
-import { createAccountSummary } from '../../../../test/moderationFactories';
 import { ReportScreen } from '../ReportScreen';
 
 const TARGET = { targetType: 'campaign', targetId: 'campaign-1' };

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  createAccountSummary,
   createCreatorAccount,
   createErrorResponse,
   createPage,
   pressButton,
   renderScreen,
 } from '../../../../test';
-import { createAccountSummary } from '../../../../test/moderationFactories';
 import { BlockedAccountsScreen } from '../BlockedAccountsScreen';
 import { BlockScreen } from '../BlockScreen';
 

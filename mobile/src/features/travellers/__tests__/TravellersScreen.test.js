@@ -6,13 +6,14 @@ import {
   createOwnCampaign,
   createPage,
   createTraveller,
+  getDateFromToday,
   pressButton,
   pressByRole,
   pressElement,
   renderScreen,
   typeText,
 } from '../../../../test';
-import { addDaysToDate, getToday } from '../../../lib';
+import { getToday } from '../../../lib';
 import { TravellersScreen } from '../TravellersScreen';
 
 const REQUEST_ROUTE = 'POST /campaigns/campaign-1/requests';
@@ -62,7 +63,7 @@ it('filters by a date preset', async () => {
   const { api } = await renderTravellers();
   await pressButton('Any dates');
   await pressButton('Next 30 days');
-  const expectedQuery = { startDate: getToday(), endDate: addDaysToDate(getToday(), 30) };
+  const expectedQuery = { startDate: getToday(), endDate: getDateFromToday(30) };
   await waitFor(() =>
     expect(api.getRequests('GET /travellers').at(-1).query).toEqual(expectedQuery),
   );

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   createErrorResponse,
   createPage,
+  getDateFromToday,
   getLocation,
   pressButton,
   pressByRole,
@@ -10,7 +11,6 @@ import {
   renderScreen,
   typeText,
 } from '../../../../test';
-import { addDaysToDate, getToday } from '../../../lib';
 import { TripEditorScreen } from '../TripEditorScreen';
 import { TripsScreen } from '../TripsScreen';
 
@@ -22,8 +22,8 @@ function createTrip(overrides) {
     destination: 'Lisbon, Portugal',
     lat: null,
     lng: null,
-    startDate: addDaysToDate(getToday(), 21),
-    endDate: addDaysToDate(getToday(), 29),
+    startDate: getDateFromToday(21),
+    endDate: getDateFromToday(29),
     notes: null,
     state: 'planned',
     matchCount: 14,

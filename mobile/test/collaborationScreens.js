@@ -1,4 +1,4 @@
-import { addDaysToDate, getToday } from '../src/lib';
+import { getDateFromToday } from './factories';
 import { renderScreen } from './renderScreen';
 
 const CREATED_AT = '2026-01-05T10:00:00Z';
@@ -12,7 +12,7 @@ export function createBrief(overrides) {
     dos: ['Show the terrace'],
     donts: [],
     hashtags: ['oia', 'kymacaves'],
-    deadline: addDaysToDate(getToday(), 30),
+    deadline: getDateFromToday(30),
     travelStart: null,
     travelEnd: null,
     contentPlan: null,
@@ -27,8 +27,8 @@ export function createReply(overrides) {
     id: 'entry-2',
     kind: 'reply',
     authorUserId: 'creator-1',
-    travelStart: addDaysToDate(getToday(), 14),
-    travelEnd: addDaysToDate(getToday(), 16),
+    travelStart: getDateFromToday(14),
+    travelEnd: getDateFromToday(16),
     contentPlan: 'One reel at sunrise.',
     ...overrides,
   });
@@ -72,8 +72,8 @@ export function createCollaboration(overrides) {
     },
     creator: { id: 'creator-1', displayName: 'Maya Okafor', avatar: null, isDeleted: false },
     message: 'I’d love to come.',
-    proposedStart: addDaysToDate(getToday(), 14),
-    proposedEnd: addDaysToDate(getToday(), 16),
+    proposedStart: getDateFromToday(14),
+    proposedEnd: getDateFromToday(16),
     terms: {
       offer: 'Three nights with breakfast.',
       services: ['stay'],
