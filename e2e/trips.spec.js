@@ -147,7 +147,7 @@ test('acceptance check 6: a creator accepts the request of a brand on their rout
   await page.getByRole('radio', { name: campaign.title }).click();
   await page.getByRole('textbox', { name: 'Message' }).fill('We’d love to host you.');
   await getButton(page.getByRole('dialog'), 'Send request').click();
-  await expect(getButton(card, 'View request')).toBeVisible();
+  await expect(getButton(card, 'View collab')).toBeVisible();
 
   const creatorPage = await openPage(creator, '/collabs');
   await creatorPage.getByRole('tab', { name: 'Requests' }).click();

@@ -58,6 +58,7 @@ export function createTraveller(overrides) {
     endDate: getDateFromToday(27),
     notes: null,
     matchReason: 'same_city',
+    liveCollaborationId: null,
     ...overrides,
   };
 }

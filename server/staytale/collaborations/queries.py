@@ -64,6 +64,24 @@ def select_completed_count(creator_id: Any) -> ScalarSelect[int]:
     )
 
 
+def select_live_collaboration_id(creator_id: Any, brand_id: Any) -> ScalarSelect[UUID]:
+    """Select the latest non-final collaboration of a creator with a brand."""
+    live_segments = [
+        segment for segment in CollaborationSegment if segment != CollaborationSegment.DONE
+    ]
+    return (
+        select(Collaboration.id)
+        .where(
+            Collaboration.creator_id == creator_id,
+            or_(*(Collaboration.segment == segment for segment in live_segments)),
+            Collaboration.brand_id == brand_id,
+        )
+        .order_by(Collaboration.updated_at.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+
+
 def get_collaboration(
     user: User, collaboration_id: UUID, statement: Select[Collaboration] = SELECT_COLLABORATION
 ) -> Collaboration:

@@ -189,6 +189,7 @@ class Traveller(ViewModel):
     end_date: date
     notes: str | None
     match_reason: MatchReason
+    live_collaboration_id: UUID | None
 
 
 class TravellerPage(Page[Traveller]):

@@ -14,6 +14,7 @@ from sqlalchemy import (
     ColumnElement,
     Integer,
     Text,
+    Uuid,
     and_,
     any_,
     bindparam,
@@ -24,7 +25,7 @@ from sqlalchemy import (
 )
 
 from staytale.auth.models import User
-from staytale.collaborations.queries import select_completed_count
+from staytale.collaborations.queries import select_completed_count, select_live_collaboration_id
 from staytale.core.clock import get_today
 from staytale.core.pagination import (
     ROW_LIMIT,
@@ -46,6 +47,7 @@ from staytale.profiles.summaries import CreatorSummary
 from staytale.trips.models import Trip
 from staytale.uploads.schemas import build_image
 
+BRAND_ID = bindparam("brand_id", type_=Uuid)
 COUNTRY = bindparam("country", type_=Text)
 PLATFORMS = bindparam("platforms", type_=ARRAY(SocialProfile.platform.type))
 HAS_CITY_NAME = Trip.city_key == bindparam("city_key")
@@ -120,6 +122,7 @@ def build_tier_statement(tier: int, has_platforms: bool, has_cursor: bool) -> Pa
             CreatorProfile.display_name,
             CreatorProfile.avatar_key,
             select_completed_count(Trip.creator_id).label("completed_count"),
+            select_live_collaboration_id(Trip.creator_id, BRAND_ID).label("live_collaboration_id"),
             select_social_profiles(Trip.creator_id),
         )
         .join_from(matches, Trip, Trip.id == matches.c.id)
@@ -132,6 +135,7 @@ def build_parameters(user: User, query: TravellerQuery) -> dict[str, Any]:
     brand = get_own_brand(user)
     return build_nearby_parameters(brand.lat, brand.lng) | {
         "user_id": user.id,
+        "brand_id": brand.id,
         "country": brand.country,
         "city_key": build_name_key(brand.city),
         "destination_key": build_destination_key(brand.city, brand.country),

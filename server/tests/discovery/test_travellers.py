@@ -3,7 +3,13 @@ import pytest
 from staytale.auth.models import AccountStatus
 from tests.support.collaborations import CollaborationDriver
 from tests.support.discovery import build_window, format_window, get_ids, list_ids, list_items
-from tests.support.factories import BlockFactory, BrandFactory, TripFactory, create_creator
+from tests.support.factories import (
+    BlockFactory,
+    BrandFactory,
+    CampaignFactory,
+    TripFactory,
+    create_creator,
+)
 
 LISBON = {"lat": 38.72, "lng": -9.14}
 SINTRA = {"lat": 38.80, "lng": -9.38}
@@ -111,6 +117,30 @@ def test_row_has_the_creators_statistics(brand_client, create_client, creator):
 
     assert [profile["followers"] for profile in item["socialProfiles"]] == [20_000, 5_000]
     assert (item["creator"]["id"], item["completedCount"]) == (str(creator.id), 1)
+
+
+@pytest.mark.parametrize(
+    ("stage", "is_live"),
+    [("requested", True), ("applied", True), ("briefed", True), ("declined", False)],
+)
+def test_row_names_a_live_collaboration(
+    brand, brand_client, create_client, creator, stage, is_live
+):
+    driver = CollaborationDriver(create_client, stage, CampaignFactory(brand=brand), creator)
+    TripFactory(creator_id=creator.id)
+
+    [item] = list_items(brand_client, PATH)
+
+    assert item["liveCollaborationId"] == (driver.id if is_live else None)
+
+
+def test_row_omits_a_collaboration_with_another_brand(brand_client, create_client, creator):
+    CollaborationDriver(create_client, "applied", creator=creator)
+    TripFactory(creator_id=creator.id)
+
+    [item] = list_items(brand_client, PATH)
+
+    assert item["liveCollaborationId"] is None
 
 
 def test_pages_split_trips_that_end_on_the_same_day(brand_client):

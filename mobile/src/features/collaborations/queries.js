@@ -13,6 +13,7 @@ const AFFECTED_PATHS = [
   '/brands',
   '/saved',
   '/conversations',
+  '/travellers',
 ];
 
 function getDetailParams(id) {

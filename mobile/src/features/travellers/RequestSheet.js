@@ -20,27 +20,27 @@ const requestSchema = z.object({
   message: getSchema('CollaborationRequestInput').shape.message,
 });
 
-/** Invites `traveller` to an open campaign, then calls `onSent(collaboration)`. */
-export function RequestSheet({ visible, traveller, onSent, onClose }) {
+/** Invites `traveller` to an open campaign. */
+export function RequestSheet({ visible, traveller, onClose }) {
   const toast = useToast();
   const { id: creatorId, displayName } = traveller.creator;
   const query = useCompleteList('/me/campaigns', { query: { state: 'open' } });
   const campaigns = query.items.filter(({ endDate }) => endDate >= getToday());
   const sendRequest = useApiMutation('post', '/campaigns/{campaign_id}/requests', {
-    invalidates: ['/collaborations', '/me/campaigns'],
+    invalidates: ['/collaborations', '/me/campaigns', '/travellers'],
   });
   const form = useAppForm({
     schema: requestSchema,
     defaultValues: { campaignId: null, message: '' },
     confirmLeave: false,
     async onSubmit({ campaignId, message }) {
-      const collaboration = await sendRequest.mutateAsync({
+      await sendRequest.mutateAsync({
         params: { path: { campaign_id: campaignId } },
         body: { creatorId, message },
       });
       toast.success(`Request sent to ${displayName}`);
       form.reset();
-      onSent(collaboration);
+      onClose();
     },
   });
 

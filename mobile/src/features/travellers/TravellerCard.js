@@ -24,9 +24,8 @@ function formatExperience({ completedCount }) {
     : 'New to Staytale';
 }
 
-/** `sentRequestId` is the collaboration that this creator was just invited to, if any. */
-export function TravellerCard({ traveller, sentRequestId, onRequest }) {
-  const { creator, city, country, startDate, endDate, notes } = traveller;
+export function TravellerCard({ traveller, onRequest }) {
+  const { creator, city, country, startDate, endDate, notes, liveCollaborationId } = traveller;
   return (
     <Card role="group" aria-label={creator.displayName}>
       <CreatorHeader creator={creator} details={formatExperience(traveller)} />
@@ -45,18 +44,18 @@ export function TravellerCard({ traveller, sentRequestId, onRequest }) {
       {notes ? <Text>{notes}</Text> : null}
       <SocialStats profiles={traveller.socialProfiles} />
       <Row wrap align="flex-start">
-        {sentRequestId && (
+        {liveCollaborationId && (
           <Button
             variant="secondary"
-            label="View request"
-            onPress={() => router.push(`/collaboration/${sentRequestId}`)}
+            label="View collab"
+            onPress={() => router.push(`/collaboration/${liveCollaborationId}`)}
             style={styles.action}
           />
         )}
         <Button
           requiresConnection
-          variant={sentRequestId ? 'secondary' : 'primary'}
-          label={sentRequestId ? 'Send another' : 'Send request'}
+          variant={liveCollaborationId ? 'secondary' : 'primary'}
+          label={liveCollaborationId ? 'New request' : 'Send request'}
           onPress={onRequest}
           style={styles.action}
         />

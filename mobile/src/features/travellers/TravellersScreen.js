@@ -51,16 +51,10 @@ export function TravellersScreen() {
   // The invitee outlasts the sheet, so closing it by accident keeps the typed message.
   const [invitee, setInvitee] = useState(null);
   const [isInviting, setIsInviting] = useState(false);
-  const [requestIdsByCreatorId, setRequestIdsByCreatorId] = useState({});
 
   function handleRequest(traveller) {
     setInvitee(traveller);
     setIsInviting(true);
-  }
-
-  function handleSent(collaboration) {
-    setRequestIdsByCreatorId((ids) => ({ ...ids, [invitee.creator.id]: collaboration.id }));
-    setIsInviting(false);
   }
 
   return (
@@ -69,11 +63,7 @@ export function TravellersScreen() {
       <PaginatedList
         query={travellers}
         renderItem={({ item }) => (
-          <TravellerCard
-            traveller={item}
-            sentRequestId={requestIdsByCreatorId[item.creator.id]}
-            onRequest={() => handleRequest(item)}
-          />
+          <TravellerCard traveller={item} onRequest={() => handleRequest(item)} />
         )}
         header={needsLocation && <LocationPrompt />}
         skeleton={<CreatorCardSkeleton />}
@@ -89,7 +79,6 @@ export function TravellersScreen() {
           key={invitee.creator.id}
           visible={isInviting}
           traveller={invitee}
-          onSent={handleSent}
           onClose={() => setIsInviting(false)}
         />
       )}

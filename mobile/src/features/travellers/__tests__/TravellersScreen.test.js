@@ -12,6 +12,7 @@ import {
   pressElement,
   renderScreen,
   typeText,
+  waitForPathname,
 } from '../../../../test';
 import { getToday } from '../../../lib';
 import { TravellersScreen } from '../TravellersScreen';
@@ -73,11 +74,18 @@ it('sends a request with the chosen campaign and message', async () => {
   const { api } = await renderTravellers();
   await fillRequest();
   await pressSend();
-  expect(await screen.findByRole('button', { name: 'View request' })).toBeOnTheScreen();
+  expect(await screen.findByText('Request sent to Maya Okafor')).toBeOnTheScreen();
   expect(api.getRequests(REQUEST_ROUTE)[0].body).toEqual({
     creatorId: 'creator-1',
     message: 'Come and stay.',
   });
+});
+
+it('opens the live collaboration with a traveller', async () => {
+  const traveller = createTraveller({ liveCollaborationId: 'collaboration-1' });
+  await renderTravellers({ 'GET /travellers': createPage([traveller]) });
+  await pressButton('View collab');
+  await waitForPathname('/collaboration/collaboration-1');
 });
 
 it('requires a campaign', async () => {
