@@ -20,21 +20,23 @@ const PNG = { format: SaveFormat.PNG, extension: 'png', mime: 'image/png' };
 const CANCELLED = { status: 'cancelled', files: [] };
 const DENIED = { status: 'denied', files: [] };
 
-/** Re-encodes a picked asset so that its longer edge is at most MAX_PHOTO_EDGE_PIXELS. */
-async function downscalePhoto(asset) {
+/** Re-encodes `photo` so that its longer edge is at most MAX_PHOTO_EDGE_PIXELS. */
+async function downscalePhoto(photo) {
   // As a JPEG, a logo's transparent background would turn black on Android.
-  const { format, extension, mime } = asset.mimeType === PNG.mime ? PNG : JPEG;
-  const context = ImageManipulator.manipulate(asset.uri);
-  if (Math.max(asset.width, asset.height) > MAX_PHOTO_EDGE_PIXELS) {
-    context.resize({ [asset.width > asset.height ? 'width' : 'height']: MAX_PHOTO_EDGE_PIXELS });
+  const { format, extension, mime } = photo.mime === PNG.mime ? PNG : JPEG;
+  const context = ImageManipulator.manipulate(photo.uri);
+  // The document picker reports no dimensions.
+  const original = await context.renderAsync();
+  if (Math.max(original.width, original.height) > MAX_PHOTO_EDGE_PIXELS) {
+    const longerEdge = original.width > original.height ? 'width' : 'height';
+    context.resize({ [longerEdge]: MAX_PHOTO_EDGE_PIXELS });
   }
   const image = await context.renderAsync();
   const { uri, width, height } = await image.saveAsync({ format, compress: JPEG_QUALITY });
   context.release();
+  original.release();
   image.release();
-  // The picker's own full-size copy, which still has its location metadata.
-  new File(asset.uri).delete();
-  const baseName = asset.fileName?.replace(/\.[^.]+$/, '') ?? 'Photo';
+  const baseName = photo.name?.replace(/\.[^.]+$/, '') ?? 'Photo';
   const bytes = new File(uri).size;
   return { uri, name: `${baseName}.${extension}`, mime, bytes, width, height };
 }
@@ -43,8 +45,22 @@ async function convertPhotoResult({ canceled, assets }) {
   if (canceled) return CANCELLED;
   const files = [];
   // Sequential, so only one full-size bitmap is in memory at a time.
-  for (const asset of assets) files.push(await downscalePhoto(asset));
+  for (const { uri, fileName, mimeType } of assets) {
+    files.push(await downscalePhoto({ uri, name: fileName, mime: mimeType }));
+    // The picker's own full-size copy, which still has its location metadata.
+    new File(uri).delete();
+  }
   return { status: 'picked', files: await movePickedFiles(files) };
+}
+
+/** Downscales the photos among `documents`, and leaves their source files, which may be the user's. */
+async function downscaleDocumentPhotos(documents) {
+  const files = [];
+  for (const document of documents) {
+    const isPhoto = document.mime?.startsWith('image/') && document.bytes > 0;
+    files.push(...(isPhoto ? await movePickedFiles([await downscalePhoto(document)]) : [document]));
+  }
+  return files;
 }
 
 export const mediaPicker = {
@@ -92,6 +108,7 @@ export const mediaPicker = {
       mime: mimeType,
       bytes: size ?? new File(uri).size,
     }));
-    return { status: 'picked', files: copyToCacheDirectory ? await movePickedFiles(files) : files };
+    const documents = copyToCacheDirectory ? await movePickedFiles(files) : files;
+    return { status: 'picked', files: await downscaleDocumentPhotos(documents) };
   },
 };

@@ -15,8 +15,8 @@ function createCacheFile(name) {
   return file;
 }
 
-async function writeDownload(url, destination) {
-  destination.write(url);
+async function writeDownload(content, destination) {
+  destination.write(content);
   return destination;
 }
 
@@ -58,6 +58,21 @@ it('does not cache an interrupted download', async () => {
   await expect(downloadFile('a.pdf')).rejects.toThrow('Connection reset');
 
   expect(await new File(await downloadFile('a.pdf')).text()).toBe('http://api.test/files/key');
+});
+
+it('evicts the oldest download once the cache exceeds 200 MB', async () => {
+  const content = new Uint8Array(70 * 1024 * 1024);
+  File.downloadFileAsync.mockImplementation((url, destination) =>
+    writeDownload(content, destination),
+  );
+  const uris = [];
+
+  for (const storageKey of ['oldest', 'middle', 'newest']) {
+    const getUrl = async () => `http://api.test/files/${storageKey}`;
+    uris.push(await fileStore.downloadFile(USER_ID, { storageKey, name: 'a.pdf', getUrl }));
+  }
+
+  expect(uris.map((uri) => new File(uri).exists)).toEqual([false, true, true]);
 });
 
 it('clears saved, downloaded and picked files', async () => {

@@ -1,9 +1,11 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
 import { mediaPicker } from '../mediaPicker';
 
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image', () => ({ Image: { configureCache: jest.fn() } }));
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(async () => ({ granted: true })),
@@ -20,11 +22,17 @@ function createCacheUri(name) {
   return file.uri;
 }
 
-async function pickPhoto(properties) {
-  const asset = { uri: createCacheUri('original.heic'), fileName: 'IMG_1.HEIC', ...properties };
-  const image = { saveAsync: async () => ({ uri: createCacheUri('output.jpg') }), release() {} };
+function mockManipulator({ width, height }) {
+  const saveAsync = async () => ({ uri: createCacheUri('output.jpg') });
+  const image = { width, height, saveAsync, release() {} };
   const context = { resize: jest.fn(), renderAsync: async () => image, release() {} };
   ImageManipulator.manipulate.mockReturnValue(context);
+  return context;
+}
+
+async function pickPhoto(properties) {
+  const asset = { uri: createCacheUri('original.heic'), fileName: 'IMG_1.HEIC', ...properties };
+  const context = mockManipulator(asset);
   ImagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets: [asset] });
   const { files } = await mediaPicker.pickPhotos();
   return { asset, files, resizeCalls: context.resize.mock.calls };
@@ -51,6 +59,23 @@ it('keeps a PNG as a PNG', async () => {
 it('deletes the full-size copy', async () => {
   const { asset } = await pickPhoto({ width: 800, height: 600 });
   expect(new File(asset.uri).exists).toBe(false);
+});
+
+it('downscales the photos among picked documents', async () => {
+  const context = mockManipulator({ width: 8000, height: 6000 });
+  const assets = [
+    { uri: createCacheUri('a.heic'), name: 'Pool.heic', mimeType: 'image/heic', size: 9000 },
+    { uri: createCacheUri('b.pdf'), name: 'Kit.pdf', mimeType: 'application/pdf', size: 9000 },
+  ];
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets });
+
+  const { files } = await mediaPicker.pickDocuments({ mimeTypes: [] });
+
+  expect(context.resize.mock.calls).toEqual([[{ width: 2048 }]]);
+  expect(files).toMatchObject([
+    { name: 'Pool.jpg', bytes: 7 },
+    { name: 'Kit.pdf', bytes: 9000 },
+  ]);
 });
 
 it('reports a denied permission', async () => {
