@@ -1,5 +1,5 @@
 export { useAccountQuery, useSetAccount } from './AccountSync';
 export { useAccount, useSession } from './SessionContext';
 export { SessionProvider } from './SessionProvider';
-export { useSignOut, useSignOutWarning } from './signOut';
+export { useSignOut } from './signOut';
 export { useCompleteSignIn, useStartSignIn } from './signIn';

@@ -18,7 +18,6 @@ export function createSessionStore({ apiUrl, tokenStore, fileStore }) {
   const createState = (set, get, store) => ({
     ...SIGNED_OUT,
     isRestored: false,
-    signOutWarning: null,
     /** The open authorization request: `{state, codeVerifier, redirectUri, intendedRole}`. */
     pendingSignIn: null,
 
@@ -42,8 +41,6 @@ export function createSessionStore({ apiUrl, tokenStore, fileStore }) {
     setAccount(account) {
       if (account.id === get().account?.id) set({ account });
     },
-
-    setSignOutWarning: (signOutWarning) => set({ signOutWarning }),
 
     /** Handles a 401 for `token`. The user's stored data stays for their next sign-in. */
     async expireSession(token) {

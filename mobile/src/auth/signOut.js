@@ -1,18 +1,5 @@
-import { useEffect } from 'react';
-
 import { useApiClient } from '../api';
 import { useAccount, useSession } from './SessionContext';
-
-/** Adds `warning`, unless it is null, to the sign-out confirmation while mounted. */
-export function useSignOutWarning(warning) {
-  const setSignOutWarning = useSession((session) => session.setSignOutWarning);
-  useEffect(() => {
-    setSignOutWarning(warning);
-    return () => {
-      setSignOutWarning(null);
-    };
-  }, [warning, setSignOutWarning]);
-}
 
 /** Returns the function that revokes the token and deletes the user's data from this device. */
 export function useSignOut() {

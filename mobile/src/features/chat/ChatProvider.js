@@ -6,10 +6,9 @@ import { v4 as createUuid } from 'uuid';
 
 import { useAdapters } from '../../adapters';
 import { useApiClient, useInvalidatePaths, useSocket, useUploadFile } from '../../api';
-import { useAccount, useSignOutWarning } from '../../auth';
-import { formatCount } from '../../lib';
-import { ChatContext, useChatEngine, useChatState } from './ChatContext';
-import { createChatEngine, selectUnsentCount } from './engine';
+import { useAccount } from '../../auth';
+import { ChatContext, useChatEngine } from './ChatContext';
+import { createChatEngine } from './engine';
 import { useInboxQuery } from './queries';
 
 const INBOX_REFRESH_DELAY_MS = 250;
@@ -33,13 +32,6 @@ function createBatcher(callback, delayMs) {
     }, delayMs);
   }
   return { schedule, cancel };
-}
-
-function UnsentMessageWarning() {
-  const unsentCount = useChatState(selectUnsentCount);
-  const countText = formatCount(unsentCount, 'message hasn’t', 'messages haven’t');
-  useSignOutWarning(unsentCount > 0 ? `${countText} been sent yet and will be deleted.` : null);
-  return null;
 }
 
 /** Caches the latest conversations, so that they are readable offline without being opened. */
@@ -110,7 +102,6 @@ export function ChatProvider({ children }) {
 
   return (
     <ChatContext value={engine}>
-      <UnsentMessageWarning />
       <HistoryPrefetcher />
       {children}
     </ChatContext>

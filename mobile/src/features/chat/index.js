@@ -1,3 +1,4 @@
 export { ChatProvider } from './ChatProvider';
+export { countQueuedMessages } from './engine';
 export { useUnreadMessageCount } from './queries';
 export { startConversation } from './startConversation';

@@ -1,4 +1,5 @@
 export { createChatEngine } from './createChatEngine';
+export { countQueuedMessages } from './queue';
 export {
   getMessageKey,
   getMessageStatus,
@@ -8,5 +9,4 @@ export {
   selectIsPeerTyping,
   selectQueuedMessages,
   selectThread,
-  selectUnsentCount,
 } from './state';

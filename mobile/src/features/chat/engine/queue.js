@@ -1,8 +1,17 @@
+import { createRecords } from './records';
 import { isSameMessage } from './state';
+
+const COLLECTION_NAME = 'queue';
+
+/** Reads `storage` directly, so it works while no engine runs, as for a suspended user. */
+export async function countQueuedMessages({ storage, userId }) {
+  const collection = createRecords({ storage, userId }).getCollection(COLLECTION_NAME);
+  return Object.keys(await collection.readAll()).length;
+}
 
 /** The persisted list of unacknowledged messages. `sender.js` delivers them. */
 export function createQueue({ store, records, fileStore, userId, generateId }) {
-  const collection = records.getCollection('queue');
+  const collection = records.getCollection(COLLECTION_NAME);
 
   const getMessages = () => store.getState().queue;
   const findMessage = (clientId) => getMessages().find((message) => message.clientId === clientId);

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import {
@@ -8,7 +9,7 @@ import {
   renderScreen,
   setOnline,
 } from '../../../../test';
-import { useSignOutWarning } from '../../../auth';
+import { getUserStorageKey } from '../../../lib/storageKeys';
 import { useAppearanceStore } from '../../../theme';
 import { ProfileScreen } from '../ProfileScreen';
 
@@ -59,16 +60,15 @@ it('applies an appearance offline and stores it on the account after reconnectin
   );
 });
 
-it('shows a feature’s warning before signing out', async () => {
-  function ProfileWithWarning() {
-    useSignOutWarning('2 messages haven’t been sent.');
-    return <ProfileScreen />;
-  }
-  await renderScreen(<ProfileWithWarning />);
+it('warns a suspended user about queued messages before signing out', async () => {
+  const account = createCreatorAccount({ status: 'suspended' });
+  const record = JSON.stringify({ version: 1, data: { text: 'Hello' } });
+  await AsyncStorage.setItem(getUserStorageKey(account.id, 'chat/queue/client-1'), record);
+  await renderApp('/account', { account });
 
   await pressButton('Sign out');
 
-  expect(await screen.findByText('2 messages haven’t been sent.')).toBeOnTheScreen();
+  expect(await screen.findByText(/^1 message hasn’t been sent yet/)).toBeOnTheScreen();
 });
 
 it('signs out even when the server cannot be reached', async () => {
