@@ -55,3 +55,9 @@ it('puts the unread count on the first unread incoming message', () => {
   const options = { unreadAfterSequenceNumber: 1 };
   expect(listField('unreadCount', messages, options)).toEqual([0, 0, 2, 0]);
 });
+
+it('counts the unread messages that precede the loaded page', () => {
+  const messages = [createMessage(71, 'peer'), createMessage(72, 'peer')];
+  const options = { unreadAfterSequenceNumber: 10 };
+  expect(listField('unreadCount', messages, options)).toEqual([62, 0]);
+});

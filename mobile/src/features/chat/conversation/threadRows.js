@@ -15,6 +15,11 @@ function sharesFooter(row, nextRow) {
   return continuesGroup(row, nextRow) && row.status === nextRow.status && !hasError;
 }
 
+/** Sequence numbers are gapless, so they count the unread messages on pages not yet loaded. */
+function countUnloadedMessages([oldestMessage], afterSequenceNumber) {
+  return Math.max(oldestMessage.sequenceNumber - afterSequenceNumber - 1, 0);
+}
+
 /**
  * Lays out `messages`, oldest first, as the rows of an inverted list, newest first. Every field but
  * `message` is a primitive, so that a memoized row re-renders only when it looks different.
@@ -39,7 +44,10 @@ export function buildThreadRows(messages, options) {
       isOwn,
       status: isOwn ? getMessageStatus(message, peerLastReadSequenceNumber) : null,
       dayLabel: startsDay ? formatDayLabel(date) : null,
-      unreadCount: message === unreadMessages[0] ? unreadMessages.length : 0,
+      unreadCount:
+        message === unreadMessages[0]
+          ? unreadMessages.length + countUnloadedMessages(messages, unreadAfterSequenceNumber)
+          : 0,
     };
   });
 

@@ -40,12 +40,13 @@ export function useThreadScroll(rows, sendCount) {
   }
 
   const dividerIndex = rows.findIndex(({ unreadCount }) => unreadCount > 0);
-  const hasDivider = dividerIndex !== -1;
+  // The divider moves up while older pages bring earlier unread messages, and the list follows it.
+  const dividerKey = rows[dividerIndex]?.key;
   const scrollToDivider = useEffectEvent(() => scrollToRow(dividerIndex));
   useEffect(() => {
-    if (hasDivider) scrollToDivider();
+    if (dividerKey) scrollToDivider();
     return cancelRetry;
-  }, [hasDivider, cancelRetry]);
+  }, [dividerKey, cancelRetry]);
 
   useEffect(() => {
     if (sendCount > 0) scrollToLatest();
