@@ -29,6 +29,7 @@ const sharedColors = {
   accent: '#FF6A2B',
   onAccent: '#140A05',
   // Controls and labels drawn over a picture look the same in both themes.
+  imageBackground: '#000000',
   imageScrim: 'rgba(11, 11, 12, 0.66)',
   onImage: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.6)',

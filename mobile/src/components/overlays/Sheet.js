@@ -1,13 +1,14 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { createStyles, radius } from '../../theme';
 import { useCoverScreens } from './CoveredScreens';
 import { ScreenPortal } from './ScreenPortal';
 import { SheetContent } from './SheetContent';
+import { useAndroidBack } from './useAndroidBack';
 
 const ANIMATION = { duration: 250 };
 
@@ -40,16 +41,7 @@ function MountedSheet({ isOpen, onClose, initialFocusRef, ...contentProps }) {
     else sheetRef.current?.close();
   }, [isOpen, swipeCount]);
 
-  // The newest listener runs first, so subscribing once lets Back close the topmost sheet.
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => subscription.remove();
-  }, [isOpen]);
+  useAndroidBack(isOpen, onClose);
 
   function handleSwipeClose() {
     if (!isOpen) return;

@@ -1,8 +1,8 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
-import { BackHandler, Keyboard, Platform } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
-import { navigateBack } from '../../components';
+import { navigateBack, useAndroidBack } from '../../components';
 import { STEPS } from './steps';
 
 const OVERVIEW_INDEX = STEPS.length;
@@ -17,22 +17,13 @@ export function useStepNavigation(isBlank) {
   const previousIndex = isSequential ? stepIndex - 1 : OVERVIEW_INDEX;
   const hasPrevious = previousIndex >= 0 && previousIndex !== stepIndex;
 
-  const openStep = useCallback((index) => {
+  function openStep(index) {
     Keyboard.dismiss();
     setStepIndex(index);
     if (index === OVERVIEW_INDEX) setIsSequential(false);
-  }, []);
+  }
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!hasPrevious || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        openStep(previousIndex);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [hasPrevious, previousIndex, openStep]),
-  );
+  useAndroidBack(useIsFocused() && hasPrevious, () => openStep(previousIndex));
 
   return {
     step: STEPS[stepIndex],

@@ -67,10 +67,10 @@ describe('picking', () => {
 
     await pressButton('Send 2 photos');
 
-    await screen.findByLabelText('Unsent photo b.jpg');
+    await screen.findByLabelText('View unsent photo b.jpg');
     const [newestRow, olderRow] = screen.getAllByTestId('message');
     expect(newestRow).toContainElement(screen.getByText('Second'));
-    expect(olderRow).toContainElement(screen.getByLabelText('Unsent photo a.jpg'));
+    expect(olderRow).toContainElement(screen.getByLabelText('View unsent photo a.jpg'));
   });
 
   it('leaves out a photo that was removed from the preview', async () => {
@@ -214,6 +214,47 @@ describe('opening', () => {
   });
 });
 
+describe('viewing a photo', () => {
+  async function viewPhoto() {
+    const messages = [createMessage(1, { attachment: createPhotoAttachment() })];
+    const result = await renderConversation({ messages });
+    await pressButton('View photo Terrace.jpg');
+    return result;
+  }
+
+  it('shows it at full size until closed', async () => {
+    await viewPhoto();
+    const { source } = screen.UNSAFE_getAllByType(Image).at(-1).props;
+    expect(source.uri).toBe(`${API_URL}${createPhotoAttachment().url}`);
+
+    await pressButton('Close');
+
+    expect(screen.queryAllByLabelText('Terrace.jpg')).toEqual([]);
+  });
+
+  it('opens it in the system viewer', async () => {
+    const { adapters } = await viewPhoto();
+    await pressButton('Open photo Terrace.jpg');
+    expect(adapters.fileStore.openFile).toHaveBeenCalledWith('file:///cache/Terrace.jpg', {
+      name: 'Terrace.jpg',
+      mime: 'image/jpeg',
+    });
+  });
+
+  it('opens a queued photo without a download', async () => {
+    const { adapters } = await renderConversation();
+    setOnline(false);
+    await pickFiles(adapters, 'Camera', [PHOTOS[0]]);
+    await pressButton('Send photo');
+    await pressButton('View unsent photo a.jpg');
+
+    await pressButton('Open unsent photo a.jpg');
+
+    expect(adapters.fileStore.openFile).toHaveBeenCalledTimes(1);
+    expect(adapters.fileStore.downloadFile).not.toHaveBeenCalled();
+  });
+});
+
 it('lists shared photos and documents separately', async () => {
   const attachments = { image: createPhotoAttachment(), file: createDocumentAttachment() };
   await renderInChat(<SharedFilesScreen />, {
@@ -222,10 +263,10 @@ it('lists shared photos and documents separately', async () => {
         createPage([createMessage(1, { attachment: attachments[query.kind] })]),
     },
   });
-  await screen.findByLabelText('Open photo Terrace.jpg');
+  await screen.findByLabelText('View photo Terrace.jpg');
 
   await pressByRole('tab', 'Documents');
 
   expect(await screen.findByText('Arrival guide.pdf')).toBeOnTheScreen();
-  expect(screen.queryByLabelText('Open photo Terrace.jpg')).toBeNull();
+  expect(screen.queryByLabelText('View photo Terrace.jpg')).toBeNull();
 });

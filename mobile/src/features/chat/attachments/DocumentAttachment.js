@@ -9,7 +9,7 @@ import { useAttachmentAction } from './useAttachmentAction';
 export function DocumentAttachment({ message, detail, onLongPress, style }) {
   const styles = useStyles();
   const { attachment } = message;
-  const { label, onPress = onLongPress, transfer } = useAttachmentAction(message);
+  const { label, onPress, transfer } = useAttachmentAction(message);
   return (
     <Touchable
       aria-label={label}

@@ -5,7 +5,8 @@ import { useIsOnline } from '../../../api';
 import { Icon, ProgressBar, RemoteImage, Touchable } from '../../../components';
 import { createStyles, radius, spacing } from '../../../theme';
 import { useChatEngine } from '../ChatContext';
-import { useAttachmentAction } from './useAttachmentAction';
+import { PhotoViewer } from './PhotoViewer';
+import { describeAttachment, useAttachmentAction } from './useAttachmentAction';
 
 const UNSENT_ICONS = { queued: 'clock-outline', sending: 'clock-outline', failed: 'alert-outline' };
 
@@ -25,49 +26,64 @@ function useRenewableImage(message) {
         setRenewedImage(image);
         setHasFailed(!image);
       },
-      // The placeholder stays; reconnecting or tapping it tries again.
+      // The placeholder stays; reconnecting tries again.
       () => {},
     );
   }, [engine, shouldRenew, conversationId, sequenceNumber]);
 
   const { path, uri } = attachment;
-  const image = uri ? { storageKey: path, thumbnailUrl: uri } : (renewedImage ?? attachment);
+  const image = uri
+    ? { storageKey: path, url: uri, thumbnailUrl: uri }
+    : (renewedImage ?? attachment);
   return { image: hasFailed ? null : image, handleError: () => setHasFailed(true) };
 }
 
-/** A message's photo with its transfer state. `style` sizes it. */
+/** A message's photo with its transfer state. A tap shows it full screen. `style` sizes it. */
 export function PhotoAttachment({ message, onLongPress, style }) {
   const styles = useStyles();
   const { image, handleError } = useRenewableImage(message);
-  const { label, onPress = onLongPress, transfer } = useAttachmentAction(message);
+  const action = useAttachmentAction(message);
+  const [isViewing, setIsViewing] = useState(false);
+  const { transfer } = action;
   const overlayIcon = transfer ? 'close' : UNSENT_ICONS[message.status];
 
   return (
-    <Touchable
-      aria-label={label}
-      onPress={onPress}
-      onLongPress={onLongPress}
-      style={[styles.frame, style]}
-    >
-      {image ? (
-        // Without a recycling key, the local copy stays visible until the stored one has loaded.
-        <RemoteImage
+    <>
+      <Touchable
+        aria-label={transfer ? action.label : `View ${describeAttachment(message)}`}
+        onPress={transfer ? action.onPress : () => setIsViewing(true)}
+        onLongPress={onLongPress}
+        style={[styles.frame, style]}
+      >
+        {image ? (
+          // Without a recycling key, the local copy stays visible until the stored one has loaded.
+          <RemoteImage
+            image={image}
+            thumbnail
+            recyclingKey={null}
+            onError={handleError}
+            style={StyleSheet.absoluteFill}
+          />
+        ) : (
+          !overlayIcon && <Icon name="image-off-outline" size={32} color="onSurfaceVariant" />
+        )}
+        {overlayIcon && (
+          <View style={styles.overlay}>
+            <Icon name={overlayIcon} size={24} color="onImage" />
+          </View>
+        )}
+        {transfer && <ProgressBar {...transfer} style={styles.progress} />}
+      </Touchable>
+      {isViewing && (
+        <PhotoViewer
+          attachment={message.attachment}
           image={image}
-          thumbnail
-          recyclingKey={null}
-          onError={handleError}
-          style={StyleSheet.absoluteFill}
+          action={action}
+          onImageError={handleError}
+          onClose={() => setIsViewing(false)}
         />
-      ) : (
-        !overlayIcon && <Icon name="image-off-outline" size={32} color="onSurfaceVariant" />
       )}
-      {overlayIcon && (
-        <View style={styles.overlay}>
-          <Icon name={overlayIcon} size={24} color="onImage" />
-        </View>
-      )}
-      {transfer && <ProgressBar {...transfer} style={styles.progress} />}
-    </Touchable>
+    </>
   );
 }
 

@@ -8,7 +8,7 @@ import { useChatEngine } from '../ChatContext';
 
 const REMOVED_ERROR = { status: 404, code: 'not_found', message: 'This file has been removed.' };
 
-/** Downloads a stored message's file, unless it is cached, and opens it in the system viewer. */
+/** Opens a message's file in the system viewer, downloading it unless it is queued or cached. */
 function useDownload(message) {
   const engine = useChatEngine();
   const { fileStore } = useAdapters();
@@ -39,13 +39,15 @@ function useDownload(message) {
     controllerRef.current?.abort();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    const { storageKey, name, mime } = message.attachment;
+    const { uri: queuedUri, storageKey, name, mime } = message.attachment;
     try {
-      const uri = await fileStore.downloadFile(
-        userId,
-        { storageKey, name, getUrl },
-        { signal, onProgress: (fraction) => !signal.aborted && setProgress(fraction) },
-      );
+      const uri =
+        queuedUri ??
+        (await fileStore.downloadFile(
+          userId,
+          { storageKey, name, getUrl },
+          { signal, onProgress: (fraction) => !signal.aborted && setProgress(fraction) },
+        ));
       if (signal.aborted) return;
       setProgress(null);
       await fileStore.openFile(uri, { name, mime });
@@ -64,26 +66,30 @@ function useDownload(message) {
   return { progress, openFile, cancelDownload };
 }
 
+/** Names `message`'s attachment for an accessible label, such as "unsent photo Terrace.jpg". */
+export function describeAttachment({ attachment, status }) {
+  const words = [status && 'unsent', attachment.kind === 'image' && 'photo', attachment.name];
+  return words.filter(Boolean).join(' ');
+}
+
 /**
- * Returns what a tap on `message`'s attachment does now: open it, or cancel its transfer. A queued
- * attachment that is not uploading has no `onPress`.
+ * Returns the current action on `message`'s attachment: open it in the system viewer, or cancel
+ * its transfer.
  *
- * @returns {{label: string, onPress?: () => void, transfer?: {label: string, progress: number}}}
+ * @returns {{label: string, onPress: () => void, transfer?: {label: string, progress: number}}}
  */
 export function useAttachmentAction(message) {
   const engine = useChatEngine();
   const download = useDownload(message);
-  const { kind, name } = message.attachment;
-  const subject = kind === 'image' ? `photo ${name}` : name;
+  const subject = describeAttachment(message);
 
   if (typeof message.uploadProgress === 'number') {
     return {
-      label: `Cancel upload of ${subject}`,
+      label: `Cancel upload of ${message.attachment.name}`,
       onPress: () => engine.cancelUpload(message.clientId),
       transfer: { label: 'Uploading', progress: message.uploadProgress },
     };
   }
-  if (message.status) return { label: `Unsent ${subject}` };
   if (download.progress !== null) {
     return {
       label: `Cancel download of ${subject}`,
