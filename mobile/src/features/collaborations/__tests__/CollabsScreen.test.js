@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import {
   createBrandAccount,
@@ -79,6 +80,17 @@ it('opens a collaboration', async () => {
   await pressText('Three nights in a caldera suite');
 
   expect(getLocation().pathname).toBe('/collaboration/collaboration-1');
+});
+
+it('leaves an empty segment while the screen is covered', async () => {
+  await renderCollabs({ active: [createCollaboration()] });
+  await screen.findByRole('tab', { name: 'Active, 1' });
+  await pressByRole('tab', /^Requests/);
+
+  act(() => router.push('/notifications'));
+  act(() => router.back());
+
+  expect(await screen.findByRole('tab', { name: 'Active, 1', selected: true })).toBeOnTheScreen();
 });
 
 it('leads a creator without applications to Discover', async () => {

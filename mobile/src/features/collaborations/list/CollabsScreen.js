@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -28,15 +28,23 @@ function EmptySegment({ segment, role }) {
   );
 }
 
+/** The counts choose the segment at first, and again if it is empty while the screen is hidden. */
+function useSegment(countsBySegment) {
+  const isFocused = useIsFocused();
+  const [segment, setSegment] = useState(null);
+  if (countsBySegment && (!segment || (!isFocused && countsBySegment[segment].count === 0))) {
+    const initialSegment = getInitialSegment(countsBySegment);
+    if (initialSegment !== segment) setSegment(initialSegment);
+  }
+  return { segment: segment ?? 'active', selectSegment: setSegment };
+}
+
 export function CollabsScreen() {
   const { role } = useAccount();
   const counts = useSegmentCounts();
   const countsBySegment =
     counts.data && Object.fromEntries(counts.data.items.map((item) => [item.segment, item]));
-  // The counts choose the segment once; later changes must not switch it under the user.
-  const [selectedSegment, setSelectedSegment] = useState(null);
-  if (!selectedSegment && countsBySegment) setSelectedSegment(getInitialSegment(countsBySegment));
-  const segment = selectedSegment ?? 'active';
+  const { segment, selectSegment } = useSegment(countsBySegment);
   const collaborations = useCollaborations(segment, { enabled: !counts.isLoading });
 
   const options = Object.entries(SEGMENTS).map(([value, { label }]) => ({
@@ -56,7 +64,7 @@ export function CollabsScreen() {
         label="Collaborations"
         options={options}
         value={segment}
-        onChange={setSelectedSegment}
+        onChange={selectSegment}
         style={styles.segments}
       />
       <PaginatedList
