@@ -1,7 +1,16 @@
 import { router, usePathname } from 'expo-router';
 
 import { useAccount } from '../../auth';
+import { getHomePath, isApproved } from '../navigation';
 import { useMarkRead } from './queries';
+
+/** A decision opens the first screen, unless a social profile is left to correct on Profile. */
+function getDecisionPath(account) {
+  const socialProfiles = account.creatorProfile?.socialProfiles ?? [];
+  const needsCorrection =
+    isApproved(account) && socialProfiles.some(({ verifiedAt }) => !verifiedAt);
+  return needsCorrection ? '/profile' : getHomePath(account);
+}
 
 /** Returns the function that marks a notification as read and opens its target. */
 export function useOpenNotification() {
@@ -18,6 +27,6 @@ export function useOpenNotification() {
       return;
     }
     if (router.canDismiss()) router.dismissAll();
-    router.navigate(account.status === 'approved' ? '/profile' : '/');
+    router.navigate(getDecisionPath(account));
   };
 }

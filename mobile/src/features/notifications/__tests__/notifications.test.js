@@ -47,7 +47,7 @@ describe('list', () => {
   it.each([
     [BRIEF, '/collaboration/c-1'],
     [MESSAGE, '/conversation/v-1'],
-    [createNotification(), '/profile'],
+    [createNotification(), '/discover'],
   ])('opens the target of notification %#', async (notification, expectedPath) => {
     await renderList([notification]);
     await pressButton(/^Unread/);
