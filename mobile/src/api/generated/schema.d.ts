@@ -3293,6 +3293,8 @@ export interface components {
             /** Notes */
             notes: string | null;
             matchReason: components["schemas"]["MatchReason"];
+            /** Livecollaborationid */
+            liveCollaborationId: string | null;
         };
         /** PendingCreator */
         PendingCreator: {

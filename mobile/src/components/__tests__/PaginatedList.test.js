@@ -1,7 +1,13 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { createErrorResponse, createPage, renderScreen } from '../../../test';
+import {
+  createErrorResponse,
+  createPage,
+  createReviewerAccount,
+  renderApp,
+  renderScreen,
+} from '../../../test';
 import { usePaginatedQuery } from '../../api';
 import { PaginatedList, Text } from '..';
 
@@ -61,4 +67,17 @@ it('retries a failed next page', async () => {
   api.setHandlers({ 'GET /trips': createPage([{ id: 'b', title: 'Kyoto' }]) });
   fireEvent.press(retryButton);
   expect(await screen.findByText('Kyoto')).toBeOnTheScreen();
+});
+
+it('refetches a stale list when its tab is pressed', async () => {
+  const { api } = await renderApp('/review', {
+    account: createReviewerAccount(),
+    api: { 'GET /reviews/creators': createPage() },
+  });
+  await screen.findByText('No creators waiting');
+  fireEvent.press(screen.getByRole('tab', { name: 'Profile' }));
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Review' }));
+
+  await waitFor(() => expect(api.getRequests('GET /reviews/creators')).toHaveLength(2));
 });

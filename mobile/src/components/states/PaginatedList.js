@@ -1,9 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useCallback, useMemo, useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
 import { useRefreshProps } from '../layout/useRefreshProps';
+import { useTabPress } from '../layout/useTabPress';
 import { PageStatus } from './PageStatus';
 import { QueryState } from './QueryState';
 
@@ -56,6 +58,12 @@ export function PaginatedList({
 }) {
   const queryItems = useMemo(() => getListItems(query.data), [query.data]);
   const rows = items ?? queryItems;
+  const listRef = useRef(null);
+  useScrollToTop(listRef);
+  // A tab stays mounted, so returning to it would otherwise show the rows of its first visit.
+  useTabPress(() => {
+    if (query.isStale && !query.isFetching) onRefresh();
+  });
   const refreshControl = <RefreshControl {...useRefreshProps(onRefresh)} />;
   const renderRow = useCallback(
     (info) => (
@@ -89,6 +97,7 @@ export function PaginatedList({
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={getItemId}

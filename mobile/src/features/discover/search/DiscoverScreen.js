@@ -1,6 +1,3 @@
-import { useScrollToTop } from 'expo-router';
-import { useRef } from 'react';
-
 import { useInvalidatePaths, usePaginatedQuery } from '../../../api';
 import { TabScreen } from '../../../components';
 import { spacing } from '../../../theme';
@@ -15,8 +12,6 @@ import { useSearchStore } from './searchStore';
 function Results({ parameters, isFiltered }) {
   const query = usePaginatedQuery('/campaigns', { query: parameters });
   const invalidatePaths = useInvalidatePaths();
-  const listRef = useRef(null);
-  useScrollToTop(listRef);
 
   const header = query.items.length > 0 && (
     <>
@@ -26,7 +21,6 @@ function Results({ parameters, isFiltered }) {
   );
   return (
     <CampaignList
-      ref={listRef}
       query={query}
       header={header}
       gap={spacing.lg}
