@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
+  createCreatorAccount,
   createErrorResponse,
   createFakePushGateway,
   createNotification,
@@ -52,6 +53,15 @@ describe('list', () => {
     await renderList([notification]);
     await pressButton(/^Unread/);
     expect(getLocation().pathname).toBe(expectedPath);
+  });
+
+  it('opens Profile from a decision while a social profile is unverified', async () => {
+    const account = createCreatorAccount();
+    account.creatorProfile.socialProfiles[0].verifiedAt = null;
+    const api = { 'GET /notifications': createPage([createNotification()]) };
+    await renderScreen(<NotificationsScreen />, { account, api });
+    await pressButton(/^Unread/);
+    expect(getLocation().pathname).toBe('/profile');
   });
 
   it('marks an opened notification as read', async () => {
