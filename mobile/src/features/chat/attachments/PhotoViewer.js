@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsOnline } from '../../../api';
 import {
   Column,
   FullScreenOverlay,
@@ -22,6 +23,7 @@ import { ZoomableView } from './ZoomableView';
  */
 export function PhotoViewer({ attachment, image, action, onImageError, onClose }) {
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const insets = useSafeAreaInsets();
   const { label, onPress, transfer } = action;
   return (
@@ -34,7 +36,8 @@ export function PhotoViewer({ attachment, image, action, onImageError, onClose }
             label={attachment.name}
             contentFit="contain"
             placeholderContentFit="contain"
-            onError={onImageError}
+            // Offline, the cached thumbnail stays as the placeholder.
+            onError={isOnline ? onImageError : undefined}
             style={styles.photo}
           />
         </ZoomableView>

@@ -62,8 +62,10 @@ export function ZoomableView({ onDismiss, children }) {
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>{children}</Animated.View>
+        <Animated.View style={[styles.content, zoomStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1, pointerEvents: 'none' } });
