@@ -139,10 +139,10 @@ it('copies the hashtags in one tap', async () => {
   expect(setString).toHaveBeenCalledWith('#oia #kymacaves');
 });
 
-it('opens the chat with the other side', async () => {
+it.each(['Open chat', 'Chat with Kyma Caves'])('opens the chat from %s', async (buttonName) => {
   await renderDetail();
 
-  await pressButton('Open chat');
+  await pressButton(buttonName);
 
   expect(getLocation()).toMatchObject({
     pathname: '/conversation/start',

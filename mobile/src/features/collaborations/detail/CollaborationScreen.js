@@ -8,6 +8,7 @@ import {
   CampaignTerms,
   Column,
   Divider,
+  IconButton,
   Section,
   StackScreen,
 } from '../../../components';
@@ -68,24 +69,27 @@ function CollaborationDetail({ collaboration, onRefresh }) {
       acceptRestriction={collaboration.acceptRestriction}
     />
   );
+  const openChat = () =>
+    startConversation({ collaborationId: id, [`${otherParty.role}Id`]: otherParty.id });
   const chatButton = !otherParty.isDeleted && (
-    <Button
-      label="Open chat"
-      icon="chat-outline"
-      variant="secondary"
-      onPress={() =>
-        startConversation({ collaborationId: id, [`${otherParty.role}Id`]: otherParty.id })
-      }
-    />
+    <Button label="Open chat" icon="chat-outline" variant="secondary" onPress={openChat} />
+  );
+  const headerActions = (
+    <>
+      {!otherParty.isDeleted && (
+        <IconButton
+          icon="chat-outline"
+          label={`Chat with ${otherParty.name}`}
+          variant="plain"
+          onPress={openChat}
+        />
+      )}
+      {menuItems.length > 0 && <ActionMenu title={otherParty.name} actions={menuItems} />}
+    </>
   );
 
   return (
-    <StackScreen
-      title={TITLE}
-      actions={menuItems.length > 0 && <ActionMenu title={otherParty.name} actions={menuItems} />}
-      footer={footer}
-      onRefresh={onRefresh}
-    >
+    <StackScreen title={TITLE} actions={headerActions} footer={footer} onRefresh={onRefresh}>
       <Column gap="md">
         <CollaborationHeader collaboration={collaboration} otherName={otherParty.name} />
         <StatusCard collaboration={collaboration} role={role} />
