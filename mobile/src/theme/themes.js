@@ -77,6 +77,9 @@ export function createCalendarTheme(theme) {
       primary: colors.onSurface,
       primaryContainer: colors.outlineVariant,
       surface: colors.background,
+      // Month names are drawn in this color at 70 % opacity.
+      onSurfaceVariant: colors.onSurface,
+      elevation: { ...colors.elevation, level3: colors.background },
     },
     fonts: { ...fonts, bodySmall: semiboldFonts.bodyMedium },
   };
