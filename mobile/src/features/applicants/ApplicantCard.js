@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../api';
 import { Button, Card, Row, SocialStats, Text, useRunAction } from '../../components';
 import { formatDateRange, joinDetails } from '../../lib';
 import { useCollaborationAction } from '../collaborations';
 import { CreatorHeader } from '../creators';
 
 export function ApplicantCard({ applicant, campaign }) {
+  const isOnline = useIsOnline();
   const runAction = useRunAction();
   const { id, creator, proposedStart, proposedEnd, completedCount, message } = applicant;
   const accept = useCollaborationAction(id, 'accept');
@@ -55,11 +57,10 @@ export function ApplicantCard({ applicant, campaign }) {
       {message ? <Text>{message}</Text> : null}
       <Row align="flex-start">
         <Button
-          requiresConnection
           variant="secondary"
           label="Decline"
           loading={isDeclining}
-          disabled={isAccepting}
+          disabled={!isOnline || isAccepting}
           onPress={handleDecline}
           style={styles.action}
         />

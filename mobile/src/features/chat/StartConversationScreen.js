@@ -28,7 +28,11 @@ export function StartConversationScreen() {
   const query = { data: data ?? cachedConversation, error, isError, refetch: reset };
 
   return (
-    <StackScreen title="Conversation" scroll={false}>
+    <StackScreen
+      title="Conversation"
+      scroll={false}
+      offlineMessage="Offline. Reconnect to start this conversation."
+    >
       <QueryState query={query} skeleton={<ThreadSkeleton />}>
         {({ id }) => <Redirect href={`/conversation/${id}`} />}
       </QueryState>

@@ -34,7 +34,7 @@ export function EntryFormScreen({ collaboration, form, title, submitLabel, child
     );
 
   return (
-    <StackScreen title={title} footer={footer}>
+    <StackScreen title={title} footer={footer} offlineMessage="Offline. Reconnect to send this.">
       {children}
       <Sheet
         visible={isReading}

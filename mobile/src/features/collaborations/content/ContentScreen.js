@@ -57,6 +57,7 @@ function ContentForm({ collaboration }) {
   return (
     <StackScreen
       title={TITLE}
+      offlineMessage="Offline. Reconnect to send your links."
       footer={
         <Button
           label="Send links"

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsOnline } from '../../../api';
 import { Button, Row } from '../../../components';
 import { NoteSheet } from '../NoteSheet';
 
@@ -9,14 +10,14 @@ import { NoteSheet } from '../NoteSheet';
  * `refusal` also has the `prompt` of its NoteSheet.
  */
 export function DecisionButtons({ name, refusal, acceptance }) {
+  const isOnline = useIsOnline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <Row align="flex-start">
       <Button
-        requiresConnection
         variant={refusal.variant ?? 'secondary'}
         label={refusal.label}
-        disabled={acceptance.isBusy || refusal.isBusy}
+        disabled={!isOnline || acceptance.isBusy || refusal.isBusy}
         onPress={() => setIsSheetVisible(true)}
         style={styles.button}
       />
