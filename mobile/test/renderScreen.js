@@ -14,9 +14,6 @@ import { createFakeAdapters } from './fakeAdapters';
 import { API_URL, installFakeApi } from './fakeApi';
 import { FakeSocket } from './FakeSocket';
 
-/** Promises and React's scheduler depend on these. */
-const UNFAKED_APIS = ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'];
-
 function RouterWrapper({ children }) {
   const location = { pathname: usePathname(), params: useGlobalSearchParams() };
   return (
@@ -43,7 +40,7 @@ export function setOnline(isOnline) {
 async function renderRoutes(routes, url, options) {
   const { account = createCreatorAccount(), api: handlers, isOnline = true } = options;
   // Timers then fire only while a test waits, never between its steps and outside act().
-  jest.useFakeTimers({ doNotFake: UNFAKED_APIS });
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
   const api = installFakeApi({ 'GET /me': account, ...handlers });
   const socket = new FakeSocket();
   io.mockReturnValue(socket);

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, waitFor } from '@testing-library/react-native';
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 
-import { AppThemeProvider, darkTheme, lightTheme, useTheme } from '..';
+import { AppThemeProvider, useTheme } from '..';
+import { darkTheme, lightTheme } from '../themes';
 
 it('renders its first frame in the stored appearance', async () => {
   const stored = { state: { appearance: 'dark' }, version: 1 };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createBrandDetail,
@@ -33,7 +33,9 @@ it('saves the brand', async () => {
   await renderBrand();
   await pressByRole('checkbox', 'Save Kyma Caves');
   await screen.findByText('Added to Saved');
-  expect(screen.getByRole('checkbox', { name: 'Save Kyma Caves' })).toBeChecked();
+  await waitFor(() =>
+    expect(screen.getByRole('checkbox', { name: 'Save Kyma Caves' })).toBeChecked(),
+  );
 });
 
 it('starts a conversation', async () => {
