@@ -120,7 +120,7 @@ function DestinationSearch({ inputRef, initialText, onSelect }) {
         placeholder="City or country"
         value={text}
         maxLength={getLimit('CampaignFilterQuery', 'destination')}
-        selectTextOnFocus
+        selectTextOnFocus={Boolean(initialText)}
         onChangeText={setText}
         onSubmitEditing={() => onSelect(text)}
         style={styles.field}
