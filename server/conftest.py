@@ -87,15 +87,21 @@ def session():
 
 
 @pytest.fixture
-def statements():
-    """The SQL statements that have been executed."""
+def count_page_queries():
+    """Return how many SQL statements one full page of the list at `path` executes."""
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_arguments):
         statements.append(statement)
 
+    def count_page_queries(client, path, limit):
+        statements.clear()
+        page = client.get(f"{path}{'&' if '?' in path else '?'}limit={limit}").json
+        assert len(page["items"]) == limit
+        return len(statements)
+
     event.listen(Engine, "before_cursor_execute", record_statement)
-    yield statements
+    yield count_page_queries
     event.remove(Engine, "before_cursor_execute", record_statement)
 
 

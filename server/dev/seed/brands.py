@@ -1,6 +1,6 @@
 """The brands in data/brands, with their campaigns."""
 
-from dev.seed.dates import get_date, get_past_time
+from dev.dates import get_date, get_past_time
 from dev.seed.files import Record, load_records, upload_illustration
 from dev.seed.users import create_approved_user
 from staytale.auth.models import Role

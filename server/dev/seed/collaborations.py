@@ -4,7 +4,7 @@ from datetime import date, datetime, timedelta
 
 from sqlalchemy import update
 
-from dev.seed.dates import get_date, get_past_time
+from dev.dates import get_date, get_past_time
 from dev.seed.files import Record, load_records
 from dev.seed.queries import get_campaign, get_creator
 from staytale.collaborations import actions, briefs

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 import time_machine
 from PIL import Image, ImageDraw
 
-from dev.seed.dates import get_past_time
+from dev.dates import get_past_time
 from dev.seed.files import Record, load_records, upload_illustration
 from dev.seed.queries import get_brand, get_creator
 from staytale.auth.models import User

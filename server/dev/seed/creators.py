@@ -1,6 +1,6 @@
 """The creators in data/creators, with their social profiles and trips."""
 
-from dev.seed.dates import get_date
+from dev.dates import get_date
 from dev.seed.files import Record, load_records
 from dev.seed.users import create_approved_user
 from staytale.auth.models import Role, User

@@ -5,7 +5,7 @@ import tomllib
 import time_machine
 from sqlalchemy import select
 
-from dev.seed.dates import get_past_time
+from dev.dates import get_past_time
 from dev.seed.files import DATA_DIRECTORY, Record
 from dev.seed.queries import get_brand, get_campaign, get_creator
 from staytale.account.service import update_brand, update_creator_profile

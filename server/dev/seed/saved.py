@@ -1,6 +1,6 @@
 """The test creator's saved campaigns and brands, most recent first."""
 
-from dev.seed.dates import get_past_time
+from dev.dates import get_past_time
 from dev.seed.queries import get_brand, get_campaign, get_creator
 from staytale.core.database import db
 from staytale.discovery.models import SavedBrand, SavedCampaign

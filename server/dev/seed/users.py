@@ -1,4 +1,4 @@
-from dev.seed.dates import get_past_time
+from dev.dates import get_past_time
 from staytale.auth.models import AccountStatus, Role, User
 from staytale.core.database import db
 

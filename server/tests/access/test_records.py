@@ -6,6 +6,7 @@ import pytest
 
 from tests.support.access_rules import ANYONE, MEMBER, RULES, SIGNED_IN
 from tests.support.accounts import create_brand_owner
+from tests.support.campaigns import build_campaign_body
 from tests.support.collaborations import PATH_BY_ACTION, build_body, format_date
 from tests.support.factories import create_creator
 from tests.support.operations import call_operation
@@ -30,16 +31,7 @@ def build_valid_body(operation, partnership, role):
     return {
         "GET /collaborations": {"segment": "applications"},
         "PUT /trips/{trip_id}": {"city": "Porto", "country": "PT", **dates},
-        "PUT /campaigns/{campaign_id}": {
-            "title": "Two nights",
-            "offer": "Two nights with breakfast.",
-            "services": ["stay"],
-            "destinationCity": "Porto",
-            "country": "PT",
-            "platforms": ["instagram"],
-            "deliverables": [{"platform": "instagram", "format": "reel", "count": 1}],
-            **dates,
-        },
+        "PUT /campaigns/{campaign_id}": build_campaign_body(),
         "POST /campaigns/{campaign_id}/applications": {
             "proposedStart": dates["startDate"],
             "proposedEnd": dates["endDate"],

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from dev.dates import get_date
 from staytale.core.clock import get_now
 from tests.support.accounts import (
     build_brand_body,
@@ -10,7 +11,7 @@ from tests.support.accounts import (
     create_brand_owner,
     create_new_user,
 )
-from tests.support.factories import UploadFactory, create_creator, create_reviewer, get_date
+from tests.support.factories import UploadFactory, create_creator, create_reviewer
 
 
 @pytest.fixture

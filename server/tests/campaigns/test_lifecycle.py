@@ -1,12 +1,11 @@
 import pytest
 
 from staytale.campaigns.models import CampaignState
-from tests.support.campaigns import build_campaign_body
+from tests.support.campaigns import DRAFT, build_campaign_body
 from tests.support.collaborations import CollaborationDriver
 from tests.support.discovery import build_window, format_window, get_ids, list_ids, list_items
 from tests.support.factories import CampaignFactory, create_creator
 
-DRAFT = {"state": CampaignState.DRAFT, "published_at": None}
 CLOSED = {"state": CampaignState.CLOSED}
 
 

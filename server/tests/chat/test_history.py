@@ -6,8 +6,7 @@ import time_machine
 from staytale.core.clock import get_now
 from staytale.uploads.models import UploadKind
 from tests.support.factories import UploadFactory, create_creator
-
-PDF_CONTENT = b"%PDF-1.4\n%%EOF\n"
+from tests.support.files import create_pdf, post_upload
 
 
 def send_upload(participant, **fields):
@@ -68,10 +67,8 @@ def test_attachments_filter_by_kind(creator):
     assert list_attachment_names(creator, kind="image") == ["pool.jpg"]
 
 
-def test_history_renews_an_expired_file_url(creator, owner, tmp_path):
-    path = tmp_path / "guide.pdf"
-    path.write_bytes(PDF_CONTENT)
-    upload = creator.client.post("/uploads", data={"file": (path.open("rb"), path.name)}).json
+def test_history_renews_an_expired_file_url(creator, owner):
+    upload = post_upload(creator.client, create_pdf()).json
     creator.send(attachment={"storageKey": upload["storageKey"]})
     [message] = owner.take_events("message:new")
 
@@ -79,4 +76,4 @@ def test_history_renews_an_expired_file_url(creator, owner, tmp_path):
         [refetched_message] = owner.get_history()["items"]
 
         assert owner.client.get(message["attachment"]["url"]).status_code == 403
-        assert owner.client.get(refetched_message["attachment"]["url"]).data == PDF_CONTENT
+        assert owner.client.get(refetched_message["attachment"]["url"]).data == create_pdf()

@@ -2,9 +2,10 @@ from functools import partial
 
 import pytest
 
+from dev.dates import get_date
 from staytale.collaborations.models import Collaboration
 from tests.support.collaborations import format_date, run_concurrently
-from tests.support.factories import CampaignFactory, get_date
+from tests.support.factories import CampaignFactory
 
 REPEATED_TAP_CASES = [
     ("applied", "brand", "accept"),

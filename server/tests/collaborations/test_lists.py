@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.collaborations import format_date
+from tests.support.discovery import list_items
 from tests.support.factories import BrandFactory, CampaignFactory, create_creator
 
 STAGES_BY_SEGMENT = {
@@ -11,10 +12,6 @@ STAGES_BY_SEGMENT = {
 }
 
 
-def list_items(client, path):
-    return client.get(path).json["items"]
-
-
 def test_segments_hold_their_states_most_recent_first(create_collaboration, create_client):
     creator = create_creator()
     for stages in STAGES_BY_SEGMENT.values():
@@ -23,9 +20,7 @@ def test_segments_hold_their_states_most_recent_first(create_collaboration, crea
     client = create_client(creator)
 
     states_by_segment = {
-        segment: [
-            item["state"] for item in list_items(client, f"/collaborations?segment={segment}")
-        ]
+        segment: [item["state"] for item in list_items(client, "/collaborations", segment=segment)]
         for segment in STAGES_BY_SEGMENT
     }
 
@@ -36,7 +31,7 @@ def test_brand_lists_only_its_own_collaborations(create_collaboration):
     collaboration = create_collaboration()
     create_collaboration()
 
-    items = list_items(collaboration.clients["brand"], "/collaborations?segment=applications")
+    items = list_items(collaboration.clients["brand"], "/collaborations", segment="applications")
 
     assert [item["id"] for item in items] == [collaboration.id]
 
@@ -46,7 +41,7 @@ def test_counts_give_total_and_own_turn_per_segment(create_collaboration, create
     for stage in ("applied", "accepted", "briefed"):
         create_collaboration(stage, creator=creator)
 
-    assert list_items(create_client(creator), "/collaborations/counts") == [
+    assert create_client(creator).get("/collaborations/counts").json["items"] == [
         {"segment": "applications", "count": 1, "ownTurnCount": 0},
         {"segment": "requests", "count": 0, "ownTurnCount": 0},
         {"segment": "active", "count": 2, "ownTurnCount": 1},
@@ -58,7 +53,7 @@ def test_counts_give_total_and_own_turn_per_segment(create_collaboration, create
 def test_summary_has_deadline_until_content_is_posted(create_collaboration, stage, is_due):
     client = create_collaboration(stage).clients["creator"]
 
-    [item] = list_items(client, "/collaborations?segment=active")
+    [item] = list_items(client, "/collaborations", segment="active")
 
     assert item["deadline"] == (format_date(30) if is_due else None)
 
@@ -100,10 +95,8 @@ def test_campaigns_with_applicants_come_first_across_pages(create_collaboration)
     CampaignFactory(brand=application.campaign.brand)
     client = application.clients["brand"]
 
-    first_page = client.get("/applicants/campaigns?limit=1").json
-    second_page = client.get(f"/applicants/campaigns?cursor={first_page['nextCursor']}").json
+    items = list_items(client, "/applicants/campaigns", limit=1)
 
-    items = first_page["items"] + second_page["items"]
     assert [item["applicantCount"] for item in items] == [1, 0]
 
 
@@ -119,20 +112,16 @@ def test_full_campaign_stays_listed_while_it_has_applicants(create_collaboration
 @pytest.mark.parametrize(
     "path",
     [
-        "/collaborations?segment=applications&",
-        "/campaigns/{id}/applicants?",
-        "/applicants/campaigns?",
+        "/collaborations?segment=applications",
+        "/campaigns/{id}/applicants",
+        "/applicants/campaigns",
     ],
 )
-def test_query_count_does_not_depend_on_page_size(create_collaboration, statements, path):
+def test_query_count_does_not_depend_on_page_size(create_collaboration, count_page_queries, path):
     campaign = CampaignFactory()
     for _ in range(4):
         client = create_collaboration(campaign=campaign).clients["brand"]
         CampaignFactory(brand=campaign.brand)
+    url = path.format(id=campaign.id)
 
-    def count_page_queries(limit):
-        statements.clear()
-        assert len(list_items(client, f"{path.format(id=campaign.id)}limit={limit}")) == limit
-        return len(statements)
-
-    assert count_page_queries(4) == count_page_queries(1)
+    assert count_page_queries(client, url, 4) == count_page_queries(client, url, 1)

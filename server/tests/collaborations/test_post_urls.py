@@ -73,24 +73,26 @@ def test_url_of_other_site_is_refused(text):
         normalize_post_url(text)
 
 
-def post_urls(collaboration, urls):
+def submit_post_urls(collaboration, urls):
     return collaboration.perform_action("creator", "post_content", postUrls=urls).json
 
 
 def test_url_must_belong_to_platform_of_terms(create_collaboration):
-    error = post_urls(create_collaboration("approved"), [POST_URL, "youtu.be/aB"])
+    error = submit_post_urls(create_collaboration("approved"), [POST_URL, "youtu.be/aB"])
 
     assert error["fieldErrors"] == {"postUrls.1": "This collaboration is for posts on Instagram."}
 
 
 def test_at_least_one_url_is_required(create_collaboration):
-    assert list(post_urls(create_collaboration("approved"), [])["fieldErrors"]) == ["postUrls"]
+    assert list(submit_post_urls(create_collaboration("approved"), [])["fieldErrors"]) == [
+        "postUrls"
+    ]
 
 
 def test_urls_can_be_added_after_posting_without_duplicates(create_collaboration):
     urls = [POST_URL, f" {POST_URL}?igsh=abc ", f"{INSTAGRAM}/p/New/"]
 
-    detail = post_urls(create_collaboration("content_posted"), urls)
+    detail = submit_post_urls(create_collaboration("content_posted"), urls)
 
     assert [link["url"] for link in detail["postLinks"]] == [POST_URL, f"{INSTAGRAM}/p/New/"]
 
@@ -105,6 +107,6 @@ def test_links_are_matched_to_deliverables_up_to_their_count(create_collaboratio
     )
     urls = [f"{INSTAGRAM}/share/A", f"{INSTAGRAM}/reel/B", f"{INSTAGRAM}/reel/C"]
 
-    links = post_urls(collaboration, urls)["postLinks"]
+    links = submit_post_urls(collaboration, urls)["postLinks"]
 
     assert [link["deliverableIndex"] for link in links] == [1, 0, None]

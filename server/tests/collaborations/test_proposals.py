@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 
+from dev.dates import get_date
 from staytale.auth.models import AccountStatus
 from staytale.campaigns.models import CampaignState
 from tests.support.collaborations import (
@@ -15,7 +16,6 @@ from tests.support.factories import (
     BrandFactory,
     CampaignFactory,
     create_creator,
-    get_date,
 )
 
 

@@ -13,11 +13,12 @@ from hypothesis.stateful import (
 )
 from sqlalchemy import select
 
+from dev.dates import get_date
 from staytale.auth.models import AccountStatus
 from staytale.campaigns.models import CampaignState
 from staytale.collaborations.models import Collaboration
 from tests.support.collaborations import run_concurrently
-from tests.support.factories import CampaignFactory, get_date
+from tests.support.factories import CampaignFactory
 
 EXPECTED_SLOT_HOLDING_STATES = {
     "accepted",

@@ -2,6 +2,7 @@ import pytest
 
 from staytale.auth.models import AccountStatus
 from staytale.campaigns.models import CampaignState
+from tests.support.campaigns import DRAFT
 from tests.support.collaborations import CollaborationDriver, post_application
 from tests.support.discovery import build_window, get_ids, list_ids, list_items
 from tests.support.factories import (
@@ -11,7 +12,6 @@ from tests.support.factories import (
     create_reviewer,
 )
 
-DRAFT = {"state": CampaignState.DRAFT, "published_at": None}
 SUSPENDED = {"brand__owner__status": AccountStatus.SUSPENDED}
 
 

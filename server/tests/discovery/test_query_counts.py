@@ -8,18 +8,18 @@ ROW_COUNT = 6
 @pytest.mark.parametrize(
     ("role", "path"),
     [
-        ("creator", "/campaigns?"),
-        ("creator", "/campaigns?destination=lisb&services=stay&onlyQualified=true&"),
-        ("creator", "/brands/{brand_id}/campaigns?"),
-        ("creator", "/saved/campaigns?"),
-        ("creator", "/saved/brands?"),
-        ("creator", "/trips?"),
-        ("brand", "/me/campaigns?"),
-        ("brand", "/travellers?"),
+        ("creator", "/campaigns"),
+        ("creator", "/campaigns?destination=lisb&services=stay&onlyQualified=true"),
+        ("creator", "/brands/{brand_id}/campaigns"),
+        ("creator", "/saved/campaigns"),
+        ("creator", "/saved/brands"),
+        ("creator", "/trips"),
+        ("brand", "/me/campaigns"),
+        ("brand", "/travellers"),
     ],
 )
 def test_query_count_does_not_depend_on_page_size(
-    creator, creator_client, create_client, statements, role, path
+    creator, creator_client, create_client, count_page_queries, role, path
 ):
     brand = BrandFactory()
     for _ in range(ROW_COUNT):
@@ -30,11 +30,6 @@ def test_query_count_does_not_depend_on_page_size(
         TripFactory()
         TripFactory(creator_id=creator.id)
     client = creator_client if role == "creator" else create_client(brand.owner)
+    url = path.format(brand_id=brand.id)
 
-    def count_page_queries(limit):
-        statements.clear()
-        page = client.get(f"{path.format(brand_id=brand.id)}limit={limit}").json
-        assert len(page["items"]) == limit
-        return len(statements)
-
-    assert count_page_queries(ROW_COUNT) == count_page_queries(1)
+    assert count_page_queries(client, url, ROW_COUNT) == count_page_queries(client, url, 1)

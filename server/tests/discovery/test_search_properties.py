@@ -7,13 +7,14 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from dev.dates import get_date
 from staytale.auth.models import AccountStatus
 from staytale.campaigns.models import CampaignState, Service
 from staytale.core.clock import get_now
 from staytale.profiles.models import Platform
 from tests.support.collaborations import CollaborationDriver
 from tests.support.discovery import build_window, get_ids, list_ids, list_items
-from tests.support.factories import BrandFactory, CampaignFactory, create_creator, get_date
+from tests.support.factories import BrandFactory, CampaignFactory, create_creator
 
 DESTINATIONS = [("Lisbon", "PT"), ("Porto", "PT"), ("Lima", "PE"), ("São Paulo", "BR")]
 CITIES_BY_TEXT = {

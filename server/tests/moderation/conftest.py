@@ -1,5 +1,6 @@
 import pytest
 
+from tests.support.discovery import list_items
 from tests.support.factories import create_reviewer
 
 
@@ -10,9 +11,7 @@ def reviewer_client(create_client):
 
 @pytest.fixture
 def list_queue(reviewer_client):
-    return lambda name, **query: reviewer_client.get(f"/reviews/{name}", query_string=query).json[
-        "items"
-    ]
+    return lambda name, **query: list_items(reviewer_client, f"/reviews/{name}", **query)
 
 
 @pytest.fixture

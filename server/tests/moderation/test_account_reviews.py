@@ -4,11 +4,12 @@ from functools import partial
 import pytest
 import time_machine
 
+from dev.dates import get_date
 from dev.network import find_free_port
 from staytale.core.clock import get_now
 from tests.support.accounts import build_creator_body, create_brand_owner, create_new_user
 from tests.support.collaborations import run_concurrently
-from tests.support.factories import create_creator, create_reviewer, get_date
+from tests.support.factories import create_creator, create_reviewer
 
 
 @pytest.fixture

@@ -29,14 +29,13 @@ def fill_queues(create_client, reviewer_client):
 
 
 @pytest.mark.parametrize("queue_name", QUEUE_NAMES)
-def test_query_count_does_not_depend_on_page_size(fill_queues, list_queue, statements, queue_name):
+def test_query_count_does_not_depend_on_page_size(
+    fill_queues, reviewer_client, count_page_queries, queue_name
+):
     for _ in range(3):
         fill_queues()
-    query_counts = []
+    url = f"/reviews/{queue_name}"
 
-    for limit in (1, 3):
-        statements.clear()
-        assert len(list_queue(queue_name, limit=limit)) == limit
-        query_counts.append(len(statements))
-
-    assert query_counts[0] == query_counts[1]
+    assert count_page_queries(reviewer_client, url, 3) == count_page_queries(
+        reviewer_client, url, 1
+    )

@@ -6,10 +6,10 @@ import sys
 import pytest
 
 from dev.database import create_temporary_database
+from dev.dates import get_date
 from dev.process import SERVER_DIRECTORY, ServerProcess, build_environment
 from tests.support.accounts import build_brand_body, build_creator_body
 from tests.support.campaigns import build_campaign_body
-from tests.support.factories import get_date
 from tests.support.live_clients import HttpClient
 from tests.support.sign_in import sign_in_over_http
 

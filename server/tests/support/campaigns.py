@@ -1,4 +1,8 @@
+from staytale.campaigns.models import CampaignState
 from tests.support.discovery import format_window
+
+# The CampaignFactory fields of a draft.
+DRAFT = {"state": CampaignState.DRAFT, "published_at": None}
 
 
 def build_campaign_body(**overrides):

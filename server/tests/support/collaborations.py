@@ -3,7 +3,8 @@
 from concurrent.futures import ThreadPoolExecutor
 from threading import Barrier
 
-from tests.support.factories import CampaignFactory, create_creator, get_date
+from dev.dates import get_date
+from tests.support.factories import CampaignFactory, create_creator
 
 POST_URL = "https://www.instagram.com/reel/C8xYz_12aB/"
 

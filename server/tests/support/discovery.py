@@ -1,6 +1,6 @@
 """Reads lists through the HTTP API."""
 
-from tests.support.factories import get_date
+from dev.dates import get_date
 
 
 def list_items(client, path, **query):

@@ -1,12 +1,12 @@
 """Model factories. They commit through a session that is separate from the application's."""
 
 import uuid
-from datetime import timedelta
 
 from factory import LazyAttribute, LazyFunction, SelfAttribute, Sequence, SubFactory
 from factory.alchemy import SQLAlchemyModelFactory
 from sqlalchemy.orm import scoped_session, sessionmaker
 
+from dev.dates import get_date
 from staytale.auth.models import AccountStatus, Role, User
 from staytale.campaigns.models import FORMATS_BY_PLATFORM, Campaign, CampaignState, Service
 from staytale.core.clock import get_now
@@ -22,10 +22,6 @@ from staytale.trips.models import Trip
 from staytale.uploads.models import Upload, UploadKind
 
 factory_session = scoped_session(sessionmaker(expire_on_commit=False))
-
-
-def get_date(days_from_today):
-    return get_now().date() + timedelta(days=days_from_today)
 
 
 class ModelFactory(SQLAlchemyModelFactory):

@@ -25,7 +25,7 @@ def build_authorize_url(**overrides):
 
 
 def get_redirect_parameters(response):
-    return dict(parse_qsl(urlsplit(response.location).query))
+    return dict(parse_qsl(urlsplit(response.headers["Location"]).query))
 
 
 def get_alert(response):
@@ -77,6 +77,6 @@ def sign_in_over_http(base_url, mailbox, email):
     redirect = http.post(
         code_page_url.removeprefix(base_url), data={"code": code}, allow_redirects=False
     )
-    authorization_code = dict(parse_qsl(urlsplit(redirect.headers["Location"]).query))["code"]
+    authorization_code = get_redirect_parameters(redirect)["code"]
     body = {"code": authorization_code, "codeVerifier": CODE_VERIFIER, "redirectUri": REDIRECT_URI}
     return HttpClient(base_url, http.post("/auth/session", json=body).json()["token"])

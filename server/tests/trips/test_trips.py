@@ -112,3 +112,13 @@ def test_state_follows_the_callers_time_zone(creator, create_client, time_zone, 
     view = create_client(creator).get(f"/trips/{trip.id}", headers={"X-Time-Zone": time_zone}).json
 
     assert (view["state"], view["endDate"]) == (expected_state, "2030-03-03")
+
+
+@pytest.mark.parametrize("time_zone", ["America/Sao_Paulo", "Pacific/Auckland"])
+@time_machine.travel(datetime(2030, 3, 1, tzinfo=UTC))
+def test_dates_do_not_shift_with_the_time_zone(creator, create_client, time_zone):
+    body = build_body(startDate="2030-03-02", endDate="2030-03-03")
+
+    trip = create_client(creator).post("/trips", json=body, headers={"X-Time-Zone": time_zone}).json
+
+    assert (trip["startDate"], trip["endDate"]) == ("2030-03-02", "2030-03-03")
