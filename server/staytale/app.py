@@ -21,7 +21,6 @@ from staytale.core.logs import init_logging
 from staytale.core.mail import init_mail
 from staytale.core.rate_limits import init_rate_limits
 from staytale.core.realtime import init_realtime
-from staytale.discovery import creators as creator_pages
 from staytale.discovery import routes as discovery_routes
 from staytale.moderation import review_routes
 from staytale.moderation import routes as moderation_routes
@@ -42,7 +41,6 @@ BLUEPRINTS = [
     collaboration_routes.blueprint,
     chat_routes.blueprint,
     discovery_routes.blueprint,
-    creator_pages.blueprint,
     moderation_routes.blueprint,
     review_routes.blueprint,
     account_routes.blueprint,

@@ -16,6 +16,7 @@ from staytale.campaigns.models import CampaignState, Service, UsageRights
 from staytale.core.countries import CountryCode
 from staytale.core.schemas import CalendarDate, CityName, InputModel, RequiredText, Text, ViewModel
 from staytale.profiles.models import Platform
+from staytale.profiles.schemas import FollowerCount
 from staytale.uploads.schemas import Image, StorageKey
 
 # The message for each field that is empty on publishing. The app's editor reads it from OpenAPI.
@@ -44,7 +45,7 @@ class CampaignInput(InputModel):
     dos: Guidelines = Field(default=[])
     donts: Guidelines = Field(default=[])
     hashtags: Hashtags = Field(default=[])
-    min_followers: Annotated[int, Field(ge=0, le=1_000_000_000)] = 0
+    min_followers: FollowerCount = 0
     start_date: CalendarDate | None = None
     end_date: CalendarDate | None = None
     slots: Annotated[int, Field(ge=1, le=100)] = 1

@@ -74,7 +74,7 @@ SELECT_POSITIONS = (
 def build_attachment_view(upload: Any) -> AttachmentView:
     """`upload` is an Upload or a row with its columns."""
     view = build_upload_view(upload)
-    return AttachmentView(**dict(view), url=view.signed_url)
+    return AttachmentView(**vars(view), url=view.signed_url)
 
 
 def build_message_view(row: AnyRow) -> MessageView:

@@ -133,7 +133,7 @@ def build_pinned_collaboration(row: AnyRow) -> PinnedCollaboration:
 def get_conversation(user: User, conversation_id: UUID) -> ConversationView:
     row = fetch_member_row(SELECT_CONVERSATION, user, conversation_id)
     return ConversationView(
-        **dict(build_conversation_summary(row)),
+        **vars(build_conversation_summary(row)),
         collaboration=build_pinned_collaboration(row) if row.collaboration_id else None,
         send_restriction=row.send_restriction,
     )

@@ -94,7 +94,7 @@ def get_attachment(user: User, data: MessageInput) -> AttachmentView | None:
 def store_message(message: MessageView) -> None:
     """Raise ConflictError for a repeated client_id. The caller holds the conversation's lock."""
     values = {
-        **dict(message),
+        **vars(message),
         "has_attachment": message.attachment is not None,
         "attachment_key": message.attachment.storage_key if message.attachment else None,
     }

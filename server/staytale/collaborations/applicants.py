@@ -9,7 +9,7 @@ from sqlalchemy.orm import Bundle
 from staytale.auth.models import User
 from staytale.campaigns.models import Campaign, CampaignState
 from staytale.collaborations.models import Collaboration, CollaborationState
-from staytale.collaborations.queries import OWN_BRAND_ID, select_completed_count
+from staytale.collaborations.queries import select_completed_count
 from staytale.collaborations.schemas import (
     Applicant,
     ApplicantCampaign,
@@ -22,7 +22,7 @@ from staytale.core.database import db
 from staytale.core.errors import NotFoundError
 from staytale.core.pagination import PagedStatement, PageQuery
 from staytale.profiles.models import CreatorProfile
-from staytale.profiles.queries import select_social_profiles
+from staytale.profiles.queries import OWN_BRAND_ID, select_social_profiles
 from staytale.profiles.summaries import build_creator_summary
 
 IS_APPLICATION = Collaboration.state == CollaborationState.APPLIED

@@ -20,6 +20,7 @@ from sqlalchemy import (
 )
 
 from staytale.auth.models import User
+from staytale.auth.users import lock_user
 from staytale.campaigns.models import Campaign
 from staytale.collaborations.models import (
     FINAL_STATES,
@@ -28,17 +29,13 @@ from staytale.collaborations.models import (
     CollaborationState,
 )
 from staytale.collaborations.notifications import notify_other_side
-from staytale.collaborations.queries import (
-    IS_MEMBER,
-    OWN_BRAND_ID,
-    SELECT_OWN_COLLABORATIONS,
-    USER_ID,
-)
+from staytale.collaborations.queries import IS_MEMBER, SELECT_OWN_COLLABORATIONS
 from staytale.collaborations.state_machine import CANCELLABLE_STATES
 from staytale.collaborations.transitions import perform_action, record_transition
 from staytale.core.database import db
 from staytale.core.pagination import AnyRow, AnySelect
 from staytale.profiles.models import Brand, CreatorProfile
+from staytale.profiles.queries import OWN_BRAND_ID, USER_ID
 from staytale.profiles.summaries import DELETED_ACCOUNT_NAME
 
 DELETION_REASON = "The account was deleted."
@@ -107,7 +104,7 @@ def lock_collaborations(
     user: User, statement: Select[Collaboration], **parameters: UUID
 ) -> Sequence[Collaboration]:
     # The lock on the user makes a concurrent application or request wait for this transaction.
-    db.session.get_one(User, user.id, with_for_update={"key_share": True})
+    lock_user(user.id)
     return db.session.scalars(statement, {"user_id": user.id, **parameters}).all()
 
 

@@ -16,7 +16,8 @@ from staytale.collaborations.schemas import (
 from staytale.collaborations.views import build_summary
 from staytale.core.database import db
 from staytale.core.pagination import AnySelect, PagedStatement
-from staytale.profiles.models import Brand, CreatorProfile
+from staytale.profiles.models import CreatorProfile
+from staytale.profiles.summaries import BRAND_COLUMNS
 
 CREATOR_PROFILE = aliased(CreatorProfile, name="creator_profile")
 # The rows have the attributes that build_summary reads, without the cost of ORM objects.
@@ -39,17 +40,7 @@ SELECT_SUMMARIES: AnySelect = (
             Campaign.country,
             Campaign.state,
         ),
-        Bundle(
-            "brand",
-            Brand.id,
-            Brand.owner_user_id,
-            Brand.name,
-            Brand.type,
-            Brand.city,
-            Brand.country,
-            Brand.logo_key,
-            Brand.is_deleted,
-        ),
+        BRAND_COLUMNS,
         CREATOR_PROFILE,
     )
     .join(Collaboration.campaign)

@@ -6,7 +6,7 @@ A transaction locks users, then collaborations, then campaigns, which prevents d
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ScalarSelect, Select, Uuid, bindparam, func, or_, select
+from sqlalchemy import ScalarSelect, Select, bindparam, func, or_, select
 from sqlalchemy.orm import aliased, joinedload
 
 from staytale.auth.models import Role, User
@@ -14,12 +14,8 @@ from staytale.campaigns.models import Campaign
 from staytale.collaborations.models import Collaboration, CollaborationSegment, CollaborationState
 from staytale.core.database import db
 from staytale.core.errors import NotFoundError
-from staytale.profiles.models import Brand
+from staytale.profiles.queries import OWN_BRAND_ID, USER_ID
 
-USER_ID = bindparam("user_id", type_=Uuid)
-OWN_BRAND_ID = (
-    select(Brand.id).where(Brand.owner_user_id == USER_ID).correlate(None).scalar_subquery()
-)
 # These take the bound parameter `user_id`.
 IS_MEMBER_BY_ROLE = {
     Role.CREATOR: Collaboration.creator_id == USER_ID,

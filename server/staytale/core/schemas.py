@@ -45,6 +45,11 @@ def check_date_order(start: date | None, end: date | None, end_field: str) -> No
         )
 
 
+def check_coordinate_pair(lat: float | None, lng: float | None) -> None:
+    if (lat is None) != (lng is None):
+        raise InvalidInputError(field_errors={"lat": "Set your location again."})
+
+
 # PostgreSQL cannot store NUL. Each use adds its own Field(max_length=...).
 Text = Annotated[str, Field(pattern=r"^[^\x00]*$")]
 RequiredText = Annotated[Text, Field(min_length=1)]

@@ -6,7 +6,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, literal_column, select, true
-from sqlalchemy.orm import Bundle
 
 from staytale.auth.models import User
 from staytale.campaigns.models import Campaign
@@ -19,25 +18,13 @@ from staytale.collaborations.models import Collaboration
 from staytale.core.clock import get_today
 from staytale.core.database import db
 from staytale.core.pagination import AnyRow
-from staytale.discovery.listing import USER_ID
 from staytale.discovery.models import SavedCampaign
 from staytale.discovery.schemas import CampaignCard, CurrentCollaboration
 from staytale.profiles.models import Brand
-from staytale.profiles.summaries import build_brand_summary
+from staytale.profiles.queries import USER_ID
+from staytale.profiles.summaries import BRAND_COLUMNS, build_brand_summary
 from staytale.uploads.schemas import build_image
 
-# Columns instead of entities, because creating ORM objects would cost more than the query.
-BRAND_COLUMNS: Bundle[Any] = Bundle(
-    "brand",
-    Brand.id,
-    Brand.owner_user_id,
-    Brand.name,
-    Brand.type,
-    Brand.city,
-    Brand.country,
-    Brand.logo_key,
-    Brand.is_deleted,
-)
 # Both subqueries look up one row per card. For EXISTS or a plain join, PostgreSQL would instead
 # read everything that the creator has saved or applied to.
 SAVED_AT = select(SavedCampaign.created_at).where(

@@ -1,23 +1,18 @@
 """A creator's page, for brands and reviewers."""
 
-from datetime import datetime
 from uuid import UUID
 
-from flask import Blueprint
 from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
-from staytale.auth.access import Access
-from staytale.auth.endpoint import endpoint
 from staytale.auth.models import Role, User
 from staytale.collaborations.queries import select_completed_count
 from staytale.core.database import db
 from staytale.core.errors import ForbiddenError, NotFoundError
+from staytale.discovery.schemas import CreatorDetail
 from staytale.profiles.models import CreatorProfile
 from staytale.profiles.queries import IS_AVAILABLE_USER
-from staytale.profiles.schemas import CreatorProfileView, build_creator_profile_view
-
-blueprint = Blueprint("creators", __name__)
+from staytale.profiles.schemas import build_creator_profile_view
 
 SELECT_CREATOR = (
     select(CreatorProfile, User.created_at, select_completed_count(CreatorProfile.user_id))
@@ -28,15 +23,7 @@ SELECT_CREATOR = (
 SELECT_AVAILABLE_CREATOR = SELECT_CREATOR.where(IS_AVAILABLE_USER)
 
 
-class CreatorDetail(CreatorProfileView):
-    completed_collaboration_count: int
-    member_since: datetime
-
-
-@blueprint.get("/creators/<uuid:creator_id>")
-@endpoint(Access.APPROVED)
 def get_creator(user: User, creator_id: UUID) -> CreatorDetail:
-    """Get a creator's profile. A creator can get only their own."""
     if user.role is Role.CREATOR and user.id != creator_id:
         raise ForbiddenError()
     statement = SELECT_AVAILABLE_CREATOR if user.role is Role.BRAND else SELECT_CREATOR
@@ -46,7 +33,7 @@ def get_creator(user: User, creator_id: UUID) -> CreatorDetail:
         raise NotFoundError("This profile isn’t available.")
     profile, created_at, completed_count = row
     return CreatorDetail(
-        **dict(build_creator_profile_view(profile)),
+        **vars(build_creator_profile_view(profile)),
         completed_collaboration_count=completed_count,
         member_since=created_at,
     )

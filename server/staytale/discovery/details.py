@@ -12,21 +12,15 @@ from staytale.core.clock import get_today
 from staytale.core.database import db
 from staytale.core.errors import NotFoundError
 from staytale.core.pagination import AnyRow, PagedStatement, PageQuery
-from staytale.discovery.cards import (
-    BRAND_COLUMNS,
-    SELECT_CREATOR_STATUS,
-    build_creator_status,
-    load_cards,
-)
-from staytale.discovery.listing import IS_OPEN, USER_ID, get_viewer_parameters
+from staytale.discovery.cards import SELECT_CREATOR_STATUS, build_creator_status, load_cards
+from staytale.discovery.listing import IS_OPEN, get_viewer_parameters
 from staytale.discovery.models import SavedBrand
 from staytale.discovery.schemas import BrandDetail, CampaignCardPage, CampaignDetail
 from staytale.discovery.trip_matches import find_matching_trip
 from staytale.profiles.models import Brand
-from staytale.profiles.queries import IS_AVAILABLE_USER
-from staytale.profiles.summaries import build_brand_summary
+from staytale.profiles.queries import IS_AVAILABLE_USER, IS_OWN_BRAND, USER_ID
+from staytale.profiles.summaries import BRAND_COLUMNS, build_brand_summary
 
-IS_OWN_BRAND = Brand.owner_user_id == USER_ID
 IS_AVAILABLE_BRAND = exists().where(User.id == Brand.owner_user_id, IS_AVAILABLE_USER)
 IS_PUBLISHED = Campaign.state != CampaignState.DRAFT
 

@@ -22,10 +22,10 @@ from staytale.auth.models import User
 from staytale.campaigns.models import Campaign
 from staytale.core.clock import get_today
 from staytale.profiles.models import Block, Brand
+from staytale.profiles.queries import USER_ID
 
 MAX_EXACT_COUNT = 1000
 
-USER_ID = bindparam("user_id", type_=User.id.type)
 TODAY = bindparam("today", type_=Date)
 
 # Only an approved account can publish or plan a trip, and deletion withdraws both, so these few

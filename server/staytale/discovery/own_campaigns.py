@@ -1,26 +1,16 @@
 """A brand's list of its own campaigns."""
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import bindparam, select
 
 from staytale.auth.models import User
 from staytale.campaigns.models import Campaign
 from staytale.campaigns.schemas import CampaignView
-from staytale.collaborations.models import Collaboration, CollaborationState
+from staytale.collaborations.applicants import APPLICANT_COUNT
 from staytale.core.pagination import PagedStatement
-from staytale.discovery.listing import USER_ID
 from staytale.discovery.schemas import OwnCampaign, OwnCampaignPage, OwnCampaignQuery
-from staytale.profiles.models import Brand
+from staytale.profiles.queries import OWN_BRAND_ID
 
-APPLICANT_COUNT = (
-    select(func.count())
-    .where(
-        Collaboration.campaign_id == Campaign.id, Collaboration.state == CollaborationState.APPLIED
-    )
-    .label("applicant_count")
-)
-SELECT_OWN_CAMPAIGNS = select(Campaign, APPLICANT_COUNT).where(
-    Campaign.brand_id == select(Brand.id).where(Brand.owner_user_id == USER_ID).scalar_subquery()
-)
+SELECT_OWN_CAMPAIGNS = select(Campaign, APPLICANT_COUNT).where(Campaign.brand_id == OWN_BRAND_ID)
 SORT_COLUMNS = (Campaign.created_at, Campaign.id)
 ALL_CAMPAIGNS = PagedStatement(SELECT_OWN_CAMPAIGNS, SORT_COLUMNS, descending=True)
 CAMPAIGNS_IN_STATE = PagedStatement(

@@ -7,6 +7,7 @@ from staytale.auth.endpoint import endpoint
 from staytale.auth.models import User
 from staytale.core.pagination import PageQuery
 from staytale.discovery import (
+    creators,
     details,
     own_campaigns,
     saved,
@@ -24,6 +25,7 @@ from staytale.discovery.schemas import (
     CampaignFilterQuery,
     CampaignSearchPage,
     CampaignSearchQuery,
+    CreatorDetail,
     DestinationQuery,
     DestinationSuggestions,
     OwnCampaignPage,
@@ -85,6 +87,13 @@ def get_brand(user: User, brand_id: UUID) -> BrandDetail:
 def list_brand_campaigns(user: User, brand_id: UUID, query: PageQuery) -> CampaignCardPage:
     """List a brand's open campaigns, newest first."""
     return details.list_brand_campaigns(user, brand_id, query)
+
+
+@blueprint.get("/creators/<uuid:creator_id>")
+@endpoint(Access.APPROVED)
+def get_creator(user: User, creator_id: UUID) -> CreatorDetail:
+    """Get a creator's profile. A creator can get only their own."""
+    return creators.get_creator(user, creator_id)
 
 
 @blueprint.get("/me/campaigns")

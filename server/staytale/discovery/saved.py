@@ -17,10 +17,10 @@ from staytale.discovery.details import (
     get_brand,
     get_visible_campaign_row,
 )
-from staytale.discovery.listing import USER_ID
 from staytale.discovery.models import SavedBrand, SavedCampaign
 from staytale.discovery.schemas import BrandPage, CampaignCardPage
 from staytale.profiles.models import Brand
+from staytale.profiles.queries import USER_ID
 
 SAVED_CAMPAIGNS = PagedStatement(
     select()

@@ -1,5 +1,5 @@
 import enum
-from datetime import date
+from datetime import date, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -13,6 +13,7 @@ from staytale.collaborations.models import CollaborationOrigin, CollaborationSta
 from staytale.core.pagination import Page, PageQuery
 from staytale.core.schemas import CalendarDate, InputModel, Text, ViewModel
 from staytale.profiles.models import Platform
+from staytale.profiles.schemas import CreatorProfileView
 from staytale.profiles.summaries import BrandSummary, CreatorSummary, SocialProfileView
 from staytale.trips.models import TripState
 from staytale.trips.schemas import TripView
@@ -119,6 +120,11 @@ class BrandDetail(BrandSummary):
 
 class BrandPage(Page[BrandDetail]):
     pass
+
+
+class CreatorDetail(CreatorProfileView):
+    completed_collaboration_count: int
+    member_since: datetime
 
 
 class OwnCampaignQuery(PageQuery):

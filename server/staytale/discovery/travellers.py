@@ -43,9 +43,8 @@ from staytale.discovery.listing import HIDDEN_USER_IDS
 from staytale.discovery.schemas import MatchReason, Traveller, TravellerPage, TravellerQuery
 from staytale.profiles.models import CreatorProfile, SocialProfile
 from staytale.profiles.queries import get_own_brand, select_social_profiles
-from staytale.profiles.summaries import CreatorSummary
+from staytale.profiles.summaries import build_creator_summary
 from staytale.trips.models import Trip
-from staytale.uploads.schemas import build_image
 
 BRAND_ID = bindparam("brand_id", type_=Uuid)
 COUNTRY = bindparam("country", type_=Text)
@@ -169,12 +168,7 @@ def list_travellers(user: User, query: TravellerQuery) -> TravellerPage:
     items = [
         Traveller(
             **row._asdict(),
-            creator=CreatorSummary(
-                id=row.creator_id,
-                display_name=row.display_name,
-                avatar=build_image(row.avatar_key),
-                is_deleted=False,
-            ),
+            creator=build_creator_summary(row.creator_id, row),
         )
         for row in rows
     ]

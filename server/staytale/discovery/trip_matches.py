@@ -12,7 +12,6 @@ from staytale.discovery.cards import load_cards
 from staytale.discovery.listing import (
     IS_LISTED,
     TODAY,
-    USER_ID,
     get_viewer_parameters,
     select_capped_count,
     split_capped_count,
@@ -25,6 +24,7 @@ from staytale.discovery.schemas import (
     TripQuery,
     TripWithMatches,
 )
+from staytale.profiles.queries import USER_ID
 from staytale.trips.models import Trip, TripState
 from staytale.trips.schemas import TripView
 from staytale.uploads.schemas import build_image

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, Label, and_, bindparam, exists, func, or_, select
+from sqlalchemy import ColumnElement, Label, Uuid, and_, bindparam, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from staytale.auth.models import AccountStatus, User
@@ -10,7 +10,11 @@ from staytale.core.database import Base, db
 from staytale.profiles.models import Block, Brand, SocialProfile
 
 IS_ACTIVE_USER = and_(User.status == AccountStatus.APPROVED, User.deleted_at.is_(None))
-SELECT_OWN_BRAND = select(Brand).where(Brand.owner_user_id == bindparam("user_id"))
+# The acting user.
+USER_ID = bindparam("user_id", type_=Uuid)
+IS_OWN_BRAND = Brand.owner_user_id == USER_ID
+OWN_BRAND_ID = select(Brand.id).where(IS_OWN_BRAND).correlate(None).scalar_subquery()
+SELECT_OWN_BRAND = select(Brand).where(IS_OWN_BRAND)
 
 
 def get_own_brand(user: User) -> Brand:
@@ -28,7 +32,7 @@ def build_blocked_condition(first_user_id: Any, second_user_id: Any) -> ColumnEl
 
 
 # The User row is active and has no block with the user in the bound parameter `user_id`.
-IS_AVAILABLE_USER = IS_ACTIVE_USER & ~build_blocked_condition(User.id, bindparam("user_id"))
+IS_AVAILABLE_USER = IS_ACTIVE_USER & ~build_blocked_condition(User.id, USER_ID)
 
 
 def select_social_profiles(creator_id: Any) -> Label[Any]:

@@ -13,13 +13,14 @@ from staytale.core.schemas import (
     RequiredText,
     Text,
     ViewModel,
+    check_coordinate_pair,
 )
 from staytale.profiles.models import PLATFORM_NAMES, Brand, BrandType, CreatorProfile, Platform
 from staytale.profiles.social_links import parse_handle, parse_profile_url
 from staytale.profiles.summaries import SocialProfileView
 from staytale.uploads.schemas import Image, StorageKey, build_image
 
-MAX_FOLLOWERS = 1_000_000_000
+FollowerCount = Annotated[int, Field(ge=0, le=1_000_000_000)]
 
 
 class SocialProfileInput(InputModel):
@@ -28,7 +29,7 @@ class SocialProfileInput(InputModel):
     url: Annotated[Text, Field(max_length=500)] | None = Field(
         default=None, validate_default=True, description="Derived from the handle when empty."
     )
-    followers: Annotated[int, Field(ge=0, le=MAX_FOLLOWERS)]
+    followers: FollowerCount
 
     # info.data omits earlier fields that are invalid; they report their own errors.
     @field_validator("handle")
@@ -73,8 +74,7 @@ class BrandInput(InputModel):
 
     @model_validator(mode="after")
     def require_both_coordinates(self) -> Self:
-        if (self.lat is None) != (self.lng is None):
-            raise InvalidInputError(field_errors={"lat": "Set your location again."})
+        check_coordinate_pair(self.lat, self.lng)
         return self
 
 

@@ -1,4 +1,4 @@
-"""Normalises social handles and profile links. A ValueError's text is user-facing."""
+"""Normalizes social handles and profile links. A ValueError's text is user-facing."""
 
 import re
 from dataclasses import dataclass

@@ -1,13 +1,28 @@
 """The creator and the brand as other features embed them."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
+from sqlalchemy.orm import Bundle
+
 from staytale.core.schemas import ViewModel
-from staytale.profiles.models import Brand, BrandType, CreatorProfile, Platform
+from staytale.profiles.models import Brand, BrandType, Platform
 from staytale.uploads.schemas import Image, build_image
 
 DELETED_ACCOUNT_NAME = "Deleted account"
+# What build_brand_summary reads. Lists select it, because ORM objects cost more than the query.
+BRAND_COLUMNS: Bundle[Any] = Bundle(
+    "brand",
+    Brand.id,
+    Brand.owner_user_id,
+    Brand.name,
+    Brand.type,
+    Brand.city,
+    Brand.country,
+    Brand.logo_key,
+    Brand.is_deleted,
+)
 
 
 class SocialProfileView(ViewModel):
@@ -39,8 +54,8 @@ class BrandSummary(ViewModel):
     is_deleted: bool
 
 
-def build_creator_summary(creator_id: UUID, profile: CreatorProfile | None) -> CreatorSummary:
-    """`profile` is None for a deleted account."""
+def build_creator_summary(creator_id: UUID, profile: Any) -> CreatorSummary:
+    """`profile` is a CreatorProfile, a row with its columns, or None for a deleted account."""
     return CreatorSummary(
         id=creator_id,
         display_name=profile.display_name if profile else DELETED_ACCOUNT_NAME,

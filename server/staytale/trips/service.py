@@ -11,7 +11,7 @@ from staytale.core.clock import get_today
 from staytale.core.database import db
 from staytale.core.errors import ConflictError, InvalidInputError, NotFoundError
 from staytale.core.place_names import build_destination_key
-from staytale.core.schemas import check_date_order
+from staytale.core.schemas import check_coordinate_pair, check_date_order
 from staytale.trips.models import Trip
 from staytale.trips.schemas import MAX_DAYS_AHEAD, TripInput
 
@@ -49,8 +49,7 @@ def apply_input(trip: Trip, values: TripInput) -> None:
     check_date_order(values.start_date, values.end_date, "endDate")
     if values.end_date != trip.end_date:
         check_end_date(values.end_date)
-    if (values.lat is None) != (values.lng is None):
-        raise InvalidInputError(field_errors={"lat": "Your location is incomplete. Try again."})
+    check_coordinate_pair(values.lat, values.lng)
     has_moved = trip.destination_key != build_destination_key(values.city, values.country)
     has_old_coordinates = (trip.lat, trip.lng) == (values.lat, values.lng)
     for name, value in values:
