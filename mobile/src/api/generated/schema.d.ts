@@ -721,6 +721,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/creators/{creator_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a creator's profile. A creator can get only their own. */
+        get: operations["getCreator"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/me/campaigns": {
         parameters: {
             query?: never;
@@ -820,23 +837,6 @@ export interface paths {
         post?: never;
         /** Remove a saved brand. */
         delete: operations["unsaveBrand"];
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/creators/{creator_id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Get a creator's profile. A creator can get only their own. */
-        get: operations["getCreator"];
-        put?: never;
-        post?: never;
-        delete?: never;
         options?: never;
         head?: never;
         patch?: never;
@@ -1922,30 +1922,6 @@ export interface components {
             /** Reason */
             reason: string;
         };
-        /** CreatorDetail */
-        CreatorDetail: {
-            /**
-             * Id
-             * Format: uuid
-             */
-            id: string;
-            /** Displayname */
-            displayName: string;
-            /** Bio */
-            bio: string;
-            /** Homecountry */
-            homeCountry: string;
-            avatar: components["schemas"]["Image"] | null;
-            /** Socialprofiles */
-            socialProfiles: components["schemas"]["SocialProfileView"][];
-            /** Completedcollaborationcount */
-            completedCollaborationCount: number;
-            /**
-             * Membersince
-             * Format: date-time
-             */
-            memberSince: string;
-        };
         /** CampaignSearchQuery */
         CampaignSearchQuery: {
             /**
@@ -2161,6 +2137,30 @@ export interface components {
             items: components["schemas"]["CampaignCard"][];
             /** Nextcursor */
             nextCursor: string | null;
+        };
+        /** CreatorDetail */
+        CreatorDetail: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Displayname */
+            displayName: string;
+            /** Bio */
+            bio: string;
+            /** Homecountry */
+            homeCountry: string;
+            avatar: components["schemas"]["Image"] | null;
+            /** Socialprofiles */
+            socialProfiles: components["schemas"]["SocialProfileView"][];
+            /** Completedcollaborationcount */
+            completedCollaborationCount: number;
+            /**
+             * Membersince
+             * Format: date-time
+             */
+            memberSince: string;
         };
         /** OwnCampaignQuery */
         OwnCampaignQuery: {
@@ -4875,6 +4875,30 @@ export interface operations {
             "4XX": components["responses"]["Error"];
         };
     };
+    getCreator: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                creator_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description OK */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CreatorDetail"];
+                };
+            };
+            503: components["responses"]["Error"];
+            "4XX": components["responses"]["Error"];
+        };
+    };
     listOwnCampaigns: {
         parameters: {
             query?: {
@@ -5062,30 +5086,6 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
-            };
-            503: components["responses"]["Error"];
-            "4XX": components["responses"]["Error"];
-        };
-    };
-    getCreator: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                creator_id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description OK */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["CreatorDetail"];
-                };
             };
             503: components["responses"]["Error"];
             "4XX": components["responses"]["Error"];
