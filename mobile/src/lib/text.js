@@ -49,7 +49,8 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Formats `platforms` as alternatives: "Instagram or TikTok". */
+/** Formats `platforms` as alternatives: "Instagram, TikTok or YouTube". */
 export function formatPlatforms(platforms) {
-  return platforms.map((platform) => PLATFORMS[platform].label).join(' or ');
+  const labels = platforms.map((platform) => PLATFORMS[platform].label);
+  return [labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(' or ');
 }

@@ -15,7 +15,7 @@ from staytale.collaborations.transitions import (
     require_next_state,
 )
 from staytale.core.errors import ConflictError, InvalidInputError
-from staytale.profiles.models import PLATFORM_NAMES, Platform
+from staytale.profiles.models import Platform, format_platforms
 
 
 def accept_collaboration(user: User, collaboration_id: UUID, today: date) -> Collaboration:
@@ -38,7 +38,7 @@ def end_collaboration(
 
 
 def check_platforms(post_urls: list[str], platforms: list[Platform]) -> None:
-    platform_names = " or ".join(PLATFORM_NAMES[platform] for platform in platforms)
+    platform_names = format_platforms(platforms)
     field_errors = {
         f"postUrls.{index}": f"This collaboration is for posts on {platform_names}."
         for index, url in enumerate(post_urls)

@@ -17,7 +17,7 @@ from staytale.core.clock import get_today
 from staytale.core.database import db
 from staytale.core.errors import ConflictError
 from staytale.core.schemas import ViewModel
-from staytale.profiles.models import PLATFORM_NAMES, Brand, Platform, SocialProfile
+from staytale.profiles.models import Brand, Platform, SocialProfile, format_platforms
 from staytale.profiles.queries import IS_AVAILABLE_USER
 
 
@@ -124,7 +124,7 @@ def build_ineligibility_reasons(
         IneligibilityReason(
             code=code,
             message=messages[code].format(
-                platforms=" or ".join(PLATFORM_NAMES[name] for name in campaign.platforms),
+                platforms=format_platforms(campaign.platforms),
                 min_followers=campaign.min_followers,
                 follower_count=follower_count,
             ),

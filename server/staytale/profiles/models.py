@@ -23,6 +23,14 @@ PLATFORM_NAMES = {
 }
 
 
+def format_platforms(platforms: list[Platform]) -> str:
+    """Format `platforms` as alternatives: "Instagram, TikTok or YouTube"."""
+    names = [PLATFORM_NAMES[platform] for platform in platforms]
+    if len(names) < 2:
+        return "".join(names)
+    return f"{', '.join(names[:-1])} or {names[-1]}"
+
+
 class BrandType(enum.StrEnum):
     HOTEL = "hotel"
     RESTAURANT = "restaurant"

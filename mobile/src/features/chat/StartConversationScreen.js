@@ -31,7 +31,7 @@ export function StartConversationScreen() {
     <StackScreen
       title="Conversation"
       scroll={false}
-      offlineMessage="Offline. Reconnect to start this conversation."
+      offlineMessage="Offline. Reconnect to start chatting."
     >
       <QueryState query={query} skeleton={<ThreadSkeleton />}>
         {({ id }) => <Redirect href={`/conversation/${id}`} />}

@@ -1,4 +1,10 @@
-import { countCodePoints, formatDeliverable, getInitials, parseHashtags } from '../text';
+import {
+  countCodePoints,
+  formatDeliverable,
+  formatPlatforms,
+  getInitials,
+  parseHashtags,
+} from '../text';
 
 it('parseHashtags drops "#", separators and repeats in any case', () =>
   expect(parseHashtags('#Lisbon #visitportugal, lisbon  #東京')).toEqual([
@@ -21,3 +27,11 @@ it.each([
 
 it('formatDeliverable uses an irregular plural', () =>
   expect(formatDeliverable({ format: 'story', count: 3 })).toBe('3 stories'));
+
+it.each([
+  [['tiktok'], 'TikTok'],
+  [['instagram', 'tiktok'], 'Instagram or TikTok'],
+  [['instagram', 'tiktok', 'youtube'], 'Instagram, TikTok or YouTube'],
+])('formats the platforms %j as %s', (platforms, expected) => {
+  expect(formatPlatforms(platforms)).toBe(expected);
+});
