@@ -107,6 +107,6 @@ const useStyles = createStyles((colors) => ({
     left: spacing.md,
     right: spacing.md,
     bottom: spacing.md,
-    backgroundColor: colors.onImage,
+    backgroundColor: colors.imageScrim,
   },
 }));
