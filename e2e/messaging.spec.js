@@ -179,6 +179,16 @@ test('a conversation opens at its first unread message and can jump to the lates
   await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeHidden();
 });
 
+test('the unread divider precedes more than one page of unread messages', async ({ page }) => {
+  const { id, path, creator, brand } = await createConversation();
+  await sendMessages(brand, id, createTexts(70));
+
+  await signIn(page, creator, path);
+
+  await expect(getThread(page).getByText('Note 1.')).toBeInViewport();
+  await expect(page.getByText('70 unread messages')).toBeInViewport();
+});
+
 test('the inbox row and tab badge follow unread messages across devices', async ({
   page,
   openPage,
