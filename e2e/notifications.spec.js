@@ -55,3 +55,16 @@ test('a notification that was missed offline is counted after reconnecting', asy
 
   await expect(getBell(page, 'Notifications, 2 unread')).toBeVisible();
 });
+
+test('opening a collaboration marks its notifications as read', async ({ page }) => {
+  const { creator, campaign } = await createCollaboration('briefed');
+  await signIn(page, creator, '/collabs');
+  await expect(page.getByRole('button', { name: 'Notifications, 3 unread' })).toBeVisible();
+  const countUnread = async () =>
+    (await creator.request('GET', '/notifications/unread-count')).count;
+
+  await page.getByText(campaign.title).click();
+
+  // Only the account's approval is left.
+  await expect.poll(countUnread).toBe(1);
+});

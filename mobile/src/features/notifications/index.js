@@ -1,2 +1,3 @@
 export { NotificationBell } from './NotificationBell';
 export { NotificationReceiver } from './NotificationReceiver';
+export { useMarkTargetRead } from './useMarkTargetRead';

@@ -2,8 +2,8 @@ import { useApiMutation, useApiQuery, usePaginatedQuery } from '../../api';
 
 const INVALIDATION = { invalidates: ['/notifications'] };
 
-export function useNotificationsQuery() {
-  return usePaginatedQuery('/notifications', {}, { staleTime: 0 });
+export function useNotificationsQuery(options) {
+  return usePaginatedQuery('/notifications', {}, { staleTime: 0, ...options });
 }
 
 export function useUnreadNotificationCount() {

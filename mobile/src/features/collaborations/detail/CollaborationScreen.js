@@ -13,6 +13,7 @@ import {
   StackScreen,
 } from '../../../components';
 import { startConversation } from '../../chat';
+import { useMarkTargetRead } from '../../notifications';
 import { createReportAction } from '../../safety';
 import { CollaborationLoader } from '../CollaborationLoader';
 import { ContentLinks } from '../content/ContentLinks';
@@ -47,6 +48,7 @@ function CollaborationDetail({ collaboration, onRefresh }) {
   const otherParty = getOtherParty(collaboration, role);
   const actions = useActions(collaboration, otherParty.name);
   const [isCancelling, setIsCancelling] = useState(false);
+  useMarkTargetRead(id);
   const hasBrief = briefVersions.length > 0;
 
   const menuItems = [
