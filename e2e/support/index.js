@@ -14,7 +14,7 @@ export const test = baseTest.extend({
     await provide(context);
   },
 
-  /** `openPage(user, path)` signs `user` in on a second device and returns its page. */
+  /** `openPage(user, path)` returns the page of another device, signed in if `user` is given. */
   async openPage({ browser }, provide) {
     const contexts = [];
     await provide(async (user, path) => {
@@ -22,7 +22,7 @@ export const test = baseTest.extend({
       contexts.push(context);
       await prepareContext(context);
       const page = await context.newPage();
-      await signIn(page, user, path);
+      await (user ? signIn(page, user, path) : page.goto('/'));
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
