@@ -70,7 +70,8 @@ def select_live_collaboration_id(creator_id: Any, brand_id: Any) -> ScalarSelect
         .where(
             Collaboration.creator_id == creator_id,
             or_(*(Collaboration.segment == segment for segment in live_segments)),
-            Collaboration.brand_id == brand_id,
+            # Unlike `=`, this cannot use the brand's index, which may hold far more rows.
+            Collaboration.brand_id.is_not_distinct_from(brand_id),
         )
         .order_by(Collaboration.updated_at.desc())
         .limit(1)
