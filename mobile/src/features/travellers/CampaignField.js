@@ -2,7 +2,7 @@ import { CampaignCover, Field, ListGroup, RadioRow, useField } from '../../compo
 import { formatCount, formatDateRange, formatPlatforms, joinDetails } from '../../lib';
 
 /** Returns why `traveller` cannot be invited to `campaign`, or null. */
-function getRestriction({ platforms }, { socialProfiles }) {
+export function getRestriction({ platforms }, { socialProfiles }) {
   if (socialProfiles.some(({ platform }) => platforms.includes(platform))) return null;
   return `They aren’t on ${formatPlatforms(platforms)}`;
 }

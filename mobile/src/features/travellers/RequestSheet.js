@@ -13,12 +13,19 @@ import {
   useToast,
 } from '../../components';
 import { getToday } from '../../lib';
-import { CampaignField } from './CampaignField';
+import { CampaignField, getRestriction } from './CampaignField';
 
 const requestSchema = z.object({
   campaignId: z.string('Choose a campaign.'),
   message: getSchema('CollaborationRequestInput').shape.message,
 });
+
+/** Preselects a brand's only campaign, if `traveller` can be invited to it. */
+function getDefaultCampaignId(campaigns, traveller) {
+  return campaigns.length === 1 && !getRestriction(campaigns[0], traveller)
+    ? campaigns[0].id
+    : null;
+}
 
 /** Invites `traveller` to an open campaign. */
 export function RequestSheet({ visible, traveller, onClose }) {
@@ -31,7 +38,9 @@ export function RequestSheet({ visible, traveller, onClose }) {
   });
   const form = useAppForm({
     schema: requestSchema,
-    defaultValues: { campaignId: null, message: '' },
+    // `values` follows the campaigns as they load, except in fields that the user has edited.
+    values: { campaignId: getDefaultCampaignId(campaigns, traveller), message: '' },
+    resetOptions: { keepDirtyValues: true },
     confirmLeave: false,
     async onSubmit({ campaignId, message }) {
       await sendRequest.mutateAsync({
@@ -39,7 +48,7 @@ export function RequestSheet({ visible, traveller, onClose }) {
         body: { creatorId, message },
       });
       toast.success(`Request sent to ${displayName}`);
-      form.reset();
+      form.reset(undefined, { keepDirtyValues: false });
       onClose();
     },
   });

@@ -88,6 +88,21 @@ it('opens the live collaboration with a traveller', async () => {
   await waitForPathname('/collaboration/collaboration-1');
 });
 
+it('preselects a brand’s only campaign', async () => {
+  await renderTravellers({ 'GET /me/campaigns': createPage([createOwnCampaign()]) });
+  await pressButton('Send request');
+  expect(await screen.findByRole('radio', { checked: true })).toBeOnTheScreen();
+});
+
+it('starts the next request with an empty message', async () => {
+  await renderTravellers();
+  await fillRequest();
+  await pressSend();
+  await screen.findByText('Request sent to Maya Okafor');
+  await pressButton('Send request');
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+});
+
 it('requires a campaign', async () => {
   await renderTravellers();
   await pressButton('Send request');
