@@ -2,10 +2,14 @@ import path from 'node:path';
 
 import {
   chooseFiles,
+  clickButton,
+  createApplication,
   createBrand,
   createCampaign,
   createCreator,
   expect,
+  getButton,
+  getCard,
   getDateFromToday,
   pickDateRange,
   signIn,
@@ -14,21 +18,16 @@ import {
 
 const COVER_PATH = path.join(__dirname, '../server/dev/covers/lisbon.jpg');
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getTextbox = (page, name) => page.getByRole('textbox', { name, exact: true });
-const getCard = (page, name) => page.getByRole('group', { name, exact: true });
 
 async function createApplicant(campaign) {
   const creator = await createCreator();
-  await creator.request('POST', `/campaigns/${campaign.id}/applications`, {
-    proposedStart: getDateFromToday(10),
-    proposedEnd: getDateFromToday(12),
-  });
+  await createApplication(creator, campaign);
   return creator;
 }
 
 async function chooseAction(page, campaign, actionName) {
-  await getButton(page, `Options for ${campaign.title}`).click();
+  await clickButton(page, `Options for ${campaign.title}`);
   await page.getByRole('dialog').getByRole('button', { name: actionName }).click();
 }
 
@@ -36,37 +35,37 @@ test('a brand publishes a campaign with every field', async ({ page }) => {
   const brand = await createBrand();
   const [startDate, endDate] = [getDateFromToday(5), getDateFromToday(12)];
   await signIn(page, brand, '/applicants');
-  await getButton(page, 'Create a campaign').click();
+  await clickButton(page, 'Create a campaign');
 
   await page.getByRole('checkbox', { name: 'Dining' }).click();
   await getTextbox(page, 'Title').fill('Two nights by the Douro');
   await getTextbox(page, 'What the creator gets').fill('A river room and dinner for two.');
-  await getButton(page, 'Increase guests').click();
+  await clickButton(page, 'Increase guests');
   await getTextbox(page, 'Not included').fill('City tax');
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Next');
 
   await chooseFiles(getButton(page, 'Add cover photo'), COVER_PATH);
   await expect(getButton(page, 'Change cover photo')).toBeVisible();
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Next');
 
-  await getButton(page, 'Dates').click();
+  await clickButton(page, 'Dates');
   await pickDateRange(page, startDate, endDate);
-  await getButton(page, 'Increase slots').click();
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Increase slots');
+  await clickButton(page, 'Next');
 
   await page.getByRole('checkbox', { name: 'Instagram' }).click();
-  await getButton(page, 'Increase instagram stories').click();
+  await clickButton(page, 'Increase instagram stories');
   await getTextbox(page, 'Minimum followers').fill('12.5k');
   await page.getByRole('radio', { name: 'Organic' }).click();
-  await getButton(page, 'Next').click();
+  await clickButton(page, 'Next');
 
-  await getButton(page, 'Add a do').click();
+  await clickButton(page, 'Add a do');
   await getTextbox(page, 'Do 1').fill('Show the river');
-  await getButton(page, 'Add a don’t').click();
+  await clickButton(page, 'Add a don’t');
   await getTextbox(page, 'Don’t 1').fill('Don’t film other guests');
   await getTextbox(page, 'Required hashtags').fill('#Porto #douro, porto');
-  await getButton(page, 'Next').click();
-  await getButton(page, 'Publish').click();
+  await clickButton(page, 'Next');
+  await clickButton(page, 'Publish');
 
   await expect(getCard(page, 'Two nights by the Douro')).toContainText('0 of 2 slots filled');
   const { items } = await brand.request('GET', '/me/campaigns');
@@ -99,11 +98,11 @@ test('a brand publishes a campaign with every field', async ({ page }) => {
 test('an incomplete draft is saved but not published', async ({ page }) => {
   await signIn(page, await createBrand(), '/campaign-editor');
   await getTextbox(page, 'Title').fill('Winter idea');
-  await getButton(page, 'Save draft').click();
+  await clickButton(page, 'Save draft');
   await expect(getCard(page, 'Winter idea')).toContainText('Draft');
 
   await getCard(page, 'Winter idea').getByText('Winter idea').click();
-  await getButton(page, 'Publish').click();
+  await clickButton(page, 'Publish');
 
   await expect(page.getByText(/^A few details are needed/)).toBeVisible();
   await expect(page.getByText('Describe what the creator gets.')).toBeVisible();
@@ -115,7 +114,7 @@ test('a duplicate is saved beside its original', async ({ page }) => {
   await signIn(page, brand, '/campaigns?segment=open');
 
   await chooseAction(page, campaign, 'Duplicate');
-  await getButton(page, 'Save draft').click();
+  await clickButton(page, 'Save draft');
 
   await expect(getCard(page, campaign.title).getByText('Draft')).toBeVisible();
   await expect(getCard(page, campaign.title).getByText('Open')).toBeVisible();
@@ -129,7 +128,7 @@ test('the list and the editor show a saved edit', async ({ page }) => {
   await chooseAction(page, campaign, 'Edit');
   await page.getByRole('button', { name: /^Offer/ }).click();
   await getTextbox(page, 'Title').fill('Garden suite');
-  await getButton(page, 'Save').click();
+  await clickButton(page, 'Save');
   await getCard(page, 'Garden suite').getByText('Garden suite').click();
   await page.getByRole('button', { name: /^Offer/ }).click();
 
@@ -142,7 +141,7 @@ test('a closed campaign can be reopened', async ({ page }) => {
   await signIn(page, brand, '/campaigns');
 
   await chooseAction(page, campaign, 'Close to applications');
-  await getButton(page, 'Close campaign').click();
+  await clickButton(page, 'Close campaign');
   await expect(getCard(page, campaign.title)).toContainText('Closed');
   await chooseAction(page, campaign, 'Reopen');
 
@@ -161,8 +160,8 @@ test('acceptance check 5: accepting one of two applicants for one slot closes th
   const otherCard = getCard(page, otherCreator.creatorProfile.displayName);
   await signIn(page, brand, '/applicants');
 
-  await getButton(acceptedCard, 'Accept').click();
-  await getButton(page, 'Accept and close').click();
+  await clickButton(acceptedCard, 'Accept');
+  await clickButton(page, 'Accept and close');
 
   await expect(acceptedCard).toBeHidden();
   await expect(getButton(otherCard, 'Accept')).toBeDisabled();

@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 
 import {
+  clickButton,
   createBrand,
   createCampaign,
   createCollaboration,
@@ -13,17 +14,13 @@ import {
   waitForSocket,
 } from './support';
 
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Screens below the current one stay in the document, hidden. */
 function getVisibleText(page, text) {
   return page.getByText(text, { exact: true }).filter({ visible: true });
 }
 
 async function pickToday(page, fieldName) {
-  await getButton(page, fieldName).click();
+  await clickButton(page, fieldName);
   const localToday = format(new Date(), 'yyyy-MM-dd');
   await pickDateRange(page, localToday, localToday);
 }
@@ -34,18 +31,18 @@ test('acceptance check 7: a change request and version 2 return the collaboratio
   const { creator, brand, path } = await createCollaboration('briefed');
 
   const creatorPage = await openPage(creator, path);
-  await getButton(creatorPage, 'Request changes').click();
+  await clickButton(creatorPage, 'Request changes');
   await creatorPage.getByLabel('What should change?').fill('Could I film the garden instead?');
-  await getButton(creatorPage, 'Send change request').click();
+  await clickButton(creatorPage, 'Send change request');
   await expect(getVisibleText(creatorPage, 'In revision')).toBeVisible();
 
   const brandPage = await openPage(brand, path);
-  await getButton(brandPage, 'Revise brief').click();
+  await clickButton(brandPage, 'Revise brief');
   await brandPage.getByRole('textbox', { name: 'Do 1' }).fill('Show the garden');
-  await getButton(brandPage, 'Send version 2').click();
+  await clickButton(brandPage, 'Send version 2');
 
   await expect(getVisibleText(creatorPage, 'Briefed')).toBeVisible();
-  await getButton(creatorPage, 'History (3)').click();
+  await clickButton(creatorPage, 'History (3)');
   await expect(creatorPage.getByRole('heading')).toHaveText([
     'Brief history',
     'Version 1',
@@ -70,39 +67,39 @@ test('a request goes through brief, reply, approval and content to completed', a
   await test.step('the creator reads the offer and accepts', async () => {
     await getVisibleText(creatorPage, campaign.title).click();
     await expect(getVisibleText(creatorPage, campaign.offer)).toBeVisible();
-    await getButton(creatorPage, 'Accept').click();
+    await clickButton(creatorPage, 'Accept');
   });
 
   await test.step('the brand sends a brief', async () => {
-    await getButton(brandPage, 'Write brief').click();
+    await clickButton(brandPage, 'Write brief');
     await pickToday(brandPage, 'Deadline');
-    await getButton(brandPage, 'Send brief').click();
+    await clickButton(brandPage, 'Send brief');
   });
 
   await test.step('the creator replies', async () => {
-    await getButton(creatorPage, 'Reply to brief').click();
+    await clickButton(creatorPage, 'Reply to brief');
     await pickToday(creatorPage, 'Travel dates');
     await creatorPage.getByLabel('Content plan').fill('One reel at sunrise.');
-    await getButton(creatorPage, 'Send reply').click();
+    await clickButton(creatorPage, 'Send reply');
   });
 
   await test.step('the brand approves', async () => {
-    await getButton(brandPage, 'Approve plan').click();
-    await getButton(brandPage, 'Approve').click();
+    await clickButton(brandPage, 'Approve plan');
+    await clickButton(brandPage, 'Approve');
   });
 
   await test.step('the creator adds a link', async () => {
-    await getButton(creatorPage, 'Add post links').click();
+    await clickButton(creatorPage, 'Add post links');
     await creatorPage
       .getByRole('textbox', { name: 'Link 1' })
       .fill('instagram.com/reel/C8aB/?igsh=x');
-    await getButton(creatorPage, 'Send links').click();
+    await clickButton(creatorPage, 'Send links');
   });
 
   await test.step('the brand sees the link and completes', async () => {
     await expect(getVisibleText(brandPage, 'instagram.com/reel/C8aB')).toBeVisible();
-    await getButton(brandPage, 'Mark as complete').click();
-    await getButton(brandPage, 'Complete').click();
+    await clickButton(brandPage, 'Mark as complete');
+    await clickButton(brandPage, 'Complete');
   });
 
   await expect(getVisibleText(creatorPage, 'Completed')).toBeVisible();
@@ -111,14 +108,14 @@ test('a request goes through brief, reply, approval and content to completed', a
 test('a reply draft survives a newer brief', async ({ page }) => {
   const { creator, path, performAction } = await createCollaboration('briefed');
   await signIn(page, creator, path);
-  await getButton(page, 'Reply to brief').click();
+  await clickButton(page, 'Reply to brief');
   await page.getByLabel('Content plan').fill('One reel at sunrise.');
   await waitForSocket(page);
 
   await performAction('brand', 'brief-versions', { dos: ['Show the garden'] });
-  await getButton(page, 'Read the update').click();
-  await getButton(page, 'Back to my draft').click();
-  await getButton(page, 'Send reply').click();
+  await clickButton(page, 'Read the update');
+  await clickButton(page, 'Back to my draft');
+  await clickButton(page, 'Send reply');
 
   await expect(getVisibleText(page, 'Waiting for the brand')).toBeVisible();
   await expect(getVisibleText(page, 'One reel at sunrise.')).toBeVisible();
@@ -128,10 +125,10 @@ test('the other side sees the reason for a cancellation', async ({ page, openPag
   const { creator, brand, path } = await createCollaboration('approved');
   await signIn(page, brand, path);
 
-  await getButton(page, 'More options').click();
-  await getButton(page, 'Cancel collaboration').click();
+  await clickButton(page, 'More options');
+  await clickButton(page, 'Cancel collaboration');
   await page.getByLabel('Reason').fill('The roof is being repaired.');
-  await getButton(page, 'Cancel collaboration').click();
+  await clickButton(page, 'Cancel collaboration');
 
   await expect(getVisibleText(page, 'Cancelled')).toBeVisible();
   const creatorPage = await openPage(creator, path);
@@ -142,7 +139,7 @@ test('Open chat opens the conversation with the collaboration pinned', async ({ 
   const { creator, campaign, path } = await createCollaboration('accepted');
   await signIn(page, creator, path);
 
-  await getButton(page, 'Open chat').click();
+  await clickButton(page, 'Open chat');
 
   await expect(page).toHaveURL(/\/conversation\/[\da-f-]{36}/);
   await expect(getVisibleText(page, campaign.title)).toBeVisible();

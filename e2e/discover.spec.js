@@ -1,9 +1,11 @@
 import {
+  clickButton,
   createBrand,
   createCampaign,
   createCreator,
   createUniqueSuffix,
   expect,
+  getButton,
   getDateFromToday,
   pickDateRange,
   setOffline,
@@ -11,8 +13,7 @@ import {
   test,
 } from './support';
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-const getCard = (page, campaign) => page.getByRole('link', { name: campaign.title });
+const getCampaignLink = (page, campaign) => page.getByRole('link', { name: campaign.title });
 const getSaveToggle = (page, name) => page.getByRole('checkbox', { name: `Save ${name}` });
 
 /** Creates a campaign in a city of its own, so that a search finds nothing of other tests. */
@@ -53,7 +54,7 @@ test('acceptance check 3: too few followers disables Apply and shows the reason'
   });
   await signIn(page, creator, '/discover');
   await searchDestination(page, campaign.destinationCity);
-  await getCard(page, campaign).click();
+  await getCampaignLink(page, campaign).click();
 
   await expect(getButton(page, 'Apply')).toBeDisabled();
   await expect(page.getByText('Needs 10,000 followers on TikTok. You have 5,000.')).toBeVisible();
@@ -67,14 +68,14 @@ test('acceptance check 4: an application appears under Applications and in Appli
   const creator = await createCreator();
   await signIn(page, creator, `/campaign/${campaign.id}`);
 
-  await getButton(page, 'Apply').click();
-  await getButton(page, 'Your dates').click();
+  await clickButton(page, 'Apply');
+  await clickButton(page, 'Your dates');
   await pickDateRange(page, getDateFromToday(8), getDateFromToday(10));
   await page.getByRole('textbox', { name: 'Message' }).fill('I would open on the terrace at dawn.');
-  await getButton(page, 'Send application').click();
+  await clickButton(page, 'Send application');
   await expect(getButton(page, 'View application')).toBeVisible();
 
-  await getButton(page, 'Back').click();
+  await clickButton(page, 'Back');
   await page.getByRole('tab', { name: /Collabs/ }).click();
   await page.getByRole('tab', { name: /Applications/ }).click();
   await expect(page.getByRole('button', { name: campaign.title })).toContainText('Applied');
@@ -85,13 +86,13 @@ test('acceptance check 4: an application appears under Applications and in Appli
 
 test('acceptance check 10: Clear filters shows all open campaigns', async ({ page }) => {
   await signIn(page, await createCreator(), '/discover');
-  await getButton(page, 'Filters').click();
+  await clickButton(page, 'Filters');
   await page.getByRole('checkbox', { name: 'Dining', exact: true }).click();
   await page.getByRole('checkbox', { name: 'YouTube', exact: true }).click();
-  await getButton(page, 'Show 0 campaigns').click();
+  await clickButton(page, 'Show 0 campaigns');
   await expect(page.getByText('No campaigns match')).toBeVisible();
 
-  await getButton(page, 'Clear filters').click();
+  await clickButton(page, 'Clear filters');
 
   await expect(page.getByRole('checkbox', { name: 'All', exact: true })).toBeChecked();
   await expect(page.getByText(/^[1-9]\d+ campaigns$/)).toBeVisible();
@@ -100,7 +101,7 @@ test('acceptance check 10: Clear filters shows all open campaigns', async ({ pag
 
 test('a suggestion finds a city typed without its accents', async ({ page }) => {
   await signIn(page, await createCreator(), '/discover');
-  await getButton(page, 'Search').click();
+  await clickButton(page, 'Search');
   await page.getByRole('textbox', { name: 'Destination' }).fill('TROMSO');
   await page.getByRole('button', { name: /^Tromsø, Norway/ }).click();
   await expect(page.getByRole('link').first()).toContainText('Tromsø, Norway');
@@ -116,8 +117,8 @@ test('a typo leads to the intended city', async ({ page }) => {
 
 test('filters and sort survive a restart', async ({ page }) => {
   await signIn(page, await createCreator(), '/discover');
-  await getButton(page, 'Dining').click();
-  await getButton(page, 'Sort by: Newest').click();
+  await clickButton(page, 'Dining');
+  await clickButton(page, 'Sort by: Newest');
   await page.getByRole('radio', { name: 'Ending soonest' }).click();
 
   await page.reload();
@@ -134,7 +135,7 @@ test('scrolling loads the next page', async ({ page }) => {
   const { items } = await (await nextPage).json();
   await expect(async () => {
     await page.mouse.wheel(0, 400);
-    expect(await getCard(page, items[0]).count()).toBeGreaterThan(0);
+    expect(await getCampaignLink(page, items[0]).count()).toBeGreaterThan(0);
   }).toPass();
 });
 
@@ -145,9 +146,9 @@ test('On your route leads to an application with the trip’s dates', async ({ p
   await signIn(page, creator, '/discover');
   await expect(page.getByRole('heading', { name: 'On your route' })).toBeVisible();
 
-  await getCard(page, campaign).first().click();
-  await getButton(page, 'Apply').click();
-  await getButton(page, 'Send application').click();
+  await getCampaignLink(page, campaign).first().click();
+  await clickButton(page, 'Apply');
+  await clickButton(page, 'Send application');
   await expect(getButton(page, 'View application')).toBeVisible();
 
   const { items } = await brandUser.request('GET', `/campaigns/${campaign.id}/applicants`);
@@ -159,11 +160,11 @@ test('applying to a campaign that has just closed says so and disables Apply', a
   const creator = await createCreator();
   await addTrip(creator, campaign);
   await signIn(page, creator, `/campaign/${campaign.id}`);
-  await getButton(page, 'Apply').click();
+  await clickButton(page, 'Apply');
   await expect(getButton(page, 'Send application')).toBeVisible();
 
   await brandUser.request('POST', `/campaigns/${campaign.id}/close`);
-  await getButton(page, 'Send application').click();
+  await clickButton(page, 'Send application');
 
   await expect(getButton(page, 'Apply')).toBeDisabled();
   await expect(page.getByText('This campaign is closed.').first()).toBeVisible();
@@ -174,7 +175,7 @@ test('a saved campaign and brand show as saved on every screen', async ({ page }
   const brandName = brandUser.brand.name;
   await signIn(page, await createCreator(), '/discover');
   await searchDestination(page, campaign.destinationCity);
-  await getCard(page, campaign).click();
+  await getCampaignLink(page, campaign).click();
   await expect(getButton(page, 'Copy hashtags')).toBeVisible();
   await getSaveToggle(page, campaign.title).click();
 
@@ -188,7 +189,7 @@ test('a saved campaign and brand show as saved on every screen', async ({ page }
 
   await page.getByRole('tab', { name: /Profile/ }).click();
   await page.getByRole('button', { name: /^Saved/ }).click();
-  await expect(getCard(page, campaign)).toBeVisible();
+  await expect(getCampaignLink(page, campaign)).toBeVisible();
   await page.getByRole('tab', { name: 'Brands' }).click();
   await expect(getSaveToggle(page, brandName)).toBeChecked();
 });
@@ -199,14 +200,14 @@ test('the list and an opened campaign are readable after a cold start offline', 
   const { campaign } = await createIsolatedCampaign({ dos: ['Show the olive grove'] });
   await signIn(page, await createCreator(), '/discover');
   await searchDestination(page, campaign.destinationCity);
-  await getCard(page, campaign).click();
+  await getCampaignLink(page, campaign).click();
   await page.waitForFunction(() => JSON.stringify(localStorage).includes('Show the olive grove'));
 
   await setOffline(page, true);
   await page.goto('/discover');
 
   await expect(page.getByText(/^Offline/)).toBeVisible();
-  await getCard(page, campaign).click();
+  await getCampaignLink(page, campaign).click();
   await expect(page.getByText('Show the olive grove')).toBeVisible();
   await expect(getButton(page, 'Apply')).toBeDisabled();
 });

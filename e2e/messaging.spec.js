@@ -1,6 +1,14 @@
 import { readFile } from 'node:fs/promises';
 
-import { createBrand, createCreator, expect, setOffline, signIn, test } from './support';
+import {
+  createBrand,
+  createCreator,
+  disconnectPage,
+  expect,
+  setOffline,
+  signIn,
+  test,
+} from './support';
 import {
   attachFiles,
   createConversation,
@@ -20,11 +28,6 @@ const createTexts = (count) => Array.from({ length: count }, (_, index) => `Note
 
 async function listStoredTexts(user, conversationId) {
   return (await listStoredMessages(user, conversationId)).map(({ text }) => text);
-}
-
-async function goOffline(page) {
-  await setOffline(page, true);
-  await expect(page.getByText(/^Offline/).filter({ visible: true })).toBeVisible();
 }
 
 /** The thread is inverted, so `offset` is the distance from the newest message. */
@@ -56,7 +59,7 @@ test('acceptance check 9: a message sent in airplane mode is queued, then delive
   const { id, path, creator, brand } = await createConversation();
   await signIn(page, creator, path);
   await expect(page.getByText('Say hello')).toBeVisible();
-  await goOffline(page);
+  await disconnectPage(page);
 
   await sendText(page, 'Boarding now');
   await expect(getMessage(page, 'Boarding now')).toContainText('Queued');
@@ -108,7 +111,7 @@ test('queued text and a photo survive a restart and send in order from another s
   const { id, path, creator, brand } = await createConversation();
   await signIn(page, creator, path);
   await expect(page.getByText('Say hello')).toBeVisible();
-  await goOffline(page);
+  await disconnectPage(page);
   await sendText(page, 'First');
   await attachFiles(page, 'Photo library', createPhoto('kyoto.jpg'));
   await page.getByRole('button', { name: 'Send photo' }).click();
@@ -118,7 +121,7 @@ test('queued text and a photo survive a restart and send in order from another s
   await page.reload();
   await expect(page.getByTestId('message')).toHaveCount(3);
   await page.goto('/notifications');
-  await goOffline(page);
+  await disconnectPage(page);
   await setOffline(page, false);
 
   await expect
@@ -210,7 +213,7 @@ test('a conversation that was never opened is readable offline', async ({ page }
   await sendMessages(brand, id, ['The gate code is 4471.', 'See you soon.']);
   await signIn(page, creator, '/inbox');
   await page.waitForFunction(() => Object.values(localStorage).join().includes('4471'));
-  await goOffline(page);
+  await disconnectPage(page);
 
   await page.getByRole('button', { name: brand.brand.name }).click();
 

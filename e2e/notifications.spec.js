@@ -1,8 +1,6 @@
-import { expect, setOffline, signIn, test, waitForSocket } from './support';
+import { clickButton, expect, getButton, setOffline, signIn, test, waitForSocket } from './support';
 import { createConversation, sendMessages } from './support/chat';
 import { createCollaboration } from './support/collaborations';
-
-const getBell = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('a message shows a banner that opens its conversation', async ({ page }) => {
   const { id, path, creator, brand } = await createConversation();
@@ -21,12 +19,12 @@ test('the bell counts notifications until they are all marked as read', async ({
   await signIn(page, creator, '/inbox');
 
   // The account's approval, and one for both messages.
-  await getBell(page, 'Notifications, 2 unread').click();
+  await clickButton(page, 'Notifications, 2 unread');
   await page.getByRole('button', { name: 'Mark all read' }).click();
 
   await expect(page.getByRole('button', { name: /^Unread/ })).toHaveCount(0);
   await page.getByRole('button', { name: 'Back' }).click();
-  await expect(getBell(page, 'Notifications')).toBeVisible();
+  await expect(getButton(page, 'Notifications')).toBeVisible();
 });
 
 test('a decision refreshes the open screen and opens its collaboration', async ({ page }) => {
@@ -47,13 +45,13 @@ test('a decision refreshes the open screen and opens its collaboration', async (
 test('a notification that was missed offline is counted after reconnecting', async ({ page }) => {
   const { creator, performAction } = await createCollaboration('applied');
   await signIn(page, creator, '/inbox');
-  await expect(getBell(page, 'Notifications, 1 unread')).toBeVisible();
+  await expect(getButton(page, 'Notifications, 1 unread')).toBeVisible();
   await setOffline(page, true);
   await performAction('brand', 'accept');
 
   await setOffline(page, false);
 
-  await expect(getBell(page, 'Notifications, 2 unread')).toBeVisible();
+  await expect(getButton(page, 'Notifications, 2 unread')).toBeVisible();
 });
 
 test('opening a collaboration marks its notifications as read', async ({ page }) => {

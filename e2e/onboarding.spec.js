@@ -1,10 +1,12 @@
 import {
   chooseFiles,
+  clickButton,
   createCreator,
   createResubmittableCreator,
   createUniqueEmail,
   createUser,
   expect,
+  getButton,
   listMail,
   reviewUser,
   signIn,
@@ -34,9 +36,9 @@ async function signInByEmail(page, buttonName, email) {
 }
 
 async function chooseCountry(page, fieldLabel, countryName) {
-  await page.getByRole('button', { name: fieldLabel, exact: true }).click();
+  await clickButton(page, fieldLabel);
   await page.getByLabel('Search countries', { exact: true }).fill(countryName);
-  await page.getByRole('button', { name: countryName, exact: true }).click();
+  await clickButton(page, countryName);
 }
 
 test('acceptance check 1: a new creator completes onboarding and reaches no tab', async ({
@@ -111,7 +113,7 @@ test('the Pending screen shows a rejection as it happens', async ({ page }) => {
   await reviewUser(creator, 'reject', { note: 'Your profile is private.' });
 
   await expect(page.getByText('Your profile is private.', { exact: true })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Apply again', exact: true })).toBeDisabled();
+  await expect(getButton(page, 'Apply again')).toBeDisabled();
 });
 
 test('a rejected creator edits the profile and resubmits after 30 days', async ({ page }) => {

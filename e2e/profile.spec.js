@@ -1,10 +1,11 @@
 import {
+  createApplication,
   createBrand,
   createCampaign,
   createCreator,
   createUser,
+  disconnectPage,
   expect,
-  getDateFromToday,
   setOffline,
   signIn,
   test,
@@ -33,8 +34,7 @@ test('acceptance check 11: dark appearance persists after a restart', async ({ p
 test('an appearance chosen offline reaches the account after reconnecting', async ({ page }) => {
   const creator = await createCreator();
   await signIn(page, creator, '/profile');
-  await setOffline(page, true);
-  await expect(page.getByText(/^Offline/)).toBeVisible();
+  await disconnectPage(page);
   await page.getByRole('radio', { name: 'Dark' }).click();
 
   await setOffline(page, false);
@@ -93,9 +93,7 @@ test('a revoked session returns to Welcome', async ({ page }) => {
 test('deleting an account cancels the collaborations that it lists', async ({ page }) => {
   const [creator, brandUser] = await Promise.all([createCreator(), createBrand()]);
   const campaign = await createCampaign(brandUser);
-  const collaboration = await creator.request('POST', `/campaigns/${campaign.id}/applications`, {
-    proposedStart: getDateFromToday(10),
-    proposedEnd: getDateFromToday(12),
+  const collaboration = await createApplication(creator, campaign, {
     message: 'I’d love to film the terrace.',
   });
   await signIn(page, creator, '/profile');

@@ -1,9 +1,10 @@
 import {
+  clickButton,
+  createApplication,
   createBrand,
   createCampaign,
   createCreator,
   expect,
-  getDateFromToday,
   getDemoUser,
   reviewUser,
   signIn,
@@ -12,8 +13,6 @@ import {
 } from './support';
 import { createConversation, getComposer, longPress, sendMessages } from './support/chat';
 import { findQueueCard } from './support/review';
-
-const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function chooseMenuAction(page, name) {
   await page.getByRole('button', { name: 'More options' }).click();
@@ -26,15 +25,12 @@ test('blocking a brand lists and then cancels the shared collaboration', async (
 }) => {
   const [creator, owner] = await Promise.all([createCreator(), createBrand()]);
   const campaign = await createCampaign(owner);
-  const { id } = await creator.request('POST', `/campaigns/${campaign.id}/applications`, {
-    proposedStart: getDateFromToday(10),
-    proposedEnd: getDateFromToday(12),
-  });
+  const { id } = await createApplication(creator, campaign);
   await signIn(page, creator, `/brand/${owner.brand.id}`);
 
   await chooseMenuAction(page, /^Block/);
   await expect(page.getByText('1 collaboration will be cancelled')).toBeVisible();
-  await pressButton(page, 'Block and cancel');
+  await clickButton(page, 'Block and cancel');
 
   await expect(page.getByRole('heading', { name: 'Discover' })).toBeVisible();
   expect((await owner.request('GET', `/collaborations/${id}`)).state).toBe('cancelled');
@@ -48,8 +44,8 @@ test('unblocking from Profile allows messages again', async ({ page }) => {
   await signIn(page, creator, '/profile');
 
   await page.getByRole('button', { name: 'Blocked accounts' }).click();
-  await pressButton(page, `Unblock ${brand.brand.name}`);
-  await pressButton(page, 'Unblock');
+  await clickButton(page, `Unblock ${brand.brand.name}`);
+  await clickButton(page, 'Unblock');
 
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
   await page.goto(path);
@@ -70,15 +66,15 @@ test('a reported message leads to a suspension that applies at once', async ({
   await longPress(page.getByText(text).filter({ visible: true }));
   await page.getByRole('button', { name: /^Report/ }).click();
   await page.getByRole('radio', { name: 'Scam or fraud' }).click();
-  await pressButton(page, 'Send report');
+  await clickButton(page, 'Send report');
   await expect(page.getByText('Thanks for telling us')).toBeVisible();
 
   const reviewerPage = await openPage(await getDemoUser('reviewer'), '/review');
   const card = await findQueueCard(reviewerPage, 'Reports', brand.brand.name);
   await expect(card).toContainText(text);
   await card.getByRole('button', { name: 'Suspend' }).click();
-  await pressButton(reviewerPage, 'Scam');
-  await pressButton(reviewerPage, 'Suspend account');
+  await clickButton(reviewerPage, 'Scam');
+  await clickButton(reviewerPage, 'Suspend account');
 
   await expect(brandPage.getByRole('heading', { name: 'Your account is suspended' })).toBeVisible();
 });
@@ -88,11 +84,11 @@ test('a reviewer finds and reinstates a suspended account', async ({ page }) => 
   await reviewUser(creator, 'suspend', { note: 'Spam.' });
   await signIn(page, await getDemoUser('reviewer'), '/review');
 
-  await pressButton(page, 'Suspended accounts');
+  await clickButton(page, 'Suspended accounts');
   await page.getByRole('textbox', { name: 'Name or email address' }).fill(creator.email);
   await expect(page.getByRole('button', { name: 'Reinstate' })).toHaveCount(1);
-  await pressButton(page, 'Reinstate');
-  await pressButton(page, 'Lift suspension');
+  await clickButton(page, 'Reinstate');
+  await clickButton(page, 'Lift suspension');
 
   await expect(page.getByText('No match')).toBeVisible();
   expect((await creator.request('GET', '/me')).status).toBe('approved');

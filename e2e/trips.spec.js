@@ -1,17 +1,17 @@
 import {
+  clickButton,
   createBrand,
   createCampaign,
   createCreator,
   createUniqueSuffix,
   expect,
+  getButton,
+  getCard,
   getDateFromToday,
   pickDateRange,
   signIn,
   test,
 } from './support';
-
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
-const getCard = (page, name) => page.getByRole('group', { name, exact: true });
 
 /** Returns `day` of next month as YYYY-MM-DD. */
 function getDateNextMonth(day) {
@@ -31,25 +31,25 @@ function createTrip(creator, overrides) {
 }
 
 async function fillTrip(page, startDate, endDate) {
-  await getButton(page, 'Add your first trip').click();
+  await clickButton(page, 'Add your first trip');
   await page.getByRole('textbox', { name: 'City' }).fill('Lisbon');
-  await getButton(page, 'Country').click();
+  await clickButton(page, 'Country');
   await page.getByPlaceholder('Search countries').fill('portu');
-  await getButton(page, 'Portugal').click();
-  await getButton(page, 'Dates').click();
+  await clickButton(page, 'Portugal');
+  await clickButton(page, 'Dates');
   await pickDateRange(page, startDate, endDate);
 }
 
 async function saveTrip(page, creator) {
-  await getButton(page, 'Save trip').click();
+  await clickButton(page, 'Save trip');
   await expect(getCard(page, 'Lisbon, Portugal')).toBeVisible();
   const { items } = await creator.request('GET', '/trips');
   return items[0];
 }
 
 async function requestLocation(page) {
-  await getButton(page, 'Use my location').click();
-  await getButton(page, 'Yes, I’m here').click();
+  await clickButton(page, 'Use my location');
+  await clickButton(page, 'Yes, I’m here');
 }
 
 for (const [offset, timezoneId] of [
@@ -122,10 +122,10 @@ test('a trip is edited, then deleted', async ({ page }) => {
 
   await page.getByText('Porto, Portugal').click();
   await page.getByRole('textbox', { name: 'City' }).fill('Braga');
-  await getButton(page, 'Save trip').click();
-  await getButton(page, 'Options for Braga').click();
-  await getButton(page, 'Delete trip').click();
-  await getButton(page, 'Delete').click();
+  await clickButton(page, 'Save trip');
+  await clickButton(page, 'Options for Braga');
+  await clickButton(page, 'Delete trip');
+  await clickButton(page, 'Delete');
 
   await expect(getButton(page, 'Add your first trip')).toBeVisible();
 });
@@ -143,7 +143,7 @@ test('acceptance check 6: a creator accepts the request of a brand on their rout
   await signIn(page, brand, '/travellers');
 
   await expect(card).toContainText('In your city');
-  await getButton(card, 'Send request').click();
+  await clickButton(card, 'Send request');
   await page.getByRole('radio', { name: campaign.title }).click();
   await page.getByRole('textbox', { name: 'Message' }).fill('We’d love to host you.');
   await getButton(page.getByRole('dialog'), 'Send request').click();
@@ -153,7 +153,7 @@ test('acceptance check 6: a creator accepts the request of a brand on their rout
   await creatorPage.getByRole('tab', { name: 'Requests' }).click();
   await creatorPage.getByText(campaign.title).click();
   await expect(creatorPage.getByText('We’d love to host you.')).toBeVisible();
-  await getButton(creatorPage, 'Accept').click();
+  await clickButton(creatorPage, 'Accept');
 
   await expect(getButton(creatorPage, 'Accept')).toBeHidden();
   const { items } = await creator.request('GET', '/collaborations?segment=active');

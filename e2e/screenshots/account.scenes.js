@@ -1,4 +1,5 @@
 import {
+  clickButton,
   createBrand,
   createCreator,
   createResubmittableCreator,
@@ -22,11 +23,6 @@ const LONGEST_PROFILE = {
 };
 
 const createPendingCreator = () => createCreator({ status: 'pending', displayName: 'Noor Haddad' });
-
-const pressButton =
-  (name) =>
-  ({ page }) =>
-    page.getByRole('button', { name, exact: true }).click();
 
 const scrollToText =
   (text) =>
@@ -55,13 +51,29 @@ export default [
   { ...creatorProfile, name: 'crash', prepare: stubMalformedAccount },
   { name: 'choose-role', login: createUser, path: '/' },
   { ...creatorForm, name: 'creator-onboarding' },
-  { ...creatorForm, name: 'creator-onboarding-errors', steps: pressButton('Submit for review') },
+  {
+    ...creatorForm,
+    name: 'creator-onboarding-errors',
+    steps: ({ page }) => clickButton(page, 'Submit for review'),
+  },
   { ...creatorForm, name: 'creator-onboarding-social', steps: scrollToText('Social profiles') },
-  { ...creatorForm, name: 'creator-onboarding-country', steps: pressButton('Home country') },
+  {
+    ...creatorForm,
+    name: 'creator-onboarding-country',
+    steps: ({ page }) => clickButton(page, 'Home country'),
+  },
   { ...creatorForm, name: 'creator-onboarding-offline', steps: goOffline },
   { ...brandForm, name: 'brand-onboarding' },
-  { ...brandForm, name: 'brand-onboarding-errors', steps: pressButton('Submit for review') },
-  { ...brandForm, name: 'brand-onboarding-location', steps: pressButton('Use my location') },
+  {
+    ...brandForm,
+    name: 'brand-onboarding-errors',
+    steps: ({ page }) => clickButton(page, 'Submit for review'),
+  },
+  {
+    ...brandForm,
+    name: 'brand-onboarding-location',
+    steps: ({ page }) => clickButton(page, 'Use my location'),
+  },
   { name: 'status-pending', login: createPendingCreator, path: '/' },
   { name: 'status-pending-offline', login: createPendingCreator, path: '/', steps: goOffline },
   {
@@ -83,7 +95,11 @@ export default [
   { ...creatorProfile, name: 'profile-creator' },
   { ...creatorProfile, name: 'profile-settings', steps: scrollToText('Appearance') },
   { ...creatorProfile, name: 'profile-offline', steps: goOffline },
-  { ...creatorProfile, name: 'profile-sign-out', steps: pressButton('Sign out') },
+  {
+    ...creatorProfile,
+    name: 'profile-sign-out',
+    steps: ({ page }) => clickButton(page, 'Sign out'),
+  },
   { name: 'profile-brand', login: 'brand', path: '/profile' },
   { name: 'profile-reviewer', login: 'reviewer', path: '/profile' },
   { name: 'profile-reduced', login: createPendingCreator, path: '/account' },
@@ -102,6 +118,10 @@ export default [
   ...createStateScenes({ ...deletion, name: 'delete-account' }, '/me/deletion-preview', {
     emptyBody: { collaborations: [], totalCount: 0 },
   }),
-  { ...deletion, name: 'delete-account-confirmation', steps: pressButton('Delete my account') },
+  {
+    ...deletion,
+    name: 'delete-account-confirmation',
+    steps: ({ page }) => clickButton(page, 'Delete my account'),
+  },
   { ...deletion, name: 'delete-account-suspended', login: createSuspendedCreator },
 ];

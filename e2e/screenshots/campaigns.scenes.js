@@ -1,4 +1,4 @@
-import { createBrand, createCampaign, createCreator, getDateFromToday } from '../support';
+import { createApplication, createBrand, createCampaign, createCreator } from '../support';
 import { createClickScene } from './clicks';
 import { createStateScenes } from './states';
 
@@ -19,9 +19,7 @@ async function createContestedBrand() {
   const applications = [];
   for (const displayName of ['Noor Haddad', 'Aleksandra Wiśniewska-Kowalczyk']) {
     const creator = await createCreator({ displayName });
-    const application = await creator.request('POST', `/campaigns/${campaign.id}/applications`, {
-      proposedStart: getDateFromToday(10),
-      proposedEnd: getDateFromToday(12),
+    const application = await createApplication(creator, campaign, {
       message: 'I’m writing a guide to Porto’s small hotels.',
     });
     applications.push(application);

@@ -1,3 +1,5 @@
+import { getButton } from '../support';
+
 /** Returns `scene`, named with `suffix`, after clicking the first button of each name in turn. */
 export function createClickScene(scene, suffix, ...buttonNames) {
   return {
@@ -5,7 +7,7 @@ export function createClickScene(scene, suffix, ...buttonNames) {
     name: `${scene.name}-${suffix}`,
     async steps({ page }) {
       for (const name of buttonNames) {
-        await page.getByRole('button', { name, exact: true }).first().click();
+        await getButton(page, name).first().click();
       }
     },
   };

@@ -1,8 +1,10 @@
 import {
+  clickButton,
   createBrand,
   createCampaign,
   createCreator,
   createUser,
+  EMPTY_PAGE,
   failRequests,
   stallRequests,
   stubRequests,
@@ -13,8 +15,6 @@ const CAMPAIGN_PATH = /^\/campaigns\/[\da-f-]{36}$/;
 const BRAND_PATH = /^\/brands\/[\da-f-]{36}$/;
 const LONG_TEXT =
   'An unhurried week among the terraced vineyards and whitewashed hamlets of the upper Douro valley ';
-
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 
 async function findCampaign(user, destination, title) {
   const { items } = await user.request('GET', `/campaigns?destination=${destination}`);
@@ -27,7 +27,7 @@ const getCampaignPath =
     `/campaign/${(await findCampaign(user, destination, title)).id}`;
 
 async function typeDestination(page, text) {
-  await getButton(page, 'Search').click();
+  await clickButton(page, 'Search');
   await page.getByRole('textbox', { name: 'Destination' }).fill(text);
 }
 
@@ -75,7 +75,7 @@ const saved = { name: 'saved', login: createCreatorWithSavedItems, path: '/saved
 
 export default [
   ...createStateScenes(discover, '/campaigns'),
-  { ...discover, name: 'discover-search', steps: ({ page }) => getButton(page, 'Search').click() },
+  { ...discover, name: 'discover-search', steps: ({ page }) => clickButton(page, 'Search') },
   { ...discover, name: 'discover-search-typed', steps: ({ page }) => typeDestination(page, 'ma') },
   {
     ...discover,
@@ -89,7 +89,7 @@ export default [
     ...discover,
     name: 'discover-filters',
     async steps({ page }) {
-      await getButton(page, 'Filters').click();
+      await clickButton(page, 'Filters');
       for (const name of ['Stay', 'Dining', 'Instagram', 'My Lisbon trip']) {
         await page.getByRole('checkbox', { name, exact: true }).click();
       }
@@ -99,7 +99,7 @@ export default [
     ...discover,
     name: 'discover-dates',
     async steps({ page }) {
-      await getButton(page, 'Filters').click();
+      await clickButton(page, 'Filters');
       await page.getByRole('checkbox', { name: 'Next 30 days' }).click();
       await page.getByRole('button', { name: /^Dates/ }).click();
     },
@@ -107,14 +107,14 @@ export default [
   {
     ...discover,
     name: 'discover-sort',
-    steps: ({ page }) => getButton(page, 'Sort by: Newest').click(),
+    steps: ({ page }) => clickButton(page, 'Sort by: Newest'),
   },
   {
     ...discover,
     name: 'discover-no-results',
     async steps({ page }) {
-      await getButton(page, 'Dining').click();
-      await getButton(page, 'YouTube').click();
+      await clickButton(page, 'Dining');
+      await clickButton(page, 'YouTube');
     },
   },
   {
@@ -145,16 +145,16 @@ export default [
   {
     ...campaign,
     name: 'campaign-menu',
-    steps: ({ page }) => getButton(page, 'More options').click(),
+    steps: ({ page }) => clickButton(page, 'More options'),
   },
-  { ...campaign, name: 'campaign-apply', steps: ({ page }) => getButton(page, 'Apply').click() },
+  { ...campaign, name: 'campaign-apply', steps: ({ page }) => clickButton(page, 'Apply') },
   {
     ...campaign,
     name: 'campaign-apply-invalid',
     login: () => createCreator(),
     async steps({ page }) {
-      await getButton(page, 'Apply').click();
-      await getButton(page, 'Send application').click();
+      await clickButton(page, 'Apply');
+      await clickButton(page, 'Send application');
     },
   },
   {
@@ -183,13 +183,12 @@ export default [
   {
     ...brand,
     name: 'brand-page-no-campaigns',
-    prepare: ({ page }) =>
-      stubRequests(page, /^\/brands\/.+\/campaigns$/, { items: [], nextCursor: null }),
+    prepare: ({ page }) => stubRequests(page, /^\/brands\/.+\/campaigns$/, EMPTY_PAGE),
   },
   {
     ...brand,
     name: 'brand-page-menu',
-    steps: ({ page }) => getButton(page, 'More options').click(),
+    steps: ({ page }) => clickButton(page, 'More options'),
   },
   {
     ...brand,

@@ -1,4 +1,4 @@
-import { expect, stallRequests, stubRequests, waitForSocket } from '../support';
+import { clickButton, expect, stallRequests, stubRequests, waitForSocket } from '../support';
 import {
   attachFiles,
   createConversation,
@@ -18,8 +18,6 @@ const OPENING_TEXTS = [
   'Your suite is confirmed for 12 April.',
   'Directions are at example.com/arrival, and breakfast runs until 11.',
 ];
-
-const clickButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 async function getDemoPath({ user }) {
   const { items } = await user.request('GET', '/conversations?search=Kyma');

@@ -1,20 +1,17 @@
-import { stubRequests } from '../support';
+import { EMPTY_PAGE, getButton, stubRequests } from '../support';
 import { createStateScenes } from './states';
 
-const EMPTY_PAGE = { items: [], nextCursor: null };
 const LONG_NAME = 'Maria-Magdalena Wolfeschlegelsteinhausen de la Cruz y Borbón';
 const TIME = new Date().toISOString();
 
 const queue = { login: 'reviewer', path: '/review' };
 const suspended = { login: 'reviewer', path: '/suspended-accounts' };
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true }).first();
-
 /** Returns the steps that select the queue `label` and then press each of `buttonNames`. */
 function openQueue(label, ...buttonNames) {
   return async ({ page }) => {
     await page.getByRole('tab', { name: new RegExp(`^${label}`) }).click();
-    for (const name of buttonNames) await getButton(page, name).click();
+    for (const name of buttonNames) await getButton(page, name).first().click();
   };
 }
 
@@ -84,7 +81,7 @@ export default [
   {
     ...suspended,
     name: 'suspended-accounts-reinstate',
-    steps: ({ page }) => getButton(page, 'Reinstate').click(),
+    steps: ({ page }) => getButton(page, 'Reinstate').first().click(),
   },
   ...createStateScenes(
     { name: 'decisions', login: 'reviewer', path: '/decisions' },

@@ -1,14 +1,9 @@
-import { failRequests, setOffline, stallRequests, stubRequests } from '../support';
+import { disconnectPage, EMPTY_PAGE, failRequests, stallRequests, stubRequests } from '../support';
 
 /** A scene step that cuts the connection once the screen has loaded, and waits for the banner. */
 export async function goOffline({ page, waitUntilIdle }) {
   await waitUntilIdle();
-  await setOffline(page, true);
-  await page
-    .getByText(/^Offline/)
-    .filter({ visible: true })
-    .first()
-    .waitFor();
+  await disconnectPage(page);
 }
 
 /**
@@ -16,11 +11,7 @@ export async function goOffline({ page, waitUntilIdle }) {
  * screen's main read; pass `emptyBody: null` for a screen that has no empty state.
  * @param {import('./capture').Scene} scene
  */
-export function createStateScenes(
-  scene,
-  apiPath,
-  { emptyBody = { items: [], nextCursor: null } } = {},
-) {
+export function createStateScenes(scene, apiPath, { emptyBody = EMPTY_PAGE } = {}) {
   const createVariant = (suffix, prepare) => ({
     ...scene,
     name: `${scene.name}-${suffix}`,

@@ -1,4 +1,4 @@
-import { createBrand, stubRequests } from '../support';
+import { createBrand, EMPTY_PAGE, stubRequests } from '../support';
 import { createClickScene } from './clicks';
 import { createStateScenes } from './states';
 
@@ -37,7 +37,7 @@ export default [
   createClickScene(travellersScene, 'request', 'Send request'),
   {
     ...createClickScene(travellersScene, 'no-match', 'Any dates', 'Next 7 days'),
-    prepare: ({ page }) => stubRequests(page, '/travellers', { items: [], nextCursor: null }),
+    prepare: ({ page }) => stubRequests(page, '/travellers', EMPTY_PAGE),
   },
   { ...travellersScene, name: 'travellers-without-location', login: createBrand },
   { ...createClickScene(travellersScene, 'no-campaign', 'Send request'), login: createBrand },

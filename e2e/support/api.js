@@ -108,6 +108,15 @@ export function createCampaign(brandUser, overrides) {
   });
 }
 
+/** Has `creator` apply to `campaign`, and returns the collaboration. */
+export function createApplication(creator, campaign, overrides) {
+  return creator.request('POST', `/campaigns/${campaign.id}/applications`, {
+    proposedStart: getDateFromToday(14),
+    proposedEnd: getDateFromToday(16),
+    ...overrides,
+  });
+}
+
 /** Returns the mail sent to `email`, newest first. */
 export async function listMail(email) {
   const { items } = await sendRequest('GET', `/dev/mail?to=${encodeURIComponent(email)}`);

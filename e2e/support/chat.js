@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { io } from 'socket.io-client';
 
 import { createBrand, createCreator } from './api';
+import { clickButton } from './locators';
 import { chooseFiles } from './page';
 import { API_URL } from './settings';
 
@@ -59,7 +60,7 @@ export const getComposer = (page) => page.getByRole('textbox', { name: 'Message'
 
 export async function sendText(page, text) {
   await getComposer(page).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await clickButton(page, 'Send');
 }
 
 /** `source` is an entry of the Attach menu. */

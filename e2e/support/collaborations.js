@@ -1,4 +1,10 @@
-import { createBrand, createCampaign, createCreator, getDateFromToday } from './api';
+import {
+  createApplication,
+  createBrand,
+  createCampaign,
+  createCreator,
+  getDateFromToday,
+} from './api';
 
 const STEPS = [
   { stage: 'accepted', role: 'brand', actionPath: 'accept' },
@@ -32,9 +38,7 @@ export async function createCollaboration(stage, options = {}) {
   ]);
   const users = { creator, brand };
   const campaign = await createCampaign(brand, options.campaign);
-  const { id } = await creator.request('POST', `/campaigns/${campaign.id}/applications`, {
-    proposedStart: getDateFromToday(14),
-    proposedEnd: getDateFromToday(16),
+  const { id } = await createApplication(creator, campaign, {
     message: 'I’d love to film the terrace at sunrise.',
   });
 

@@ -6,6 +6,7 @@ export { expect } from '@playwright/test';
 export * from './api';
 export * from './collaborations';
 export * from './calendar';
+export * from './locators';
 export * from './page';
 
 export const test = baseTest.extend({

@@ -6,6 +6,8 @@ const BLANK_PATH = '/blank.html';
 /** The prefix of the Socket.IO packet with which the server accepts a connection. */
 const CONNECT_PACKET_PREFIX = '40';
 
+export const EMPTY_PAGE = { items: [], nextCursor: null };
+
 /** Connection state by browser context: `{isOffline, hasConnected, sockets}`. */
 const connections = new WeakMap();
 const stalledRequests = new WeakSet();
@@ -46,6 +48,17 @@ export async function setOffline(page, isOffline) {
   connection.isOffline = isOffline;
   if (isOffline) await Promise.all(connection.sockets.splice(0).map((socket) => socket.close()));
   await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+}
+
+/** Cuts the page's connections and waits for the Offline banner. */
+export async function disconnectPage(page) {
+  await setOffline(page, true);
+  await expect(
+    page
+      .getByText(/^Offline/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
 }
 
 /** Stores `user`'s session as a completed sign-in would, then opens `path`. */
