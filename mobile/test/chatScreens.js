@@ -10,6 +10,7 @@ export const USER_ID = 'creator-1';
 export const PEER_USER_ID = 'brand-owner-1';
 export const CONVERSATION_ID = 'conversation-1';
 export const MESSAGES_ROUTE = `GET /conversations/${CONVERSATION_ID}/messages`;
+const PICKERS = { 'Photo library': 'pickPhotos', Camera: 'takePhoto', Document: 'pickDocuments' };
 
 /** Creates a stored message from the brand. */
 export function createMessage(sequenceNumber, overrides) {
@@ -109,4 +110,11 @@ export async function sendText(text) {
 /** Returns the payload of each `message:send` so far. */
 export function getSentPayloads(socket) {
   return socket.emitWithAck.mock.calls.map(([, payload]) => payload);
+}
+
+/** Opens `source` from the Attach menu, and answers its picker with `files`. */
+export async function pickFiles({ mediaPicker }, source, files, status = 'picked') {
+  mediaPicker[PICKERS[source]].mockResolvedValueOnce({ status, files });
+  await pressButton('Attach');
+  await pressButton(new RegExp(`^${source}`));
 }

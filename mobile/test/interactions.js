@@ -16,6 +16,11 @@ export function pressButton(name) {
   return pressByRole('button', name);
 }
 
+/** Presses the last button named `name`, which is a dialog's or sheet's when one is open. */
+export async function pressTopmostButton(name) {
+  await pressElement((await screen.findAllByRole('button', { name })).at(-1));
+}
+
 export async function pressText(text) {
   await pressElement(await screen.findByText(text));
 }

@@ -9,6 +9,12 @@ export function advanceTime(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);
 }
 
+/** Connects `server`'s socket and lets the engine react. */
+export async function reconnectSocket(server) {
+  server.socket.connect();
+  await advanceTime();
+}
+
 /** What survives an app restart. `files` holds the paths in the document directory. */
 export function createDevice() {
   const files = new Set();

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   createBrandAccount,
   createCreatorAccount,
   createReviewerAccount,
+  pressByRole,
+  pressTopmostButton,
   renderApp,
   renderScreen,
   setOnline,
@@ -12,8 +14,6 @@ import {
 import { getUserStorageKey } from '../../../lib/storageKeys';
 import { useAppearanceStore } from '../../../theme';
 import { ProfileScreen } from '../ProfileScreen';
-
-const pressButton = (name) => userEvent.press(screen.getAllByRole('button', { name }).at(-1));
 
 beforeEach(() => useAppearanceStore.setState({ appearance: 'system' }));
 
@@ -50,7 +50,7 @@ it('applies an appearance offline and stores it on the account after reconnectin
     isOnline: false,
     api: { 'PATCH /me': createCreatorAccount({ theme: 'dark' }) },
   });
-  await userEvent.press(screen.getByRole('radio', { name: 'Dark' }));
+  await pressByRole('radio', 'Dark');
   expect(screen.getByRole('radio', { name: 'Dark' })).toBeChecked();
 
   setOnline(true);
@@ -66,7 +66,7 @@ it('warns a suspended user about queued messages before signing out', async () =
   await AsyncStorage.setItem(getUserStorageKey(account.id, 'chat/queue/client-1'), record);
   await renderApp('/account', { account });
 
-  await pressButton('Sign out');
+  await pressTopmostButton('Sign out');
 
   expect(await screen.findByText(/^1 message hasn’t been sent yet/)).toBeOnTheScreen();
 });
@@ -76,9 +76,9 @@ it('signs out even when the server cannot be reached', async () => {
   const { adapters } = await renderApp('/profile', {
     api: { 'DELETE /auth/session': failRequest },
   });
-  await pressButton('Sign out');
+  await pressTopmostButton('Sign out');
 
-  await pressButton('Sign out');
+  await pressTopmostButton('Sign out');
 
   expect(await screen.findByText('Trade your stories for stays')).toBeVisible();
   expect(await adapters.tokenStore.getToken()).toBeNull();

@@ -9,7 +9,7 @@ import {
   getDateFromToday,
   pressButton,
   pressByRole,
-  pressElement,
+  pressTopmostButton,
   renderScreen,
   typeText,
   waitForPathname,
@@ -33,9 +33,6 @@ function renderTravellers(api) {
     },
   });
 }
-
-const pressSend = () =>
-  pressElement(screen.getAllByRole('button', { name: 'Send request' }).at(-1));
 
 async function fillRequest() {
   await pressButton('Send request');
@@ -73,7 +70,7 @@ it('filters by a date preset', async () => {
 it('sends a request with the chosen campaign and message', async () => {
   const { api } = await renderTravellers();
   await fillRequest();
-  await pressSend();
+  await pressTopmostButton('Send request');
   expect(await screen.findByText('Request sent to Maya Okafor')).toBeOnTheScreen();
   expect(api.getRequests(REQUEST_ROUTE)[0].body).toEqual({
     creatorId: 'creator-1',
@@ -107,7 +104,7 @@ it('requires a campaign', async () => {
   await renderTravellers();
   await pressButton('Send request');
   await screen.findByRole('radio', { name: /Caldera suite/ });
-  await pressSend();
+  await pressTopmostButton('Send request');
   expect(await screen.findByText('Choose a campaign.')).toBeOnTheScreen();
 });
 
@@ -121,7 +118,7 @@ it('keeps the message after a 409', async () => {
   const message = 'You already have a collaboration on this campaign.';
   await renderTravellers({ [REQUEST_ROUTE]: createErrorResponse(409, { message }) });
   await fillRequest();
-  await pressSend();
+  await pressTopmostButton('Send request');
   expect(await screen.findByText(message)).toBeOnTheScreen();
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Come and stay.');
 });

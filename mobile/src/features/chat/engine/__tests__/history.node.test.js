@@ -4,7 +4,11 @@ import {
   FakeChatServer,
   PAGE_SIZE,
 } from '../../../../../test/chatEngine/FakeChatServer';
-import { advanceTime, launchEngine } from '../../../../../test/chatEngine/launchEngine';
+import {
+  advanceTime,
+  launchEngine,
+  reconnectSocket,
+} from '../../../../../test/chatEngine/launchEngine';
 import { MAX_CATCH_UP_COUNT } from '../history';
 import { CACHED_MESSAGE_LIMITS, MAX_CACHED_CONVERSATIONS } from '../historyCache';
 import { BACKOFF } from '../retry';
@@ -80,8 +84,7 @@ it('catches up over several pages after reconnecting', async () => {
   server.socket.disconnect();
   server.storeMessages(120);
 
-  server.socket.connect();
-  await advanceTime();
+  await reconnectSocket(server);
 
   expect(app.getSequenceNumbers()).toEqual(listRange(1, 121));
 });
@@ -90,8 +93,7 @@ it('skips to the latest page after a very long absence', async () => {
   const app = await openWithMessages(1);
   server.storeMessages(MAX_CATCH_UP_COUNT + PAGE_SIZE);
 
-  server.socket.connect();
-  await advanceTime();
+  await reconnectSocket(server);
 
   const lastSequenceNumber = server.messages.length;
   expect(app.getSequenceNumbers()).toEqual(
@@ -102,8 +104,7 @@ it('skips to the latest page after a very long absence', async () => {
 it('joins the open conversation again after reconnecting', async () => {
   await openWithMessages(1);
 
-  server.socket.connect();
-  await advanceTime();
+  await reconnectSocket(server);
 
   expect(server.getPayloads('join')).toHaveLength(2);
 });

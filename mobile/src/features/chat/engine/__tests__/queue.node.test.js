@@ -3,7 +3,11 @@ import {
   FakeChatServer,
   PEER_USER_ID,
 } from '../../../../../test/chatEngine/FakeChatServer';
-import { advanceTime, launchEngine } from '../../../../../test/chatEngine/launchEngine';
+import {
+  advanceTime,
+  launchEngine,
+  reconnectSocket,
+} from '../../../../../test/chatEngine/launchEngine';
 import { getMessageKey, selectUnsentCount } from '../state';
 
 let server;
@@ -12,11 +16,6 @@ beforeEach(() => {
   jest.useFakeTimers();
   server = new FakeChatServer();
 });
-
-async function reconnect() {
-  server.socket.connect();
-  await advanceTime();
-}
 
 it('persists a message before it emits it', async () => {
   const app = await launchEngine(server);
@@ -43,7 +42,7 @@ it('delivers nine messages typed offline in that order', async () => {
   texts.forEach(app.sendText);
   await advanceTime();
 
-  await reconnect();
+  await reconnectSocket(server);
 
   expect(server.getTexts()).toEqual(texts);
 });
@@ -152,7 +151,7 @@ it('never sends a deleted queued message', async () => {
   await app.sendText('Kept');
 
   app.engine.deleteMessage(app.getThread()[0].clientId);
-  await reconnect();
+  await reconnectSocket(server);
 
   expect(server.getTexts()).toEqual(['Kept']);
 });

@@ -4,7 +4,11 @@ import {
   PEER_USER_ID,
   USER_ID,
 } from '../../../../../test/chatEngine/FakeChatServer';
-import { advanceTime, launchEngine } from '../../../../../test/chatEngine/launchEngine';
+import {
+  advanceTime,
+  launchEngine,
+  reconnectSocket,
+} from '../../../../../test/chatEngine/launchEngine';
 import { getMessageStatus } from '../state';
 
 let server;
@@ -70,8 +74,7 @@ it('does not repeat a marker that the server confirmed', async () => {
   app.engine.markRead(CONVERSATION_ID);
   receiveReadEvent(USER_ID, 2);
 
-  server.socket.connect();
-  await advanceTime();
+  await reconnectSocket(server);
 
   expect(getReportedMarkers()).toEqual([2]);
 });

@@ -1,5 +1,9 @@
 import { FakeChatServer } from '../../../../../test/chatEngine/FakeChatServer';
-import { advanceTime, launchEngine } from '../../../../../test/chatEngine/launchEngine';
+import {
+  advanceTime,
+  launchEngine,
+  reconnectSocket,
+} from '../../../../../test/chatEngine/launchEngine';
 import { ACK_TIMEOUT_MS } from '../connection';
 import { BACKOFF } from '../retry';
 
@@ -12,11 +16,6 @@ beforeEach(() => {
   jest.useFakeTimers();
   server = new FakeChatServer();
 });
-
-async function reconnect() {
-  server.socket.connect();
-  await advanceTime();
-}
 
 it('shows one message when the ack is lost and the resend is acknowledged', async () => {
   const app = await launchEngine(server);
@@ -40,7 +39,7 @@ describe('a refused message ahead of a valid one', () => {
     await app.sendText('Refused');
     await app.sendText('Valid');
     refusedId = app.getThread()[0].clientId;
-    await reconnect();
+    await reconnectSocket(server);
     server.getSendError = () => null;
   });
 
