@@ -94,7 +94,7 @@ it('preselects a brand’s only campaign', async () => {
 it('starts the next request with an empty message', async () => {
   await renderTravellers();
   await fillRequest();
-  await pressSend();
+  await pressTopmostButton('Send request');
   await screen.findByText('Request sent to Maya Okafor');
   await pressButton('Send request');
   expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
