@@ -12,6 +12,7 @@ import {
   signIn,
   test,
 } from './support';
+import { searchDestination } from './support/discover';
 
 const getCampaignLink = (page, campaign) => page.getByRole('link', { name: campaign.title });
 const getSaveToggle = (page, name) => page.getByRole('checkbox', { name: `Save ${name}` });
@@ -24,12 +25,6 @@ async function createIsolatedCampaign(overrides) {
     ...overrides,
   });
   return { brandUser, campaign };
-}
-
-async function searchDestination(page, text) {
-  await page.getByRole('button', { name: /^Search/ }).click();
-  await page.getByRole('textbox', { name: 'Destination' }).fill(text);
-  await page.getByRole('textbox', { name: 'Destination' }).press('Enter');
 }
 
 function addTrip(creator, campaign) {

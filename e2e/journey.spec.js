@@ -1,18 +1,19 @@
 import {
+  clickButton,
   createUniqueEmail,
   createUniqueSuffix,
   expect,
+  getButton,
+  getCard,
   getDateFromToday,
   pickDateRange,
   test,
 } from './support';
 import { searchDestination } from './support/discover';
-import { clickButton, getButton, getCard } from './support/locators';
 import { chooseCountry, getPendingHeading, signInByEmail } from './support/onboarding';
 import { findQueueCard } from './support/review';
 
 const fillField = (page, name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
-const clickTab = (page, name) => page.getByRole('tab', { name }).click();
 
 async function signUpBrand(page, name, city) {
   await signInByEmail(page, 'I’m a brand', createUniqueEmail());
@@ -100,7 +101,7 @@ test('a new hotel and a new creator start a collaboration through the screens al
   });
 
   await test.step('the hotel accepts', async () => {
-    await clickTab(brandPage, 'Applicants');
+    await brandPage.getByRole('tab', { name: 'Applicants' }).click();
     await clickButton(getCard(brandPage, creatorName), 'Accept');
     await clickButton(brandPage, 'Accept and close');
   });

@@ -57,7 +57,7 @@ test('a notification that was missed offline is counted after reconnecting', asy
 test('opening a collaboration marks its notifications as read', async ({ page }) => {
   const { creator, campaign } = await createCollaboration('briefed');
   await signIn(page, creator, '/collabs');
-  await expect(page.getByRole('button', { name: 'Notifications, 3 unread' })).toBeVisible();
+  await expect(getButton(page, 'Notifications, 3 unread')).toBeVisible();
   const countUnread = async () =>
     (await creator.request('GET', '/notifications/unread-count')).count;
 

@@ -1,45 +1,19 @@
 import {
   chooseFiles,
-  clickButton,
   createCreator,
   createResubmittableCreator,
   createUniqueEmail,
   createUser,
   expect,
   getButton,
-  listMail,
   reviewUser,
   signIn,
   test,
   waitForSocket,
 } from './support';
+import { chooseCountry, getPendingHeading, signInByEmail } from './support/onboarding';
 
 const PICTURE_PATH = 'mobile/assets/welcome/lisbon.jpg';
-
-const getPendingHeading = (page) =>
-  page.getByRole('heading', { name: 'Your application is in review' });
-
-async function findSignInCode(email) {
-  const [newestMail] = await listMail(email);
-  return newestMail?.subject.match(/\d{6}/)?.[0];
-}
-
-async function signInByEmail(page, buttonName, email) {
-  const popupPromise = page.waitForEvent('popup');
-  await page.getByRole('button', { name: buttonName }).click();
-  const popup = await popupPromise;
-  await popup.getByLabel('Email address').fill(email);
-  await popup.getByRole('button', { name: 'Send code' }).click();
-  await expect.poll(() => findSignInCode(email)).toBeDefined();
-  await popup.getByLabel('Six-digit code').fill(await findSignInCode(email));
-  await popup.getByRole('button', { name: 'Continue' }).click({ noWaitAfter: true });
-}
-
-async function chooseCountry(page, fieldLabel, countryName) {
-  await clickButton(page, fieldLabel);
-  await page.getByLabel('Search countries', { exact: true }).fill(countryName);
-  await clickButton(page, countryName);
-}
 
 test('acceptance check 1: a new creator completes onboarding and reaches no tab', async ({
   page,
