@@ -67,7 +67,7 @@ export function StackScreen({
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <StackHeader title={title} actions={actions} onBack={onBack} />
-      <OfflineBanner message={offlineMessage} />
+      <OfflineBanner message={offlineMessage} style={styles.banner} />
       {scroll ? (
         <KeyboardAwareScrollView
           ref={scrollRef}
@@ -98,6 +98,7 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   header: { minHeight: 56, paddingLeft: spacing.xs, paddingRight: spacing.sm },
   headerWithoutBack: { paddingLeft: spacing.lg },
+  banner: { marginBottom: spacing.sm },
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   content: {

@@ -94,7 +94,7 @@ export function SuspendedAccountsScreen() {
           search ? (
             <EmptyState
               icon="account-search-outline"
-              title="No match"
+              title="No matches"
               message="A deleted account is found only by its full email address."
               actionLabel="Show all"
               onAction={() => setText('')}

@@ -1,4 +1,4 @@
-import { usePaginatedQuery } from '../../api';
+import { useIsOnline, usePaginatedQuery } from '../../api';
 import {
   AccountAvatar,
   Button,
@@ -20,6 +20,7 @@ import { useBlockMutation } from './queries';
 const getUserId = ({ account }) => account.userId;
 
 function BlockedAccountRow({ block: { account, createdAt } }) {
+  const isOnline = useIsOnline();
   const runAction = useRunAction();
   const unblock = useBlockMutation('delete');
 
@@ -49,7 +50,7 @@ function BlockedAccountRow({ block: { account, createdAt } }) {
         </Column>
         <Button
           compact
-          requiresConnection
+          disabled={!isOnline}
           variant="secondary"
           label="Unblock"
           aria-label={`Unblock ${account.name}`}
@@ -64,7 +65,11 @@ function BlockedAccountRow({ block: { account, createdAt } }) {
 export function BlockedAccountsScreen() {
   const blocks = usePaginatedQuery('/blocks');
   return (
-    <StackScreen title="Blocked accounts" scroll={false}>
+    <StackScreen
+      title="Blocked accounts"
+      scroll={false}
+      offlineMessage="Offline. Reconnect to unblock."
+    >
       <PaginatedList
         query={blocks}
         keyExtractor={getUserId}
