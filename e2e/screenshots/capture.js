@@ -10,7 +10,7 @@ import { expect, getDemoUser, isStalled, signIn, test } from '../support';
  * @typedef {object} Scene
  * @property {string} name Unique; the prefix of the scene's files.
  * @property {'creator' | 'brand' | 'reviewer' | (() => Promise<object>)} [login] A demo user, or a
- *   function that creates a user. Signed out when absent.
+ *   function that creates a user. Signed out when absent. A scene that adds records creates its user.
  * @property {string | ((context: SceneContext) => Promise<string>)} path
  * @property {(context: SceneContext) => Promise<void>} [prepare] Runs before the page loads.
  * @property {(context: SceneContext) => Promise<void>} [steps] Runs after the page loads.
@@ -84,22 +84,35 @@ async function openScene(page, { login, path, prepare, steps }) {
   return context;
 }
 
+/** Returns every scene with its `title`, those that create a user after all the others. */
+function listScenes() {
+  const scenes = readdirSync(__dirname)
+    .filter((fileName) => fileName.endsWith('.scenes.js'))
+    .flatMap((fileName) =>
+      require(`./${fileName}`).default.map((scene) => ({
+        ...scene,
+        title: `${fileName} ${scene.name}`,
+      })),
+    );
+  // Created accounts and campaigns would otherwise appear in the demo users' lists.
+  const createsUser = ({ login }) => typeof login === 'function';
+  return [...scenes.filter((scene) => !createsUser(scene)), ...scenes.filter(createsUser)];
+}
+
 test.describe.configure({ mode: 'parallel' });
 
-for (const fileName of readdirSync(__dirname).filter((name) => name.endsWith('.scenes.js'))) {
-  for (const scene of require(`./${fileName}`).default) {
-    test(`${fileName} ${scene.name}`, async ({ page }) => {
-      const { waitUntilIdle } = await openScene(page, scene);
-      for (const viewport of VIEWPORTS) {
-        await page.setViewportSize(viewport);
-        for (const colorScheme of COLOR_SCHEMES) {
-          await page.emulateMedia({ colorScheme });
-          await waitUntilIdle();
-          const path = `screenshots/${scene.name}.${colorScheme}.${viewport.width}.png`;
-          await page.screenshot({ path });
-          if (viewport === VIEWPORTS[0]) expect.soft(await listViolations(page), path).toEqual([]);
-        }
+for (const scene of listScenes()) {
+  test(scene.title, async ({ page }) => {
+    const { waitUntilIdle } = await openScene(page, scene);
+    for (const viewport of VIEWPORTS) {
+      await page.setViewportSize(viewport);
+      for (const colorScheme of COLOR_SCHEMES) {
+        await page.emulateMedia({ colorScheme });
+        await waitUntilIdle();
+        const path = `screenshots/${scene.name}.${colorScheme}.${viewport.width}.png`;
+        await page.screenshot({ path });
+        if (viewport === VIEWPORTS[0]) expect.soft(await listViolations(page), path).toEqual([]);
       }
-    });
-  }
+    }
+  });
 }

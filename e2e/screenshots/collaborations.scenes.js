@@ -42,8 +42,22 @@ const scrollToHeading =
   ({ page }) =>
     page.getByRole('heading', { name }).evaluate((element) => element.scrollIntoView());
 
+const SAMPLE_NAMES = {
+  creator: { displayName: 'Noor Haddad' },
+  brand: { name: 'Casa Ribeira' },
+  campaign: { title: 'River view suite' },
+};
+
 /** A scene on a collaboration of its own. `steps` also receives that collaboration. */
-function createOwnScene({ name, role, stage, options, suffix = '', arrange, steps }) {
+function createOwnScene({
+  name,
+  role,
+  stage,
+  options = SAMPLE_NAMES,
+  suffix = '',
+  arrange,
+  steps,
+}) {
   let collaboration;
   return {
     name,
@@ -63,6 +77,7 @@ const LONGEST_SCENE = {
   role: 'creator',
   stage: 'briefed',
   options: {
+    ...SAMPLE_NAMES,
     brand: { name: LONG_TEXT.slice(0, 60) },
     campaign: { title: LONG_TEXT.slice(0, 80), destinationCity: LONG_TEXT.slice(0, 80) },
   },

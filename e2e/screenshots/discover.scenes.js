@@ -176,6 +176,7 @@ export default [
   {
     ...campaign,
     name: 'campaign-long-text',
+    login: createCreator,
     path: async () => `/campaign/${(await createLongCampaign()).campaign.id}`,
   },
 
@@ -193,6 +194,7 @@ export default [
   {
     ...brand,
     name: 'brand-page-long-text',
+    login: createCreator,
     path: async () => `/brand/${(await createLongCampaign()).owner.brand.id}`,
   },
 

@@ -1,4 +1,12 @@
-import { clickButton, expect, stallRequests, stubRequests, waitForSocket } from '../support';
+import {
+  clickButton,
+  expect,
+  failRequests,
+  getDemoUser,
+  stallRequests,
+  stubRequests,
+  waitForSocket,
+} from '../support';
 import {
   attachFiles,
   createConversation,
@@ -14,6 +22,7 @@ import { createStateScenes, goOffline } from './states';
 
 const MESSAGES_PATH = /\/messages$/;
 const ATTACHMENTS_PATH = /\/attachments$/;
+const FILES_PATH = /^\/files\//;
 const OPENING_TEXTS = [
   'Your suite is confirmed for 12 April.',
   'Directions are at example.com/arrival, and breakfast runs until 11.',
@@ -56,6 +65,11 @@ function createRestrictedScene(sendRestriction, peerChanges) {
 
 const inbox = { name: 'inbox', login: 'creator', path: '/inbox' };
 const conversation = { name: 'conversation', login: 'creator', path: getDemoPath };
+const conversationStart = {
+  login: 'creator',
+  path: async () => `/conversation/start?brandId=${(await getDemoUser('brand')).brand.id}`,
+  prepare: ({ page }) => stallRequests(page, '/conversations'),
+};
 const sharedPhotos = {
   name: 'conversation-photos',
   login: 'creator',
@@ -85,6 +99,14 @@ export default [
     },
   },
 
+  { ...conversationStart, name: 'conversation-start-loading' },
+  { ...conversationStart, name: 'conversation-start-offline', steps: goOffline },
+  {
+    ...conversationStart,
+    name: 'conversation-start-error',
+    prepare: ({ page }) => failRequests(page, '/conversations'),
+  },
+
   ...createStateScenes(conversation, MESSAGES_PATH, { emptyBody: null }),
   createThreadScene('conversation-empty', undefined, { texts: [] }),
   {
@@ -106,6 +128,25 @@ export default [
       await page.getByTestId('messages').evaluate((element) => {
         element.scrollTop = element.scrollHeight;
       });
+    },
+  },
+  {
+    ...conversation,
+    name: 'conversation-photo-viewer',
+    steps: ({ page }) =>
+      page
+        .getByRole('button', { name: /^View photo/ })
+        .first()
+        .click(),
+  },
+  {
+    ...conversation,
+    name: 'conversation-downloading',
+    async steps({ page, waitUntilIdle }) {
+      await waitUntilIdle();
+      await stallRequests(page, FILES_PATH);
+      await clickButton(page, 'Open Arrival guide.pdf');
+      await page.getByRole('progressbar', { name: 'Downloading' }).waitFor();
     },
   },
   createThreadScene('conversation-message-menu', ({ page }) =>
@@ -152,6 +193,12 @@ export default [
       ['santorini.jpg', 'amalfi.jpg', 'kyoto.jpg'].map(createPhoto),
     ),
   ),
+  createThreadScene('conversation-discard-caption', async ({ page }) => {
+    await attachFiles(page, 'Photo library', createPhoto('santorini.jpg'));
+    await page.getByRole('textbox', { name: 'Caption' }).fill('The view I have in mind');
+    await clickButton(page, 'Close');
+    await page.getByText('Discard without sending?').waitFor();
+  }),
   createThreadScene('conversation-document-preview', ({ page }) =>
     attachFiles(page, 'Document', createPdf('Media kit, spring edition.pdf', 1_300_000)),
   ),
