@@ -27,6 +27,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: 'capture.js' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', testMatch: 'screens.js' },
   ],
   // A server whose URL is given in the environment is already running.
   webServer: [
