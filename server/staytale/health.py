@@ -6,7 +6,7 @@ from flask import Blueprint
 from sqlalchemy import select
 
 from staytale.auth.access import Access
-from staytale.auth.endpoint import endpoint
+from staytale.auth.endpoint import define_endpoint
 from staytale.core.database import db
 from staytale.core.schemas import ViewModel
 
@@ -18,7 +18,7 @@ class Health(ViewModel):
 
 
 @blueprint.get("/health")
-@endpoint(Access.PUBLIC)
+@define_endpoint(Access.PUBLIC)
 def get_health() -> Health:
     """Return 200 if the database answers, and 503 otherwise."""
     db.session.execute(select(1))

@@ -9,7 +9,7 @@ from typing import Any
 from flask import Blueprint
 
 from staytale.auth.access import Access
-from staytale.auth.endpoint import endpoint
+from staytale.auth.endpoint import define_endpoint
 from staytale.core.config import get_settings
 from staytale.core.schemas import ViewModel
 
@@ -39,7 +39,7 @@ def load_document(name: str) -> dict[str, Any]:
 
 
 @blueprint.get("/legal/<any(terms, privacy, support):document>")
-@endpoint(Access.PUBLIC)
+@define_endpoint(Access.PUBLIC)
 def get_legal_document(document: str) -> LegalDocument:
     """Get the terms, the privacy notice or the support page, with the operator's details."""
     settings = get_settings()

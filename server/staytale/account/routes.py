@@ -3,7 +3,7 @@ from flask import Blueprint
 from staytale.account import deletion, service
 from staytale.account.schemas import AccountInput, AccountView, DeletionPreview
 from staytale.auth.access import Access
-from staytale.auth.endpoint import endpoint
+from staytale.auth.endpoint import define_endpoint
 from staytale.auth.models import User
 from staytale.profiles.schemas import BrandInput, CreatorProfileInput
 
@@ -11,49 +11,49 @@ blueprint = Blueprint("account", __name__)
 
 
 @blueprint.get("/me")
-@endpoint(Access.SIGNED_IN)
+@define_endpoint(Access.SIGNED_IN)
 def get_account(user: User) -> AccountView:
     """Get the caller's account and profile."""
     return service.get_account(user)
 
 
 @blueprint.patch("/me")
-@endpoint(Access.SIGNED_IN)
+@define_endpoint(Access.SIGNED_IN)
 def update_account(user: User, json: AccountInput) -> AccountView:
     """Store the caller's appearance setting."""
     return service.update_account(user, json)
 
 
 @blueprint.put("/me/creator-profile")
-@endpoint(Access.SIGNED_IN)
+@define_endpoint(Access.SIGNED_IN)
 def update_creator_profile(user: User, json: CreatorProfileInput) -> AccountView:
     """Save the creator profile. The first call sets the role and submits it for review."""
     return service.update_creator_profile(user, json)
 
 
 @blueprint.put("/me/brand")
-@endpoint(Access.SIGNED_IN)
+@define_endpoint(Access.SIGNED_IN)
 def update_brand(user: User, json: BrandInput) -> AccountView:
     """Save the brand. The first call sets the role and submits it for review."""
     return service.update_brand(user, json)
 
 
 @blueprint.post("/me/resubmit")
-@endpoint(Access.SIGNED_IN)
+@define_endpoint(Access.SIGNED_IN)
 def resubmit_account(user: User) -> AccountView:
     """Return a rejected account to the review queue, from resubmitOn onwards."""
     return service.resubmit_account(user)
 
 
 @blueprint.get("/me/deletion-preview")
-@endpoint(Access.SIGNED_IN)
+@define_endpoint(Access.SIGNED_IN)
 def get_deletion_preview(user: User) -> DeletionPreview:
     """List the collaborations that deleting the account would cancel."""
     return deletion.get_deletion_preview(user)
 
 
 @blueprint.delete("/me")
-@endpoint(Access.SIGNED_IN, status=204)
+@define_endpoint(Access.SIGNED_IN, status=204)
 def delete_account(user: User) -> None:
     """Cancel the caller's collaborations, erase their data and revoke every token."""
     deletion.delete_account(user)

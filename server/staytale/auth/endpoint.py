@@ -29,7 +29,7 @@ def authorize_request(access: Access) -> None:
         consume_rate_limit(f"{get_settings().writes_per_minute}/minute", f"{g.identity.user.id}")
 
 
-def endpoint(access: Access, *, status: int = 200) -> Callable[[View], View]:
+def define_endpoint(access: Access, *, status: int = 200) -> Callable[[View], View]:
     """Check `access`, validate the input, run the view in one transaction and commit it.
 
     The view may declare the parameters `user`, `json` and `query` besides its path parameters.

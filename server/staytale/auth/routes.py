@@ -1,7 +1,7 @@
 from flask import Blueprint
 
 from staytale.auth.access import Access
-from staytale.auth.endpoint import endpoint, get_identity
+from staytale.auth.endpoint import define_endpoint, get_identity
 from staytale.auth.models import AuthSession
 from staytale.auth.oauth import exchange_authorization_code
 from staytale.auth.schemas import SessionInput, SessionView
@@ -11,7 +11,7 @@ blueprint = Blueprint("auth", __name__)
 
 
 @blueprint.post("/auth/session")
-@endpoint(Access.PUBLIC)
+@define_endpoint(Access.PUBLIC)
 def create_session(json: SessionInput) -> SessionView:
     """Exchange the authorization code from GET /auth/authorize for a bearer token."""
     token = exchange_authorization_code(json.code, json.code_verifier, json.redirect_uri)
@@ -19,7 +19,7 @@ def create_session(json: SessionInput) -> SessionView:
 
 
 @blueprint.delete("/auth/session")
-@endpoint(Access.SIGNED_IN, status=204)
+@define_endpoint(Access.SIGNED_IN, status=204)
 def delete_session() -> None:
     """Revoke the caller's token and disconnect its sockets."""
     revoke_sessions(AuthSession.id == get_identity().session_id)

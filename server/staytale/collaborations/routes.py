@@ -3,7 +3,7 @@ from uuid import UUID
 from flask import Blueprint
 
 from staytale.auth.access import Access
-from staytale.auth.endpoint import endpoint
+from staytale.auth.endpoint import define_endpoint
 from staytale.auth.models import User
 from staytale.collaborations import actions, applicants, briefs, lists, proposals, queries
 from staytale.collaborations.models import CollaborationAction
@@ -31,7 +31,7 @@ blueprint = Blueprint("collaborations", __name__)
 
 
 @blueprint.post("/campaigns/<uuid:campaign_id>/applications")
-@endpoint(Access.CREATOR, status=201)
+@define_endpoint(Access.CREATOR, status=201)
 def apply_to_campaign(user: User, campaign_id: UUID, json: ApplicationInput) -> CollaborationDetail:
     """Apply to a campaign. An ineligible creator gets 409 with the reasons."""
     collaboration = proposals.apply_to_campaign(user, campaign_id, json, get_today())
@@ -39,7 +39,7 @@ def apply_to_campaign(user: User, campaign_id: UUID, json: ApplicationInput) -> 
 
 
 @blueprint.post("/campaigns/<uuid:campaign_id>/requests")
-@endpoint(Access.BRAND, status=201)
+@define_endpoint(Access.BRAND, status=201)
 def send_request(
     user: User, campaign_id: UUID, json: CollaborationRequestInput
 ) -> CollaborationDetail:
@@ -49,42 +49,42 @@ def send_request(
 
 
 @blueprint.get("/applicants/campaigns")
-@endpoint(Access.BRAND)
+@define_endpoint(Access.BRAND)
 def list_applicant_campaigns(user: User, query: PageQuery) -> ApplicantCampaignPage:
     """List the brand's campaigns that have applicants, then its other open campaigns."""
     return applicants.list_applicant_campaigns(user, query, get_today())
 
 
 @blueprint.get("/campaigns/<uuid:campaign_id>/applicants")
-@endpoint(Access.BRAND)
+@define_endpoint(Access.BRAND)
 def list_applicants(user: User, campaign_id: UUID, query: PageQuery) -> ApplicantPage:
     """List a campaign's undecided applications, newest first."""
     return applicants.list_applicants(user, campaign_id, query)
 
 
 @blueprint.get("/collaborations")
-@endpoint(Access.MEMBER)
+@define_endpoint(Access.MEMBER)
 def list_collaborations(user: User, query: CollaborationQuery) -> CollaborationPage:
     """List one segment of the user's collaborations, most recently changed first."""
     return lists.list_collaborations(user, query)
 
 
 @blueprint.get("/collaborations/counts")
-@endpoint(Access.MEMBER)
+@define_endpoint(Access.MEMBER)
 def count_collaborations(user: User) -> SegmentCounts:
     """Count each segment's collaborations, and those in which it is the user's turn."""
     return lists.count_collaborations(user)
 
 
 @blueprint.get("/collaborations/<uuid:collaboration_id>")
-@endpoint(Access.MEMBER)
+@define_endpoint(Access.MEMBER)
 def get_collaboration(user: User, collaboration_id: UUID) -> CollaborationDetail:
     """Get a collaboration with its terms, timeline, brief history and allowed actions."""
     return build_detail(queries.get_collaboration(user, collaboration_id), user)
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/accept")
-@endpoint(Access.MEMBER)
+@define_endpoint(Access.MEMBER)
 def accept_collaboration(user: User, collaboration_id: UUID) -> CollaborationDetail:
     """Accept an application or request. Without a free slot, or after endDate, it gives 409."""
     collaboration = actions.accept_collaboration(user, collaboration_id, get_today())
@@ -92,7 +92,7 @@ def accept_collaboration(user: User, collaboration_id: UUID) -> CollaborationDet
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/decline")
-@endpoint(Access.MEMBER)
+@define_endpoint(Access.MEMBER)
 def decline_collaboration(user: User, collaboration_id: UUID) -> CollaborationDetail:
     """Decline an application or request."""
     collaboration = actions.end_collaboration(user, collaboration_id, CollaborationAction.DECLINE)
@@ -100,7 +100,7 @@ def decline_collaboration(user: User, collaboration_id: UUID) -> CollaborationDe
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/withdraw")
-@endpoint(Access.CREATOR)
+@define_endpoint(Access.CREATOR)
 def withdraw_application(user: User, collaboration_id: UUID) -> CollaborationDetail:
     """Withdraw an application."""
     collaboration = actions.end_collaboration(user, collaboration_id, CollaborationAction.WITHDRAW)
@@ -108,7 +108,7 @@ def withdraw_application(user: User, collaboration_id: UUID) -> CollaborationDet
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/brief-versions")
-@endpoint(Access.BRAND, status=201)
+@define_endpoint(Access.BRAND, status=201)
 def issue_brief(user: User, collaboration_id: UUID, json: BriefInput) -> CollaborationDetail:
     """Issue the first brief, or revise it as the next version."""
     collaboration = briefs.issue_brief(user, collaboration_id, json, get_today())
@@ -116,7 +116,7 @@ def issue_brief(user: User, collaboration_id: UUID, json: BriefInput) -> Collabo
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/reply")
-@endpoint(Access.CREATOR)
+@define_endpoint(Access.CREATOR)
 def reply_to_brief(
     user: User, collaboration_id: UUID, json: BriefReplyInput
 ) -> CollaborationDetail:
@@ -126,7 +126,7 @@ def reply_to_brief(
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/request-changes")
-@endpoint(Access.MEMBER)
+@define_endpoint(Access.MEMBER)
 def request_changes(
     user: User, collaboration_id: UUID, json: ChangeRequestInput
 ) -> CollaborationDetail:
@@ -136,7 +136,7 @@ def request_changes(
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/approve")
-@endpoint(Access.BRAND)
+@define_endpoint(Access.BRAND)
 def approve_reply(
     user: User, collaboration_id: UUID, json: LatestEntryInput
 ) -> CollaborationDetail:
@@ -146,7 +146,7 @@ def approve_reply(
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/post-content")
-@endpoint(Access.CREATOR)
+@define_endpoint(Access.CREATOR)
 def post_content(
     user: User, collaboration_id: UUID, json: PostedContentInput
 ) -> CollaborationDetail:
@@ -156,7 +156,7 @@ def post_content(
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/complete")
-@endpoint(Access.BRAND)
+@define_endpoint(Access.BRAND)
 def complete_collaboration(user: User, collaboration_id: UUID) -> CollaborationDetail:
     """Complete a collaboration whose content is posted."""
     collaboration = actions.end_collaboration(user, collaboration_id, CollaborationAction.COMPLETE)
@@ -164,7 +164,7 @@ def complete_collaboration(user: User, collaboration_id: UUID) -> CollaborationD
 
 
 @blueprint.post("/collaborations/<uuid:collaboration_id>/cancel")
-@endpoint(Access.MEMBER)
+@define_endpoint(Access.MEMBER)
 def cancel_collaboration(
     user: User, collaboration_id: UUID, json: CancellationInput
 ) -> CollaborationDetail:

@@ -2,7 +2,7 @@ from flask import Blueprint, Response, request, send_file
 from werkzeug.exceptions import RequestEntityTooLarge
 
 from staytale.auth.access import Access
-from staytale.auth.endpoint import endpoint
+from staytale.auth.endpoint import define_endpoint
 from staytale.auth.models import User
 from staytale.core.database import commit_transaction
 from staytale.core.errors import InvalidInputError, NotFoundError, TooLargeError
@@ -18,7 +18,7 @@ blueprint = Blueprint("uploads", __name__)
 
 
 @blueprint.post("/uploads")
-@endpoint(Access.SIGNED_IN, status=201)
+@define_endpoint(Access.SIGNED_IN, status=201)
 def create_upload(user: User) -> UploadView:
     """Store the multipart part `file`. The optional part `name` overrides its file name."""
     # Return the database connection to the pool while a slow client sends the body.
@@ -36,7 +36,7 @@ def create_upload(user: User) -> UploadView:
 
 
 @blueprint.get("/files/<storage_key>")
-@endpoint(Access.PUBLIC)
+@define_endpoint(Access.PUBLIC)
 def get_file(storage_key: str, query: FileQuery) -> Response:
     """Serve a file to the holder of a signed URL."""
     check_file_signature(storage_key, query.expires, query.signature)

@@ -19,7 +19,7 @@ export function AvailabilityStep({ form: { control }, campaign: { slotsUsed, sta
       <CountryField control={control} name="country" />
       <DateRangeField
         control={control}
-        hint="Creators propose their own dates inside this window."
+        hint="Creators propose their visit within these dates."
         // A campaign that is under way can keep its first day.
         minDate={getEarlierDate(getToday(), startDate)}
       />
