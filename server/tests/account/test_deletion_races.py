@@ -4,7 +4,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
-from staytale.auth import define_endpoint
+from staytale.auth import endpoint
 from tests.support.accounts import create_brand_owner
 from tests.support.campaigns import build_campaign_body
 from tests.support.discovery import format_window
