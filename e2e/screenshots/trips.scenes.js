@@ -34,7 +34,7 @@ export default [
   },
   ...createStateScenes(travellersScene, '/travellers'),
   createClickScene(travellersScene, 'dates', 'Any dates'),
-  createClickScene(travellersScene, 'request', 'Send request'),
+  createClickScene(travellersScene, 'request', 'New request'),
   {
     ...createClickScene(travellersScene, 'no-match', 'Any dates', 'Next 7 days'),
     prepare: ({ page }) => stubRequests(page, '/travellers', EMPTY_PAGE),
