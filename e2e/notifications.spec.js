@@ -13,6 +13,20 @@ test('a message shows a banner that opens its conversation', async ({ page }) =>
   await expect(page).toHaveURL(path);
 });
 
+test('a banner leaves the search field under the header uncovered', async ({ page }) => {
+  const { id, creator, brand } = await createConversation();
+  // The banner then starts at its final position.
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await signIn(page, creator, '/discover');
+  await waitForSocket(page);
+  const searchBox = await page.getByRole('button', { name: /^Search/ }).boundingBox();
+
+  await sendMessages(brand, id, ['Your suite is ready. '.repeat(20)]);
+
+  const bannerBox = await page.getByTestId('notification-banner').boundingBox();
+  expect(bannerBox.y + bannerBox.height).toBeLessThanOrEqual(searchBox.y);
+});
+
 test('the bell counts notifications until they are all marked as read', async ({ page }) => {
   const { id, creator, brand } = await createConversation();
   await sendMessages(brand, id, ['Welcome!', 'Your suite is ready.']);

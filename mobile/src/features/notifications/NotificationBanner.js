@@ -11,8 +11,12 @@ import { NotificationIcon } from './NotificationIcon';
 
 const BANNER_DURATION_MS = 5000;
 const SLIDE_DISTANCE = 140;
+const ICON_SIZE = 40;
 
-/** Slides in at the top of the screen. Calls the stable `onDismiss` after BANNER_DURATION_MS. */
+/**
+ * Slides in over the screen's header, and is no taller than it, so it takes no tap that was aimed at
+ * the content. Calls the stable `onDismiss` after BANNER_DURATION_MS.
+ */
 export function NotificationBanner({ notification, onPress, onDismiss }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -40,12 +44,12 @@ export function NotificationBanner({ notification, onPress, onDismiss }) {
         style={[styles.banner, { top: insets.top + spacing.xs, transform: [{ translateY }] }]}
       >
         <Touchable aria-label={`${title}. ${body}`} onPress={onPress} style={styles.target}>
-          <NotificationIcon notification={notification} />
+          <NotificationIcon notification={notification} size={ICON_SIZE} />
           <Column flex={1}>
             <Text variant="bodyStrong" numberOfLines={1}>
               {title}
             </Text>
-            <Text variant="bodySmall" muted numberOfLines={2}>
+            <Text variant="bodySmall" muted numberOfLines={1}>
               {body}
             </Text>
           </Column>
@@ -82,7 +86,7 @@ const useStyles = createStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingLeft: spacing.md,
-    paddingVertical: spacing.md,
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.sm,
   },
 }));

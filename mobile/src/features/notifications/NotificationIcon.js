@@ -10,7 +10,10 @@ const APPEARANCES = {
   decision: { icon: 'handshake-outline', color: 'success' },
 };
 
-export function NotificationIcon({ notification: { type, targetType } }) {
+export function NotificationIcon({
+  notification: { type, targetType },
+  size = NOTIFICATION_ICON_SIZE,
+}) {
   const { icon, color } = targetType === 'account' ? ACCOUNT_APPEARANCE : APPEARANCES[type];
-  return <IconCircle icon={icon} color={color} size={NOTIFICATION_ICON_SIZE} />;
+  return <IconCircle icon={icon} color={color} size={size} />;
 }
