@@ -41,10 +41,12 @@ export function createSocialProfile(overrides) {
 export function createNewAccount(overrides) {
   return {
     id: 'user-1',
+    authSubject: 'subject-1',
     email: 'maya@example.com',
     role: null,
     status: 'pending',
     theme: 'system',
+    createdAt: '2026-01-03T10:00:00Z',
     submittedAt: null,
     rejectedAt: null,
     reviewerNote: null,

@@ -15,10 +15,12 @@ class AccountView(ViewModel):
     """role is null until onboarding is submitted; resubmitOn is set while rejected."""
 
     id: UUID
+    auth_subject: str
     email: str
     role: Role | None
     status: AccountStatus
     theme: Theme
+    created_at: datetime
     submitted_at: datetime | None
     rejected_at: datetime | None
     reviewer_note: str | None

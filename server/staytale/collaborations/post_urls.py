@@ -62,8 +62,9 @@ def normalize_post_url(text: str) -> str:
     return parse_post_url(text).url
 
 
-def match_links(links: list[PostLink], deliverables: list[DeliverableView]) -> dict[PostLink, int]:
-    """Map links to indexes of deliverables, up to each count. A link that fits none is left out."""
+def match_deliverables(urls: list[str], deliverables: list[DeliverableView]) -> list[int | None]:
+    """Return each URL's index into `deliverables`, up to each count, or None if it fits none."""
+    links = [parse_post_url(url) for url in urls]
     index_by_link: dict[PostLink, int] = {}
     remaining_counts = [deliverable.count for deliverable in deliverables]
     # Links with fewer possible formats go first, so that an ambiguous one cannot displace them.
@@ -78,4 +79,4 @@ def match_links(links: list[PostLink], deliverables: list[DeliverableView]) -> d
         if candidate_indexes:
             index_by_link[link] = candidate_indexes[0]
             remaining_counts[candidate_indexes[0]] -= 1
-    return index_by_link
+    return [index_by_link.get(link) for link in links]

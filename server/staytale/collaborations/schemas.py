@@ -18,7 +18,6 @@ from staytale.collaborations.models import (
 from staytale.collaborations.post_urls import normalize_post_url
 from staytale.core.pagination import Page, PageQuery
 from staytale.core.schemas import CalendarDate, InputModel, RequiredText, Text, ViewModel
-from staytale.profiles.models import Platform
 from staytale.profiles.summaries import BrandSummary, CreatorSummary, SocialProfileView
 from staytale.uploads.schemas import Image
 
@@ -143,12 +142,6 @@ class BriefDefaults(ViewModel):
     hashtags: list[str]
 
 
-class PostLinkView(ViewModel):
-    url: str
-    platform: Platform
-    deliverable_index: int | None = Field(description="An index into terms.deliverables.")
-
-
 class CollaborationDetail(CollaborationSummary):
     message: str
     proposed_start: date | None
@@ -157,7 +150,10 @@ class CollaborationDetail(CollaborationSummary):
     timeline: list[TimelineEntry]
     brief_defaults: BriefDefaults
     brief_versions: list[BriefVersionView] = Field(description="Oldest first.")
-    post_links: list[PostLinkView]
+    post_urls: list[str]
+    post_deliverable_indexes: list[int | None] = Field(
+        description="For each item of postUrls, the index into terms.deliverables that it fulfils."
+    )
     allowed_actions: list[CollaborationAction]
     accept_restriction: str | None = Field(description="Why accepting would give 409.")
 

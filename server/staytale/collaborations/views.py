@@ -6,7 +6,7 @@ from staytale.auth.models import User
 from staytale.campaigns.models import Campaign
 from staytale.campaigns.schemas import CampaignTerms
 from staytale.collaborations.models import Collaboration, CollaborationAction
-from staytale.collaborations.post_urls import match_links, parse_post_url
+from staytale.collaborations.post_urls import match_deliverables
 from staytale.collaborations.queries import get_role
 from staytale.collaborations.schemas import (
     BriefDefaults,
@@ -14,7 +14,6 @@ from staytale.collaborations.schemas import (
     CollaborationCampaign,
     CollaborationDetail,
     CollaborationSummary,
-    PostLinkView,
     TimelineEntry,
 )
 from staytale.collaborations.state_machine import CANCELLABLE_STATES, list_allowed_actions
@@ -53,17 +52,6 @@ def build_summary(collaboration: Any) -> CollaborationSummary:
     )
 
 
-def build_post_links(post_urls: list[str], terms: CampaignTerms) -> list[PostLinkView]:
-    links = [parse_post_url(url) for url in post_urls]
-    index_by_link = match_links(links, terms.deliverables)
-    return [
-        PostLinkView(
-            url=link.url, platform=link.platform, deliverable_index=index_by_link.get(link)
-        )
-        for link in links
-    ]
-
-
 def build_detail(collaboration: Collaboration, user: User) -> CollaborationDetail:
     # Flushing gives the rows that this request added their ids and defaults.
     db.session.flush()
@@ -82,7 +70,8 @@ def build_detail(collaboration: Collaboration, user: User) -> CollaborationDetai
         brief_versions=[
             BriefVersionView.model_validate(row) for row in collaboration.brief_versions
         ],
-        post_links=build_post_links(collaboration.post_urls, terms),
+        post_urls=collaboration.post_urls,
+        post_deliverable_indexes=match_deliverables(collaboration.post_urls, terms.deliverables),
         allowed_actions=actions,
         accept_restriction=restriction,
     )

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import pytest
 
@@ -28,6 +28,13 @@ def test_new_account_has_no_role(new_client):
     account = new_client.get("/me").json
 
     assert (account["role"], account["submittedAt"]) == (None, None)
+
+
+def test_account_has_its_subject_and_creation_time(new_client, new_user):
+    account = new_client.get("/me").json
+
+    assert account["authSubject"] == new_user.auth_subject
+    assert datetime.fromisoformat(account["createdAt"]) == new_user.created_at
 
 
 def test_creator_onboarding_submits_the_account_for_review(new_client):

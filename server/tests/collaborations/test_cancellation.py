@@ -46,7 +46,7 @@ def test_deletion_erases_post_urls_of_creator(create_collaboration, call_service
 
     call_service(cancellation.cancel_collaborations_for_deletion, collaboration.users["creator"])
 
-    assert collaboration.get_detail("brand")["postLinks"] == []
+    assert collaboration.get_detail("brand")["postUrls"] == []
 
 
 def test_deletion_notification_outlives_account(create_collaboration, call_service):

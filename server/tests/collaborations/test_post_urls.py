@@ -94,7 +94,7 @@ def test_urls_can_be_added_after_posting_without_duplicates(create_collaboration
 
     detail = submit_post_urls(create_collaboration("content_posted"), urls)
 
-    assert [link["url"] for link in detail["postLinks"]] == [POST_URL, f"{INSTAGRAM}/p/New/"]
+    assert detail["postUrls"] == [POST_URL, f"{INSTAGRAM}/p/New/"]
 
 
 def test_links_are_matched_to_deliverables_up_to_their_count(create_collaboration):
@@ -107,6 +107,6 @@ def test_links_are_matched_to_deliverables_up_to_their_count(create_collaboratio
     )
     urls = [f"{INSTAGRAM}/share/A", f"{INSTAGRAM}/reel/B", f"{INSTAGRAM}/reel/C"]
 
-    links = submit_post_urls(collaboration, urls)["postLinks"]
+    detail = submit_post_urls(collaboration, urls)
 
-    assert [link["deliverableIndex"] for link in links] == [1, 0, None]
+    assert detail["postDeliverableIndexes"] == [1, 0, None]

@@ -1324,11 +1324,18 @@ export interface components {
              * Format: uuid
              */
             id: string;
+            /** Authsubject */
+            authSubject: string;
             /** Email */
             email: string;
             role: components["schemas"]["Role"] | null;
             status: components["schemas"]["AccountStatus"];
             theme: components["schemas"]["Theme"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
             /** Submittedat */
             submittedAt: string | null;
             /** Rejectedat */
@@ -1761,8 +1768,13 @@ export interface components {
              * @description Oldest first.
              */
             briefVersions: components["schemas"]["BriefVersionView"][];
-            /** Postlinks */
-            postLinks: components["schemas"]["PostLinkView"][];
+            /** Posturls */
+            postUrls: string[];
+            /**
+             * Postdeliverableindexes
+             * @description For each item of postUrls, the index into terms.deliverables that it fulfils.
+             */
+            postDeliverableIndexes: (number | null)[];
             /** Allowedactions */
             allowedActions: components["schemas"]["CollaborationAction"][];
             /**
@@ -2934,17 +2946,6 @@ export interface components {
             avatar: components["schemas"]["Image"] | null;
             /** Isdeleted */
             isDeleted: boolean;
-        };
-        /** PostLinkView */
-        PostLinkView: {
-            /** Url */
-            url: string;
-            platform: components["schemas"]["Platform"];
-            /**
-             * Deliverableindex
-             * @description An index into terms.deliverables.
-             */
-            deliverableIndex: number | null;
         };
         /** TimelineEntry */
         TimelineEntry: {

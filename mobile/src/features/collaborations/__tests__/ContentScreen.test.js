@@ -20,7 +20,8 @@ const SECOND_URL = 'https://www.instagram.com/reel/Second/';
 const POSTED = createCollaboration({
   state: 'content_posted',
   allowedActions: ['post_content'],
-  postLinks: [{ url: FIRST_URL, platform: 'instagram', deliverableIndex: 0 }],
+  postUrls: [FIRST_URL],
+  postDeliverableIndexes: [0],
 });
 
 function renderContent(response = POSTED) {

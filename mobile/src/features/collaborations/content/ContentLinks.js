@@ -13,13 +13,13 @@ import { formatDeliverable, PLATFORMS } from '../../../lib';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../../theme';
 import { formatPostUrl } from './postUrls';
 
-function PostLinks({ links }) {
+function PostLinks({ urls }) {
   const styles = useStyles();
   const openLink = useOpenLink();
-  if (links.length === 0) return null;
+  if (urls.length === 0) return null;
   return (
     <View style={styles.links}>
-      {links.map(({ url }) => (
+      {urls.map((url) => (
         <Touchable key={url} role="link" style={styles.link} onPress={() => openLink(url)}>
           <Text variant="bodySmall" numberOfLines={1} ellipsizeMode="middle" style={styles.url}>
             {formatPostUrl(url)}
@@ -38,31 +38,30 @@ function LinkCountChip({ linkCount, expectedCount }) {
 }
 
 /** Each deliverable with the links that the server matched to it, then any other links. */
-export function ContentLinks({ deliverables, postLinks }) {
-  const listLinks = (index) => postLinks.filter((link) => link.deliverableIndex === index);
-  const otherLinks = listLinks(null);
+export function ContentLinks({ collaboration }) {
+  const { terms, postUrls, postDeliverableIndexes } = collaboration;
+  const listUrls = (deliverableIndex) =>
+    postUrls.filter((_, index) => postDeliverableIndexes[index] === deliverableIndex);
+  const otherUrls = listUrls(null);
   return (
     <ListGroup>
-      {deliverables.map((deliverable, index) => (
+      {terms.deliverables.map((deliverable, index) => (
         <View key={index}>
           <ListRow
             leading={<Icon name={PLATFORMS[deliverable.platform].icon} size={22} />}
             title={formatDeliverable(deliverable)}
             subtitle={PLATFORMS[deliverable.platform].label}
             trailing={
-              <LinkCountChip
-                linkCount={listLinks(index).length}
-                expectedCount={deliverable.count}
-              />
+              <LinkCountChip linkCount={listUrls(index).length} expectedCount={deliverable.count} />
             }
           />
-          <PostLinks links={listLinks(index)} />
+          <PostLinks urls={listUrls(index)} />
         </View>
       ))}
-      {otherLinks.length > 0 && (
+      {otherUrls.length > 0 && (
         <View>
           <ListRow leading={<Icon name="link-variant" size={22} />} title="Other posts" />
-          <PostLinks links={otherLinks} />
+          <PostLinks urls={otherUrls} />
         </View>
       )}
     </ListGroup>

@@ -26,13 +26,13 @@ const contentSchema = getSchema('PostedContentInput');
 const MAX_URL_COUNT = getLimit('PostedContentInput', 'postUrls', 'maxItems');
 
 function ContentForm({ collaboration }) {
-  const { id, terms, postLinks, allowedActions } = collaboration;
+  const { id, terms, postUrls, allowedActions } = collaboration;
   const toast = useToast();
   const posting = useCollaborationAction(id, 'post-content');
   const form = useAppForm({
     schema: contentSchema,
     defaultValues: {
-      postUrls: [...postLinks.map((link) => formatPostUrl(link.url)), ''].slice(0, MAX_URL_COUNT),
+      postUrls: [...postUrls.map(formatPostUrl), ''].slice(0, MAX_URL_COUNT),
     },
     async onSubmit(values) {
       await posting.send(values);
@@ -114,7 +114,7 @@ function ContentForm({ collaboration }) {
         )}
       </Column>
       <Section title="What you agreed">
-        <ContentLinks deliverables={terms.deliverables} postLinks={postLinks} />
+        <ContentLinks collaboration={collaboration} />
       </Section>
     </StackScreen>
   );

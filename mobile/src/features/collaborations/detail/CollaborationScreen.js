@@ -43,7 +43,7 @@ function listPartyMenuItems({ role, id, isDeleted }) {
 }
 
 function CollaborationDetail({ collaboration, onRefresh }) {
-  const { id, state, turn, terms, allowedActions, briefVersions, postLinks } = collaboration;
+  const { id, state, turn, terms, allowedActions, briefVersions, postUrls } = collaboration;
   const { role } = useAccount();
   const otherParty = getOtherParty(collaboration, role);
   const actions = useActions(collaboration, otherParty.name);
@@ -97,9 +97,9 @@ function CollaborationDetail({ collaboration, onRefresh }) {
         <StatusCard collaboration={collaboration} role={role} />
         {!hasBrief && <ProposalCard collaboration={collaboration} role={role} />}
       </Column>
-      {(state === 'approved' || postLinks.length > 0) && (
+      {(state === 'approved' || postUrls.length > 0) && (
         <Section title="Content">
-          <ContentLinks deliverables={terms.deliverables} postLinks={postLinks} />
+          <ContentLinks collaboration={collaboration} />
         </Section>
       )}
       {hasBrief && <BriefAndPlan collaboration={collaboration} />}

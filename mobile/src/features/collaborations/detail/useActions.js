@@ -21,7 +21,7 @@ function useDirectAction(collaborationId, actionPath, { body, confirmation, succ
 
 /** Returns the controls of the server's allowed actions other than cancel, most important first. */
 export function useActions(collaboration, otherName) {
-  const { id, origin, allowedActions, briefVersions, postLinks } = collaboration;
+  const { id, origin, allowedActions, briefVersions, postUrls } = collaboration;
   const openForm = (name) => () => router.push(`/collaboration/${id}/${name}`);
 
   const accept = useDirectAction(id, 'accept', {
@@ -70,7 +70,7 @@ export function useActions(collaboration, otherName) {
     { name: 'complete', label: 'Mark as complete', ...complete },
     {
       name: 'post_content',
-      label: postLinks.length > 0 ? 'Add or edit links' : 'Add post links',
+      label: postUrls.length > 0 ? 'Add or edit links' : 'Add post links',
       onPress: openForm('content'),
     },
     {
