@@ -14,8 +14,8 @@ const SLIDE_DISTANCE = 140;
 const ICON_SIZE = 40;
 
 /**
- * Slides in over the screen's header, and is no taller than it, so it takes no tap that was aimed at
- * the content. Calls the stable `onDismiss` after BANNER_DURATION_MS.
+ * Slides in over the screen's header. It is no taller than a tab's header, so it takes no tap
+ * aimed at the content. Calls the stable `onDismiss` after BANNER_DURATION_MS.
  */
 export function NotificationBanner({ notification, onPress, onDismiss }) {
   const styles = useStyles();
