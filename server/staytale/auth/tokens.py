@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import partial
+from functools import lru_cache, partial
 from uuid import UUID
 
 import jwt
@@ -32,8 +32,13 @@ class Identity:
     session_id: UUID
 
 
+@lru_cache(maxsize=1)
+def load_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.load(secret_key, TOKEN_ALGORITHM)
+
+
 def get_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return load_signing_key(get_settings().secret_key.get_secret_value())
 
 
 def issue_token(user: User) -> str:

@@ -10,6 +10,7 @@ from typing import Annotated
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
+from pydantic_core import from_json
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, mapped_column
@@ -76,6 +77,7 @@ def init_database(app: Flask, database_url: str) -> None:
         "pool_timeout": CONNECT_TIMEOUT_SECONDS,
         "pool_pre_ping": True,
         "hide_parameters": True,
+        "json_deserializer": from_json,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": STATEMENT_TIMEOUT_MS,

@@ -1,5 +1,7 @@
 """Rate limits. Their counters are shared through Redis when REDIS_URL is set."""
 
+from functools import cache
+
 from flask import Flask, current_app
 from limits import parse
 from limits.errors import StorageError
@@ -9,6 +11,8 @@ from limits.strategies import FixedWindowRateLimiter
 from staytale.core.errors import RateLimitedError
 from staytale.core.logs import log_exception
 from staytale.core.realtime import REDIS_OPTIONS
+
+parse_limit = cache(parse)
 
 
 class RateLimiter:
@@ -23,10 +27,10 @@ class RateLimiter:
     def record_hit(self, limit: str, key: str) -> bool:
         """Return whether the hit is within `limit`. Without Redis, each process counts alone."""
         try:
-            return self.shared.hit(parse(limit), key)
+            return self.shared.hit(parse_limit(limit), key)
         except StorageError as error:
             log_exception("rate_limit_storage_failed", error)
-            return self.local.hit(parse(limit), key)
+            return self.local.hit(parse_limit(limit), key)
 
 
 def init_rate_limits(app: Flask, redis_url: str | None) -> None:

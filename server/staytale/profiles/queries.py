@@ -6,8 +6,9 @@ from sqlalchemy import ColumnElement, Label, Uuid, and_, bindparam, exists, func
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from staytale.auth.models import AccountStatus, User
-from staytale.core.database import Base, db
+from staytale.core.database import db
 from staytale.profiles.models import Block, Brand, SocialProfile
+from staytale.profiles.summaries import SocialProfileView
 
 IS_ACTIVE_USER = and_(User.status == AccountStatus.APPROVED, User.deleted_at.is_(None))
 # The acting user.
@@ -37,9 +38,11 @@ IS_AVAILABLE_USER = IS_ACTIVE_USER & ~build_blocked_condition(User.id, USER_ID)
 
 def select_social_profiles(creator_id: Any) -> Label[Any]:
     """Select a list of SocialProfileView values as a JSON column. `creator_id` is a column."""
-    profile = Base.metadata.tables[SocialProfile.__tablename__].table_valued()
-    return (
-        select(func.json_agg(aggregate_order_by(profile, SocialProfile.platform)))
+    profiles = (
+        select(*(getattr(SocialProfile, name) for name in SocialProfileView.model_fields))
         .where(SocialProfile.user_id == creator_id)
-        .label("social_profiles")
+        .correlate_except(SocialProfile)
+        .subquery()
     )
+    ordered_profiles = aggregate_order_by(profiles.table_valued(), profiles.c.platform)
+    return select(func.json_agg(ordered_profiles)).select_from(profiles).label("social_profiles")

@@ -1,10 +1,12 @@
+from functools import lru_cache
 from typing import Annotated, Literal
 
-from pydantic import Field
+from itsdangerous import Signer
+from pydantic import ConfigDict, Field
 
 from staytale.core.schemas import InputModel, RequiredText, Text, ViewModel
 from staytale.uploads.models import Upload, UploadKind
-from staytale.uploads.signing import sign_file_url
+from staytale.uploads.signing import build_signed_url, get_expiry_time, get_signer, sign_file_url
 
 StorageKey = Annotated[RequiredText, Field(max_length=64)]
 
@@ -16,6 +18,8 @@ class FileQuery(InputModel):
 
 
 class Image(ViewModel):
+    model_config = ConfigDict(frozen=True)
+
     storage_key: str
     url: str
     thumbnail_url: str
@@ -37,11 +41,17 @@ def get_thumbnail_url(signed_url: str) -> str:
     return f"{signed_url}&variant=thumbnail"
 
 
+@lru_cache(maxsize=4096)
+def build_signed_image(signer: Signer, storage_key: str, expires: int) -> Image:
+    """Cached, because a page has up to 40 images and popular covers recur for every user."""
+    url = build_signed_url(signer, storage_key, expires)
+    return Image(storage_key=storage_key, url=url, thumbnail_url=get_thumbnail_url(url))
+
+
 def build_image(storage_key: str | None) -> Image | None:
     if storage_key is None:
         return None
-    url = sign_file_url(storage_key)
-    return Image(storage_key=storage_key, url=url, thumbnail_url=get_thumbnail_url(url))
+    return build_signed_image(get_signer(), storage_key, get_expiry_time())
 
 
 def build_upload_view(upload: Upload) -> UploadView:

@@ -25,16 +25,17 @@ def get_signer() -> Signer:
     return create_signer(get_settings().secret_key.get_secret_value())
 
 
-@lru_cache(maxsize=4096)
+def get_expiry_time() -> int:
+    return (int(time.time()) // EXPIRY_INTERVAL_SECONDS + 2) * EXPIRY_INTERVAL_SECONDS
+
+
 def build_signed_url(signer: Signer, storage_key: str, expires: int) -> str:
-    """Cached, because a page signs up to 40 URLs and popular covers recur for every user."""
     signature = signer.get_signature(f"{storage_key}:{expires}").decode()
     return f"/files/{storage_key}?expires={expires}&signature={signature}"
 
 
 def sign_file_url(storage_key: str) -> str:
-    expires = (int(time.time()) // EXPIRY_INTERVAL_SECONDS + 2) * EXPIRY_INTERVAL_SECONDS
-    return build_signed_url(get_signer(), storage_key, expires)
+    return build_signed_url(get_signer(), storage_key, get_expiry_time())
 
 
 def check_file_signature(storage_key: str, expires: int, signature: str) -> None:
