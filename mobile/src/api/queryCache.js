@@ -6,7 +6,7 @@ import { persistQueryClient } from '@tanstack/react-query-persist-client';
 import { getUserStorageKey } from '../lib/storageKeys';
 
 /** Increment when a response changes shape incompatibly; stored caches are then discarded. */
-const CACHE_VERSION = '1';
+const CACHE_VERSION = '2';
 const STALE_TIME_MS = 30_000;
 const MAX_STORED_PAGE_COUNT = 2;
 /** Android cannot read an AsyncStorage row over 2 MB, and a UTF-16 unit takes up to 3 bytes. */

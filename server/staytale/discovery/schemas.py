@@ -123,7 +123,10 @@ class BrandPage(Page[BrandDetail]):
 
 
 class CreatorDetail(CreatorProfileView):
+    """live_campaign_ids: the caller's campaigns on which the creator's collaboration is live."""
+
     completed_collaboration_count: int
+    live_campaign_ids: list[UUID]
     member_since: datetime
 
 

@@ -2,7 +2,7 @@ import pytest
 
 from tests.support.accounts import create_brand_owner
 from tests.support.collaborations import CollaborationDriver
-from tests.support.factories import create_creator, create_reviewer
+from tests.support.factories import CampaignFactory, create_creator, create_reviewer
 
 
 def test_page_counts_only_completed_collaborations(create_client):
@@ -13,6 +13,26 @@ def test_page_counts_only_completed_collaborations(create_client):
     page = create_client(create_brand_owner()).get(f"/creators/{creator.id}").json
 
     assert page["completedCollaborationCount"] == 1
+
+
+@pytest.mark.parametrize(
+    ("stage", "is_live"), [("requested", True), ("briefed", True), ("declined", False)]
+)
+def test_page_names_campaigns_with_a_live_collaboration(create_client, creator, stage, is_live):
+    campaign = CampaignFactory()
+    CollaborationDriver(create_client, stage, campaign, creator)
+
+    page = create_client(campaign.brand.owner).get(f"/creators/{creator.id}").json
+
+    assert page["liveCampaignIds"] == ([str(campaign.id)] if is_live else [])
+
+
+def test_page_omits_campaigns_of_another_brand(create_client, creator):
+    CollaborationDriver(create_client, "applied", creator=creator)
+
+    page = create_client(create_brand_owner()).get(f"/creators/{creator.id}").json
+
+    assert page["liveCampaignIds"] == []
 
 
 @pytest.mark.parametrize("status", ["pending", "rejected", "suspended"])

@@ -1,8 +1,9 @@
 import { CampaignCover, Field, ListGroup, RadioRow, useField } from '../../components';
 import { formatCount, formatDateRange, formatPlatforms, joinDetails } from '../../lib';
 
-/** Returns why `traveller` cannot be invited to `campaign`, or null. */
-export function getRestriction({ platforms }, { socialProfiles }) {
+/** Returns why `creator` cannot be invited to `campaign`, or null. */
+export function getRestriction({ id, platforms }, { liveCampaignIds, socialProfiles }) {
+  if (liveCampaignIds.includes(id)) return 'You already have a collab with them on this';
   if (socialProfiles.some(({ platform }) => platforms.includes(platform))) return null;
   return `They aren’t on ${formatPlatforms(platforms)}`;
 }
@@ -15,14 +16,14 @@ function formatAvailability({ startDate, endDate, slots, slotsUsed }, traveller)
   );
 }
 
-/** Chooses which of `campaigns` to invite `traveller` to. */
-export function CampaignField({ control, name, campaigns, traveller }) {
+/** Chooses which of `campaigns` to invite `creator` to, for the trip in `traveller`. */
+export function CampaignField({ control, name, campaigns, creator, traveller }) {
   const { value, onChange, error, frameRef } = useField({ control, name });
   return (
     <Field ref={frameRef} label="Campaign" error={error}>
       <ListGroup>
         {campaigns.map((campaign) => {
-          const restriction = getRestriction(campaign, traveller);
+          const restriction = getRestriction(campaign, creator);
           return (
             <RadioRow
               key={campaign.id}
@@ -33,7 +34,6 @@ export function CampaignField({ control, name, campaigns, traveller }) {
               }
               title={campaign.title}
               subtitle={restriction ?? formatAvailability(campaign, traveller)}
-
               onPress={() => onChange(campaign.id)}
             />
           );

@@ -1,10 +1,12 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { getLimit, getSchema, useApiMutation, useCompleteList } from '../../api';
+import { getLimit, getSchema, useApiMutation, useApiQuery, useCompleteList } from '../../api';
 import {
   Button,
   EmptyState,
+  Notice,
   QueryState,
   Sheet,
   SkeletonList,
@@ -20,26 +22,36 @@ const requestSchema = z.object({
   message: getSchema('CollaborationRequestInput').shape.message,
 });
 
-/** Preselects a brand's only campaign, if `traveller` can be invited to it. */
-function getDefaultCampaignId(campaigns, traveller) {
-  return campaigns.length === 1 && !getRestriction(campaigns[0], traveller)
-    ? campaigns[0].id
-    : null;
-}
+const openCampaignEditor = () => router.push('/campaign-editor');
 
 /** Invites `traveller` to an open campaign. */
 export function RequestSheet({ visible, traveller, onClose }) {
   const toast = useToast();
   const { id: creatorId, displayName } = traveller.creator;
-  const query = useCompleteList('/me/campaigns', { query: { state: 'open' } });
-  const campaigns = query.items.filter(({ endDate }) => endDate >= getToday());
+  const campaignQuery = useCompleteList('/me/campaigns', { query: { state: 'open' } });
+  // Refetched at every opening, because either side may have started or ended a collaboration.
+  const creatorQuery = useApiQuery(
+    '/creators/{creator_id}',
+    { path: { creator_id: creatorId } },
+    { enabled: visible, staleTime: 0 },
+  );
+  const creator = creatorQuery.data;
+  const campaigns = campaignQuery.items.filter(({ endDate }) => endDate >= getToday());
+  const availableCampaigns = campaigns.filter(
+    (campaign) => creator && !getRestriction(campaign, creator),
+  );
+  const canSend = availableCampaigns.length > 0;
   const sendRequest = useApiMutation('post', '/campaigns/{campaign_id}/requests', {
-    invalidates: ['/collaborations', '/me/campaigns', '/travellers'],
+    invalidates: ['/collaborations', '/creators', '/me/campaigns', '/travellers'],
   });
   const form = useAppForm({
     schema: requestSchema,
+    // The only available campaign is preselected.
     // `values` follows the campaigns as they load, except in fields that the user has edited.
-    values: { campaignId: getDefaultCampaignId(campaigns, traveller), message: '' },
+    values: {
+      campaignId: availableCampaigns.length === 1 ? availableCampaigns[0].id : null,
+      message: '',
+    },
     resetOptions: { keepDirtyValues: true },
     confirmLeave: false,
     async onSubmit({ campaignId, message }) {
@@ -58,7 +70,7 @@ export function RequestSheet({ visible, traveller, onClose }) {
       visible={visible}
       title={`Invite ${displayName}`}
       footer={
-        campaigns.length > 0 && (
+        canSend && (
           <Button
             requiresConnection
             label="Send request"
@@ -69,25 +81,41 @@ export function RequestSheet({ visible, traveller, onClose }) {
       }
       onClose={onClose}
     >
-      <QueryState query={query} skeleton={<SkeletonList count={3} imageSize={48} />}>
+      <QueryState
+        query={creator ? campaignQuery : creatorQuery}
+        skeleton={<SkeletonList count={3} imageSize={48} />}
+      >
         {() =>
           campaigns.length > 0 ? (
             <>
+              {!canSend && (
+                <Notice message={`None of your open campaigns is available for ${displayName}.`}>
+                  <Button
+                    variant="link"
+                    label="Create a campaign"
+                    onPress={openCampaignEditor}
+                    style={styles.link}
+                  />
+                </Notice>
+              )}
               <CampaignField
                 control={form.control}
                 name="campaignId"
                 campaigns={campaigns}
+                creator={creator}
                 traveller={traveller}
               />
-              <TextField
-                multiline
-                optional
-                control={form.control}
-                name="message"
-                label="Message"
-                placeholder="Say what you like about their work, and why it suits you."
-                maxLength={getLimit('CollaborationRequestInput', 'message')}
-              />
+              {canSend && (
+                <TextField
+                  multiline
+                  optional
+                  control={form.control}
+                  name="message"
+                  label="Message"
+                  placeholder="Say what you like about their work, and why it suits you."
+                  maxLength={getLimit('CollaborationRequestInput', 'message')}
+                />
+              )}
             </>
           ) : (
             <EmptyState
@@ -95,7 +123,7 @@ export function RequestSheet({ visible, traveller, onClose }) {
               title="Publish a campaign first"
               message="A request invites a creator to one of your open campaigns."
               actionLabel="Create a campaign"
-              onAction={() => router.push('/campaign-editor')}
+              onAction={openCampaignEditor}
             />
           )
         }
@@ -103,3 +131,5 @@ export function RequestSheet({ visible, traveller, onClose }) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start' } });

@@ -5,6 +5,7 @@ import {
   createErrorResponse,
   createOwnCampaign,
   createPage,
+  createSocialProfile,
   createTraveller,
   getDateFromToday,
   pressButton,
@@ -18,6 +19,11 @@ import { getToday } from '../../../lib';
 import { TravellersScreen } from '../TravellersScreen';
 
 const REQUEST_ROUTE = 'POST /campaigns/campaign-1/requests';
+const CREATOR_ROUTE = 'GET /creators/creator-1';
+
+function createCreator(liveCampaignIds = []) {
+  return { socialProfiles: [createSocialProfile()], liveCampaignIds };
+}
 
 function renderTravellers(api) {
   return renderScreen(<TravellersScreen />, {
@@ -28,6 +34,7 @@ function renderTravellers(api) {
         createOwnCampaign(),
         createOwnCampaign({ id: 'campaign-2', title: 'Catamaran day', platforms: ['youtube'] }),
       ]),
+      [CREATOR_ROUTE]: createCreator(),
       [REQUEST_ROUTE]: { id: 'collaboration-1' },
       ...api,
     },
@@ -85,8 +92,8 @@ it('opens the live collaboration with a traveller', async () => {
   await waitForPathname('/collaboration/collaboration-1');
 });
 
-it('preselects a brand’s only campaign', async () => {
-  await renderTravellers({ 'GET /me/campaigns': createPage([createOwnCampaign()]) });
+it('preselects the only available campaign', async () => {
+  await renderTravellers();
   await pressButton('Send request');
   expect(await screen.findByRole('radio', { checked: true })).toBeOnTheScreen();
 });
@@ -101,7 +108,11 @@ it('starts the next request with an empty message', async () => {
 });
 
 it('requires a campaign', async () => {
-  await renderTravellers();
+  const campaigns = [
+    createOwnCampaign(),
+    createOwnCampaign({ id: 'campaign-2', title: 'Spa day' }),
+  ];
+  await renderTravellers({ 'GET /me/campaigns': createPage(campaigns) });
   await pressButton('Send request');
   await screen.findByRole('radio', { name: /Caldera suite/ });
   await pressTopmostButton('Send request');
@@ -112,6 +123,19 @@ it('disables a campaign on a platform that the creator lacks', async () => {
   await renderTravellers();
   await pressButton('Send request');
   expect(await screen.findByRole('radio', { name: /They aren’t on YouTube/ })).toBeDisabled();
+});
+
+it('disables a campaign on which the creator has a live collaboration', async () => {
+  await renderTravellers({ [CREATOR_ROUTE]: createCreator(['campaign-1']) });
+  await pressButton('Send request');
+  expect(await screen.findByRole('radio', { name: /already have a collab/ })).toBeDisabled();
+});
+
+it('offers a new campaign instead of sending when none is available', async () => {
+  await renderTravellers({ [CREATOR_ROUTE]: createCreator(['campaign-1']) });
+  await pressButton('Send request');
+  expect(await screen.findByRole('button', { name: 'Create a campaign' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Send request' })).toBeNull();
 });
 
 it('keeps the message after a 409', async () => {
