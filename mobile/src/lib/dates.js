@@ -55,6 +55,11 @@ export function formatDate(value) {
   return format(localDate, isThisYear(localDate) ? 'd MMM' : 'd MMM yyyy');
 }
 
+/** Formats "Monday 4 March 2030", for screen readers. */
+export function formatFullDate(date) {
+  return format(parseISO(date), 'EEEE d MMMM yyyy');
+}
+
 /** Formats "4 – 12 Mar", "1 Apr – 30 May" or "28 Dec – 3 Jan 2028". */
 export function formatDateRange(startDate, endDate) {
   if (startDate === endDate) return formatDate(endDate);

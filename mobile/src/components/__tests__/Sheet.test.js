@@ -2,12 +2,22 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { BackHandler, Platform } from 'react-native';
 
-import { renderScreen } from '../../../test';
-import { ActionMenu, Sheet, TextField, useAppForm } from '..';
+import { pressButton, renderScreen } from '../../../test';
+import { ActionMenu, Button, Sheet, TextField, useAppForm, useConfirm } from '..';
 
 function NoteForm() {
   const { control } = useAppForm({ defaultValues: { note: 'Hello' } });
   return <TextField control={control} name="note" label="Note" />;
+}
+
+function StackedOverlays() {
+  const confirm = useConfirm();
+  return (
+    <Sheet visible title="Filters" onClose={jest.fn()}>
+      <ActionMenu title="Sort" actions={[{ label: 'Newest', onPress: jest.fn() }]} />
+      <Button label="Reset" onPress={() => confirm({ title: 'Reset?', confirmLabel: 'Yes' })} />
+    </Sheet>
+  );
 }
 
 async function openMenu(action, options) {
@@ -48,6 +58,23 @@ it('lets its children use form hooks', async () => {
 it('hides the screen behind it from screen readers', async () => {
   await openMenu({});
   expect(screen.queryByRole('button', { name: 'More options' })).toBeNull();
+});
+
+it.each([
+  ['another sheet', 'More options', 'Newest'],
+  ['a dialog', 'Reset', 'Yes'],
+])('is hidden from screen readers while %s covers it', async (_, openLabel, topmostLabel) => {
+  await renderScreen(<StackedOverlays />);
+  await pressButton(openLabel);
+  await screen.findByRole('button', { name: topmostLabel });
+  expect(screen.queryByRole('button', { name: 'Reset' })).toBeNull();
+});
+
+it('returns to screen readers when the sheet above it closes', async () => {
+  await renderScreen(<StackedOverlays />);
+  await pressButton('More options');
+  await pressButton('Newest');
+  expect(await screen.findByRole('button', { name: 'Reset' })).toBeOnTheScreen();
 });
 
 if (Platform.OS === 'android') {

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
 import * as z from 'zod';
 
@@ -112,6 +113,16 @@ describe('fields', () => {
     act(() => screen.UNSAFE_getByType(Calendar.type).props.onChange(range));
     await pressButton('Confirm dates');
     expect(await submitForm()).toMatchObject({ startDate: '2030-03-02', endDate: '2030-03-03' });
+  });
+
+  it('announces a picked range in full', async () => {
+    await renderField(DateRangeField);
+    await pressButton('Dates');
+    const range = { startDate: new Date(2030, 2, 2), endDate: new Date(2030, 2, 3) };
+    act(() => screen.UNSAFE_getByType(Calendar.type).props.onChange(range));
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Saturday 2 March 2030 to Sunday 3 March 2030. 2 days',
+    );
   });
 
   it('stores hashtags without "#"', async () => {

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { Calendar, enGB, registerTranslation } from 'react-native-paper-dates';
 
@@ -7,6 +7,7 @@ import {
   formatCount,
   formatDate,
   formatDateRange,
+  formatFullDate,
   getDaysUntil,
   parseDate,
   toDateString,
@@ -35,6 +36,15 @@ function describeSelection({ startDate, endDate }, isRange) {
   return { title: formatDateRange(startDate, endDate), detail: formatCount(dayCount, 'day') };
 }
 
+/** The calendar names a day by its number alone, so each pick is read out in full. */
+function announceSelection(selection, isRange) {
+  const dates = [selection.startDate, selection.endDate].filter(Boolean).map(formatFullDate);
+  const { detail } = describeSelection(selection, isRange);
+  AccessibilityInfo.announceForAccessibility(
+    [dates.join(' to '), detail].filter(Boolean).join('. '),
+  );
+}
+
 function CalendarPicker({ isRange, initialSelection, minDate, maxDate, onConfirm }) {
   const styles = useStyles();
   const theme = useTheme();
@@ -52,10 +62,12 @@ function CalendarPicker({ isRange, initialSelection, minDate, maxDate, onConfirm
     : { mode: 'single', date: toPickerDate(startDate) };
 
   function handleChange(picked) {
-    setSelection({
+    const nextSelection = {
       startDate: fromPickerDate(picked.startDate ?? picked.date),
       endDate: fromPickerDate(picked.endDate),
-    });
+    };
+    setSelection(nextSelection);
+    announceSelection(nextSelection, isRange);
   }
 
   return (
@@ -77,7 +89,7 @@ function CalendarPicker({ isRange, initialSelection, minDate, maxDate, onConfirm
       </View>
       <Footer style={styles.footer}>
         <Row gap="md">
-          <Column flex={1} aria-live="polite">
+          <Column flex={1}>
             <Text variant="bodyStrong">{title}</Text>
             {detail && (
               <Text variant="caption" muted>

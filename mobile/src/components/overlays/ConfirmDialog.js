@@ -6,6 +6,7 @@ import { createStyles, radius, spacing } from '../../theme';
 import { Button } from '../base/Button';
 import { Column } from '../base/Flex';
 import { Text } from '../base/Text';
+import { useOverlayLayer } from './OverlayStack';
 
 const ConfirmContext = createContext(null);
 
@@ -20,6 +21,7 @@ export function useConfirm() {
 export function ConfirmProvider({ children }) {
   const styles = useStyles();
   const [request, setRequest] = useState(null);
+  useOverlayLayer(Boolean(request));
 
   const confirm = useCallback((options) => {
     Keyboard.dismiss();

@@ -2,14 +2,14 @@ import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { useCoverScreens } from './CoveredScreens';
+import { useOverlayLayer } from './OverlayStack';
 import { ScreenPortal } from './ScreenPortal';
 import { useAndroidBack } from './useAndroidBack';
 
 /** Covers its screen while mounted. Android Back and VoiceOver's escape call `onClose`. */
 export function FullScreenOverlay({ label, onClose, style, children }) {
   const isFocused = useIsFocused();
-  useCoverScreens(isFocused);
+  const layerProps = useOverlayLayer(isFocused);
   useAndroidBack(isFocused, onClose);
   useEffect(() => {
     Keyboard.dismiss();
@@ -24,6 +24,7 @@ export function FullScreenOverlay({ label, onClose, style, children }) {
         aria-label={label}
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, style]}
+        {...layerProps}
       >
         {children}
       </View>

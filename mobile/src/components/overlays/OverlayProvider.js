@@ -1,7 +1,7 @@
 import { Portal } from 'react-native-paper';
 
 import { ConfirmProvider } from './ConfirmDialog';
-import { CoveredScreens } from './CoveredScreens';
+import { OverlayStackProvider, ScreenLayer } from './OverlayStack';
 import { ToastProvider } from './Toast';
 
 /**
@@ -11,11 +11,13 @@ import { ToastProvider } from './Toast';
 export function OverlayProvider({ children }) {
   return (
     <ToastProvider>
-      <ConfirmProvider>
-        <Portal.Host>
-          <CoveredScreens>{children}</CoveredScreens>
-        </Portal.Host>
-      </ConfirmProvider>
+      <OverlayStackProvider>
+        <ConfirmProvider>
+          <Portal.Host>
+            <ScreenLayer>{children}</ScreenLayer>
+          </Portal.Host>
+        </ConfirmProvider>
+      </OverlayStackProvider>
     </ToastProvider>
   );
 }

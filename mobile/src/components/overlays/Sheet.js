@@ -5,7 +5,7 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
 import { createStyles, radius } from '../../theme';
-import { useCoverScreens } from './CoveredScreens';
+import { useOverlayLayer } from './OverlayStack';
 import { ScreenPortal } from './ScreenPortal';
 import { SheetContent } from './SheetContent';
 import { useAndroidBack } from './useAndroidBack';
@@ -28,6 +28,7 @@ function SheetHandle() {
 
 function MountedSheet({ isOpen, onClose, initialFocusRef, ...contentProps }) {
   const styles = useStyles();
+  const layerProps = useOverlayLayer(isOpen);
   const sheetRef = useRef(null);
   const [swipeCount, setSwipeCount] = useState(0);
   const animatedIndex = useSharedValue(-1);
@@ -53,7 +54,7 @@ function MountedSheet({ isOpen, onClose, initialFocusRef, ...contentProps }) {
     <View
       // A flattened view receives no escape gesture, and its children would be remounted on closing.
       collapsable={false}
-      aria-hidden={!isOpen}
+      {...(isOpen ? layerProps : { 'aria-hidden': true })}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
     >
@@ -99,7 +100,6 @@ export function Sheet({ visible, ...props }) {
   const isOpen = useIsFocused() && Boolean(visible);
   const [isMounted, setIsMounted] = useState(false);
   if (isOpen && !isMounted) setIsMounted(true);
-  useCoverScreens(isOpen);
 
   useEffect(() => {
     if (!isMounted) return undefined;
