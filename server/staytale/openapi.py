@@ -4,15 +4,23 @@ import json
 from pathlib import Path
 from typing import Any
 
+import filetype
 from pydantic import BaseModel, TypeAdapter
 
 from staytale.app import create_routed_app
 from staytale.auth.events import SOCKET_EVENTS
+from staytale.auth.models import RESUBMISSION_DELAY
 from staytale.chat.schemas import MessageAckEvent, MessageView, ReadEvent, TypingEvent
 from staytale.core.api import api
 from staytale.core.countries import CountryCode
+from staytale.discovery.distance import MATCH_RADIUS_KM
 from staytale.notifications.schemas import NotificationView
-from staytale.uploads.service import MAX_NAME_INPUT_LENGTH, MAX_UPLOAD_BYTES
+from staytale.uploads.service import (
+    DOCUMENT_EXTENSIONS,
+    IMAGE_EXTENSIONS,
+    MAX_NAME_INPUT_LENGTH,
+    MAX_UPLOAD_BYTES,
+)
 
 JsonObject = dict[str, Any]
 
@@ -25,6 +33,15 @@ UPLOAD_INPUT_SCHEMA = {
         "name": {"type": "string", "maxLength": MAX_NAME_INPUT_LENGTH},
     },
     "required": ["file"],
+    "x-file-types": [
+        {"extension": extension, "mime": filetype.get_type(ext=extension).mime}
+        for extension in sorted(IMAGE_EXTENSIONS | DOCUMENT_EXTENSIONS)
+    ],
+}
+PRODUCT_RULES_SCHEMA = {
+    "description": "Values that the server enforces and clients quote in their text.",
+    "x-match-radius-km": MATCH_RADIUS_KM,
+    "x-resubmission-delay-days": RESUBMISSION_DELAY.days,
 }
 SERVER_EVENT_MODELS: dict[str, type[BaseModel] | None] = {
     "message:ack": MessageAckEvent,
@@ -86,6 +103,7 @@ def build_document() -> JsonObject:
     components = document["components"]
     components["securitySchemes"] = {"bearer": {"type": "http", "scheme": "bearer"}}
     components["schemas"]["CountryCode"] = TypeAdapter(CountryCode).json_schema()
+    components["schemas"]["ProductRules"] = PRODUCT_RULES_SCHEMA
     add_error_responses(document)
     add_socket_events(document)
     add_file_bodies(document)

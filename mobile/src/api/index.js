@@ -4,6 +4,7 @@ export { createApiClient } from './client';
 export { useIsOnline } from './connectivity';
 export { ApiError } from './errors';
 export { useNotificationListener, usePushGateway, useSocket, useSocketEvent } from './events';
+export { MATCH_RADIUS_KM, RESUBMISSION_DELAY_DAYS } from './productRules';
 export {
   createPathFilter,
   useApiMutation,

@@ -2150,7 +2150,10 @@ export interface components {
             /** Nextcursor */
             nextCursor: string | null;
         };
-        /** CreatorDetail */
+        /**
+         * CreatorDetail
+         * @description live_campaign_ids: the caller's campaigns on which the creator's collaboration is live.
+         */
         CreatorDetail: {
             /**
              * Id
@@ -2168,6 +2171,8 @@ export interface components {
             socialProfiles: components["schemas"]["SocialProfileView"][];
             /** Completedcollaborationcount */
             completedCollaborationCount: number;
+            /** Livecampaignids */
+            liveCampaignIds: string[];
             /**
              * Membersince
              * Format: date-time
@@ -3499,6 +3504,8 @@ export interface components {
              */
             createdAt: string;
         };
+        /** @description Values that the server enforces and clients quote in their text. */
+        ProductRules: unknown;
         /** ConversationEventInput */
         ConversationEventInput: {
             /**

@@ -1,4 +1,4 @@
-import { getLimit } from '../../api';
+import { getLimit, MATCH_RADIUS_KM } from '../../api';
 import { useAccount } from '../../auth';
 import {
   ChoiceField,
@@ -92,7 +92,7 @@ export function BrandForm({ onSaved, ...screenProps }) {
           <LocationField
             control={control}
             confirmation={LOCATION_CONFIRMATION}
-            hint="Optional. Finds creators travelling within 50 km of you."
+            hint={`Optional. Finds creators travelling within ${MATCH_RADIUS_KM} km of you.`}
           />
         </Column>
       </Section>

@@ -1,8 +1,10 @@
 // The wording of each NoteSheet. `templates` maps a chip's label to the text that it adds.
 
+import { RESUBMISSION_DELAY_DAYS } from '../../api';
+
 const REJECTION = {
   formatTitle: (name) => `Reject ${name}?`,
-  message: 'We’ll send them your note. They can apply again in 30 days.',
+  message: `We’ll send them your note. They can apply again in ${RESUBMISSION_DELAY_DAYS} days.`,
   confirmLabel: 'Reject application',
 };
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
+import { MATCH_RADIUS_KM } from '../../api';
 import { Button, Card, Column, Icon, Row, SocialStats, StatusChip, Text } from '../../components';
 import {
   formatCount,
@@ -13,7 +14,7 @@ import { CreatorHeader } from '../creators';
 
 const MATCH_REASONS = {
   same_city: { label: 'In your city', tone: 'success' },
-  nearby: { label: 'Within 50 km', tone: 'success' },
+  nearby: { label: `Within ${MATCH_RADIUS_KM} km`, tone: 'success' },
   same_country: { label: 'In your country', tone: 'info' },
   same_city_name: { label: 'Same name, other country', tone: 'neutral' },
 };

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePaginatedQuery } from '../../api';
+import { MATCH_RADIUS_KM, usePaginatedQuery } from '../../api';
 import { useAccount } from '../../auth';
 import { Card, EmptyState, ListRow, PaginatedList, TabScreen } from '../../components';
 import { spacing } from '../../theme';
@@ -17,7 +17,7 @@ function LocationPrompt() {
       <ListRow
         icon="crosshairs-gps"
         title="Add your location"
-        subtitle="See who will be within 50 km of you"
+        subtitle={`See who will be within ${MATCH_RADIUS_KM} km of you`}
         onPress={() => router.push('/edit-profile')}
       />
     </Card>

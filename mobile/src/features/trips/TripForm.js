@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { z } from 'zod';
 
-import { getLimit, getSchema } from '../../api';
+import { getLimit, getSchema, MATCH_RADIUS_KM } from '../../api';
 import {
   Button,
   Column,
@@ -109,7 +109,7 @@ export function TripForm({ title, trip = {} }) {
       <LocationField
         control={control}
         confirmation={LOCATION_CONFIRMATION}
-        hint="Already there? Brands within 50 km can then find you. They never see your position."
+        hint={`Already there? Brands within ${MATCH_RADIUS_KM} km can then find you. They never see your position.`}
       />
     </StackScreen>
   );

@@ -1,4 +1,4 @@
-import { getLimit } from '../../../api';
+import { getLimit, getSchemaExtension } from '../../../api';
 import { formatBytes, joinDetails } from '../../../lib';
 
 const MAX_FILE_BYTES = getLimit('UploadInput', 'file');
@@ -7,18 +7,20 @@ const PHOTO = { kind: 'image', label: 'Photo', icon: 'image-outline', color: 'ac
 const PDF = { kind: 'file', label: 'PDF', icon: 'file-pdf-box', color: 'accentText' };
 const WORD = { kind: 'file', label: 'Word', icon: 'file-word-box', color: 'info' };
 
-const FILE_TYPES = [
-  { ...PHOTO, mime: 'image/jpeg', namePattern: /\.jpe?g$/i },
-  { ...PHOTO, mime: 'image/png', namePattern: /\.png$/i },
-  { ...PHOTO, mime: 'image/heic', namePattern: /\.hei[cf]$/i },
-  { ...PDF, mime: 'application/pdf', namePattern: /\.pdf$/i },
-  { ...WORD, mime: 'application/msword', namePattern: /\.doc$/i },
-  {
-    ...WORD,
-    mime: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
-    namePattern: /\.docx$/i,
-  },
-];
+const ALTERNATIVE_EXTENSIONS = { jpg: 'jpeg', heic: 'heif' };
+
+function getCategory(mime) {
+  if (mime.startsWith('image/')) return PHOTO;
+  return mime === 'application/pdf' ? PDF : WORD;
+}
+
+const FILE_TYPES = getSchemaExtension('UploadInput', 'x-file-types').map(({ extension, mime }) => ({
+  ...getCategory(mime),
+  mime,
+  suffixes: [extension, ALTERNATIVE_EXTENSIONS[extension]]
+    .filter(Boolean)
+    .map((name) => `.${name}`),
+}));
 
 export const ACCEPTED_MIME_TYPES = FILE_TYPES.map(({ mime }) => mime);
 
@@ -26,7 +28,7 @@ export const ACCEPTED_MIME_TYPES = FILE_TYPES.map(({ mime }) => mime);
 export function findFileType({ mime, name }) {
   return (
     FILE_TYPES.find((type) => type.mime === mime) ??
-    FILE_TYPES.find((type) => type.namePattern.test(name))
+    FILE_TYPES.find((type) => type.suffixes.some((suffix) => name.toLowerCase().endsWith(suffix)))
   );
 }
 
