@@ -11,6 +11,7 @@ export {
   useApiQuery,
   useCompleteList,
   useInvalidatePaths,
+  useNextPages,
   usePaginatedQuery,
 } from './queries';
 export { getLimit, getSchema, getSchemaExtension } from './schemas';

@@ -41,13 +41,21 @@ export function usePaginatedQuery(path, params = {}, options = {}) {
   return { ...result, items };
 }
 
+/** Loads one further page of a paginated `query` after another, for as long as `isNeeded`. */
+export function useNextPages(query, isNeeded) {
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const pageCount = data?.pages.length;
+  const canFetch = hasNextPage && !isFetching && !isError;
+  // A fast response can arrive without a render in which `isFetching` is true, hence `pageCount`.
+  useEffect(() => {
+    if (isNeeded && canFetch) fetchNextPage();
+  }, [isNeeded, canFetch, pageCount, fetchNextPage]);
+}
+
 /** Like usePaginatedQuery, but loads every page. For the options of a picker. */
 export function useCompleteList(path, params, options) {
   const query = usePaginatedQuery(path, params, options);
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
+  useNextPages(query, true);
   return query;
 }
 

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useNextPages } from '../../api';
 import { EmptyState, PaginatedList, TabScreen } from '../../components';
 import { spacing } from '../../theme';
 import { SlotProgress } from '../brandCampaigns';
@@ -11,11 +12,13 @@ import { CampaignChips } from './CampaignChips';
 import { useApplicantCampaigns } from './queries';
 
 /** Returns the campaign of the `campaignId` parameter, or else the first that had applicants. */
-function useSelectedCampaign(campaigns) {
+function useSelectedCampaign(query) {
+  const campaigns = query.items;
   const { campaignId } = useLocalSearchParams();
   // The default is remembered, so that deciding on its last applicant does not switch campaigns.
   const [defaultId, setDefaultId] = useState(null);
   const getCampaign = (id) => campaigns.find((campaign) => campaign.id === id);
+  useNextPages(query, Boolean(campaignId) && !getCampaign(campaignId));
   const defaultCampaign =
     getCampaign(defaultId) ?? campaigns.find(({ applicantCount }) => applicantCount > 0);
   if (defaultCampaign && defaultCampaign.id !== defaultId) setDefaultId(defaultCampaign.id);
@@ -24,7 +27,11 @@ function useSelectedCampaign(campaigns) {
 
 export function ApplicantsScreen() {
   const campaigns = useApplicantCampaigns();
-  const campaign = useSelectedCampaign(campaigns.items);
+  const campaign = useSelectedCampaign(campaigns);
+
+  function loadMoreCampaigns() {
+    if (campaigns.hasNextPage && !campaigns.isFetching) campaigns.fetchNextPage();
+  }
 
   if (!campaign) {
     return (
@@ -52,6 +59,7 @@ export function ApplicantsScreen() {
         campaigns={campaigns.items}
         selectedId={campaign.id}
         onSelect={(campaignId) => router.setParams({ campaignId })}
+        onEndReached={loadMoreCampaigns}
       />
       <SlotProgress campaign={campaign} style={styles.slots} />
       <ApplicantList key={campaign.id} campaign={campaign} onRefresh={campaigns.refetch} />

@@ -1,7 +1,8 @@
-import { useCompleteList, usePaginatedQuery } from '../../api';
+import { usePaginatedQuery } from '../../api';
 
+/** Campaigns with applicants come first. */
 export function useApplicantCampaigns() {
-  return useCompleteList('/applicants/campaigns');
+  return usePaginatedQuery('/applicants/campaigns');
 }
 
 export function useApplicants(campaignId) {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createApplicant,
@@ -47,13 +47,35 @@ it('selects the campaign of the campaignId parameter', async () => {
   expect(screen.getByText('No one is waiting')).toBeOnTheScreen();
 });
 
-it('loads every page of campaigns', async () => {
-  const listCampaigns = ({ query }) =>
-    query.cursor
-      ? createPage([createOwnCampaign({ id: 'campaign-2', title: 'Spa day' })])
-      : createPage([createOwnCampaign()], 'page-2');
-  await renderApplicants({ api: { 'GET /applicants/campaigns': listCampaigns } });
-  expect(await screen.findByRole('radio', { name: /Spa day/ })).toBeOnTheScreen();
+describe('with two pages of campaigns', () => {
+  const api = {
+    'GET /applicants/campaigns': ({ query }) =>
+      query.cursor
+        ? createPage([createOwnCampaign({ id: 'campaign-2', title: 'Spa day' })])
+        : createPage([createOwnCampaign()], 'page-2'),
+  };
+
+  it('loads only the first at opening', async () => {
+    const result = await renderApplicants({ api });
+    expect(result.api.getRequests('GET /applicants/campaigns')).toHaveLength(1);
+  });
+
+  it('loads the second when the chips are scrolled to their end', async () => {
+    await renderApplicants({ api });
+    fireEvent.scroll(screen.getByLabelText('Campaign'), {
+      nativeEvent: {
+        contentOffset: { x: 600 },
+        contentSize: { width: 1000 },
+        layoutMeasurement: { width: 400 },
+      },
+    });
+    expect(await screen.findByRole('radio', { name: /Spa day/ })).toBeOnTheScreen();
+  });
+
+  it('loads the second when it holds the campaign of the campaignId parameter', async () => {
+    await renderApplicants({ api, params: { campaignId: 'campaign-2' } });
+    expect(await screen.findByRole('radio', { name: /Spa day/ })).toBeChecked();
+  });
 });
 
 it('removes an accepted applicant from the list', async () => {
