@@ -4,6 +4,7 @@ import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { formatISO } from 'date-fns/formatISO';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
@@ -14,7 +15,7 @@ export function parseDate(value) {
 }
 
 export function toDateString(localDate) {
-  return format(localDate, 'yyyy-MM-dd');
+  return formatISO(localDate, { representation: 'date' });
 }
 
 export function getToday() {
@@ -79,8 +80,8 @@ export function formatDateTime(timestamp) {
   return `${formatDate(timestamp)}, ${formatTime(timestamp)}`;
 }
 
-function formatRecentDay(value, { todayText, weekdayPattern }) {
-  const daysAgo = -getDaysUntil(value);
+function formatRecentDay(value, { today = getToday(), todayText, weekdayPattern }) {
+  const daysAgo = differenceInCalendarDays(parseISO(today), parseISO(value));
   if (daysAgo <= 0) return todayText;
   if (daysAgo === 1) return 'Yesterday';
   return daysAgo < 7 ? format(parseISO(value), weekdayPattern) : formatDate(value);
@@ -92,8 +93,8 @@ export function formatListTime(timestamp) {
 }
 
 /** Formats a date for a heading: "Today", "Yesterday", "Tuesday" or "28 Jan". */
-export function formatDayLabel(date) {
-  return formatRecentDay(date, { todayText: 'Today', weekdayPattern: 'EEEE' });
+export function formatDayLabel(date, today) {
+  return formatRecentDay(date, { today, todayText: 'Today', weekdayPattern: 'EEEE' });
 }
 
 /** Formats a date or timestamp as "today", "tomorrow", "in 3 weeks" or "2 days ago". */

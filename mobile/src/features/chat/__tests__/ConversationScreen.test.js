@@ -1,8 +1,11 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
+import { FlatList } from 'react-native';
 
 import { createErrorResponse, getLocation, pressButton } from '../../../../test';
 import {
@@ -17,6 +20,7 @@ import {
   USER_ID,
 } from '../../../../test/chatScreens';
 import { ConversationScreen } from '../conversation/ConversationScreen';
+import { MAX_UNREAD_SCROLL_COUNT } from '../conversation/useThreadScroll';
 
 jest.mock('expo-clipboard');
 jest.mock('expo-linking', () => ({
@@ -40,6 +44,26 @@ describe('history', () => {
     const messages = [1, 2, 3].map((sequenceNumber) => createMessage(sequenceNumber));
     await renderConversation({ messages, markers: { lastReadSequenceNumber: 1 } });
     expect(await screen.findByText('2 unread messages')).toBeOnTheScreen();
+  });
+
+  it.each([
+    [MAX_UNREAD_SCROLL_COUNT, true],
+    [MAX_UNREAD_SCROLL_COUNT + 1, false],
+  ])('with %i unread messages, scrolls to the divider: %s', async (unreadCount, isScrolled) => {
+    const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex').mockClear();
+    const markers = { lastReadSequenceNumber: 0 };
+    await renderConversation({ messages: [createMessage(unreadCount)], markers });
+    await screen.findByText(`${unreadCount} unread messages`);
+    expect(scrollToIndex.mock.calls.length > 0).toBe(isScrolled);
+  });
+
+  it('relabels the days when the app returns on the next day', async () => {
+    const message = createMessage(1);
+    await renderConversation({ messages: [message] });
+    act(() => focusManager.setFocused(false));
+    jest.setSystemTime(startOfDay(addDays(message.createdAt, 1)));
+    await act(async () => focusManager.setFocused(true));
+    expect(screen.getByText('Yesterday')).toBeOnTheScreen();
   });
 
   it('offers Retry when older messages fail to load', async () => {

@@ -25,6 +25,8 @@ function TextBubble({ text, isOwn, onOpenLink, onLongPress }) {
   return (
     <Touchable
       role={undefined}
+      // Only its side and color show who wrote a bubble.
+      accessibilityHint={isOwn ? 'Sent by you' : 'Sent to you'}
       accessibilityActions={MENU_ACTIONS}
       onAccessibilityAction={onLongPress}
       onLongPress={onLongPress}

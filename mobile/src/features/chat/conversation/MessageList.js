@@ -15,6 +15,8 @@ import { FOLLOW_THRESHOLD, useThreadScroll } from './useThreadScroll';
 
 const KEEP_VISIBLE_ROW = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_THRESHOLD };
 const INITIAL_ROW_COUNT = 20;
+/** Rows stay mounted for this many screen heights. A new message re-renders each of their cells. */
+const WINDOW_SIZE = 7;
 
 /**
  * The list is inverted, which FlashList 2.0 does not support. Offsets then count from the newest
@@ -49,6 +51,7 @@ export function MessageList({ conversationId, rows, sendCount }) {
         data={rows}
         renderItem={renderRow}
         initialNumToRender={INITIAL_ROW_COUNT}
+        windowSize={WINDOW_SIZE}
         maintainVisibleContentPosition={KEEP_VISIBLE_ROW}
         removeClippedSubviews={false}
         scrollsToTop={false}

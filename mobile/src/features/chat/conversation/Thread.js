@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { useAccount } from '../../../auth';
 import { EmptyState, QueryState } from '../../../components';
+import { getToday } from '../../../lib';
 import { useChatEngine, useChatState } from '../ChatContext';
 import { selectHistory, selectThread } from '../engine';
 import { MessageList } from './MessageList';
@@ -41,10 +42,17 @@ export function Thread({ conversationId, peerName, sendCount }) {
   useEffect(() => engine.openConversation(conversationId), [engine, conversationId]);
   useReadMarker(conversationId, history);
 
+  // Returning to the foreground renders again, which may be on a later day.
+  const today = getToday();
   const rows = useMemo(
     () =>
-      buildThreadRows(messages, { userId, peerLastReadSequenceNumber, unreadAfterSequenceNumber }),
-    [messages, userId, peerLastReadSequenceNumber, unreadAfterSequenceNumber],
+      buildThreadRows(messages, {
+        userId,
+        today,
+        peerLastReadSequenceNumber,
+        unreadAfterSequenceNumber,
+      }),
+    [messages, userId, today, peerLastReadSequenceNumber, unreadAfterSequenceNumber],
   );
 
   if (rows.length > 0) {

@@ -25,7 +25,7 @@ function countUnloadedMessages([oldestMessage], afterSequenceNumber) {
  * `message` is a primitive, so that a memoized row re-renders only when it looks different.
  */
 export function buildThreadRows(messages, options) {
-  const { userId, peerLastReadSequenceNumber, unreadAfterSequenceNumber } = options;
+  const { userId, today, peerLastReadSequenceNumber, unreadAfterSequenceNumber } = options;
   const unreadMessages = messages.filter(
     ({ senderUserId, sequenceNumber }) =>
       senderUserId !== userId && sequenceNumber > (unreadAfterSequenceNumber ?? Infinity),
@@ -43,7 +43,7 @@ export function buildThreadRows(messages, options) {
       message,
       isOwn,
       status: isOwn ? getMessageStatus(message, peerLastReadSequenceNumber) : null,
-      dayLabel: startsDay ? formatDayLabel(date) : null,
+      dayLabel: startsDay ? formatDayLabel(date, today) : null,
       unreadCount:
         message === unreadMessages[0]
           ? unreadMessages.length + countUnloadedMessages(messages, unreadAfterSequenceNumber)

@@ -4,11 +4,14 @@ import { useReducedMotion } from 'react-native-reanimated';
 /** Within this distance of the newest message, the list follows new ones. */
 export const FOLLOW_THRESHOLD = 160;
 const SCROLL_RETRY_DELAY_MS = 50;
+/** Reaching the divider renders every row below it, so a longer backlog opens at the latest. */
+export const MAX_UNREAD_SCROLL_COUNT = 100;
 
 /** Drives the inverted list of `rows`, where offset 0 is the newest message. */
 export function useThreadScroll(rows, sendCount) {
   const listRef = useRef(null);
   const retryTimerRef = useRef(null);
+  const hasDraggedRef = useRef(false);
   const isMotionReduced = useReducedMotion();
   // The newest stored message when the user scrolled away from it; null while it is in view.
   const [seenSequenceNumber, setSeenSequenceNumber] = useState(null);
@@ -32,6 +35,11 @@ export function useThreadScroll(rows, sendCount) {
     retryTimerRef.current = setTimeout(() => scrollToRow(index), SCROLL_RETRY_DELAY_MS);
   }
 
+  function handleScrollBeginDrag() {
+    hasDraggedRef.current = true;
+    cancelRetry();
+  }
+
   function handleScroll({ nativeEvent }) {
     const isAway = nativeEvent.contentOffset.y > FOLLOW_THRESHOLD;
     const newestStoredRow = rows.find(({ message }) => message.sequenceNumber);
@@ -40,9 +48,13 @@ export function useThreadScroll(rows, sendCount) {
   }
 
   const dividerIndex = rows.findIndex(({ unreadCount }) => unreadCount > 0);
-  // The divider moves up while older pages bring earlier unread messages, and the list follows it.
+  // The divider moves up while older pages bring earlier unread messages. The list follows it until
+  // the user takes over.
   const dividerKey = rows[dividerIndex]?.key;
-  const scrollToDivider = useEffectEvent(() => scrollToRow(dividerIndex));
+  const scrollToDivider = useEffectEvent(() => {
+    const isNear = rows[dividerIndex].unreadCount <= MAX_UNREAD_SCROLL_COUNT;
+    if (isNear && !hasDraggedRef.current) scrollToRow(dividerIndex);
+  });
   useEffect(() => {
     if (dividerKey) scrollToDivider();
     return cancelRetry;
@@ -56,7 +68,7 @@ export function useThreadScroll(rows, sendCount) {
     listProps: {
       ref: listRef,
       onScroll: handleScroll,
-      onScrollBeginDrag: cancelRetry,
+      onScrollBeginDrag: handleScrollBeginDrag,
       onScrollToIndexFailed: handleScrollToIndexFailed,
     },
     isAwayFromLatest: seenSequenceNumber !== null,
