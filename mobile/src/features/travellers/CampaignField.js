@@ -3,7 +3,7 @@ import { formatCount, formatDateRange, formatPlatforms, joinDetails } from '../.
 
 /** Returns why `creator` cannot be invited to `campaign`, or null. */
 export function getRestriction({ id, platforms }, { liveCampaignIds, socialProfiles }) {
-  if (liveCampaignIds.includes(id)) return 'You already have a collab with them on this';
+  if (liveCampaignIds.includes(id)) return 'They’ve already applied or been invited';
   if (socialProfiles.some(({ platform }) => platforms.includes(platform))) return null;
   return `They aren’t on ${formatPlatforms(platforms)}`;
 }

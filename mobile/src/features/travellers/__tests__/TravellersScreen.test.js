@@ -128,7 +128,9 @@ it('disables a campaign on a platform that the creator lacks', async () => {
 it('disables a campaign on which the creator has a live collaboration', async () => {
   await renderTravellers({ [CREATOR_ROUTE]: createCreator(['campaign-1']) });
   await pressButton('Send request');
-  expect(await screen.findByRole('radio', { name: /already have a collab/ })).toBeDisabled();
+  expect(
+    await screen.findByRole('radio', { name: /already applied or been invited/ }),
+  ).toBeDisabled();
 });
 
 it('offers a new campaign instead of sending when none is available', async () => {
