@@ -29,7 +29,7 @@ export function Chip({ label, count, icon, trailingIcon, selected, removable = f
           {label}
         </Text>
         {count ? (
-          <Text variant="label" color={color}>
+          <Text variant="label" color={color} style={styles.count}>
             · {count}
           </Text>
         ) : null}
@@ -71,6 +71,7 @@ const useStyles = createStyles((colors) => ({
   },
   filled: { borderColor: colors.onSurface, backgroundColor: colors.onSurface },
   label: { flexShrink: 1 },
+  count: { flexShrink: 0 },
   row: { flexGrow: 0, flexShrink: 0 },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 }));

@@ -2,21 +2,23 @@ import { Children, Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../theme';
+import { AccessoryRow } from './AccessoryRow';
 import { Card, Divider } from './Card';
-import { Column } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /**
  * A row with an `icon` or `leading` element, text, and a `trailing` element. With `onPress` it is a
- * button whose `trailing` defaults to a chevron; pass `trailing={null}` for none.
+ * button whose `trailing` defaults to a chevron; pass `trailing={null}` for none. An `accessory`
+ * is an element with text of its own; see `AccessoryRow`.
  */
 export function ListRow({
   title,
   subtitle,
   icon,
   leading,
+  accessory,
   trailing,
   destructive = false,
   style,
@@ -29,7 +31,7 @@ export function ListRow({
   return (
     <Container style={[styles.row, style]} {...props}>
       {icon ? <Icon name={icon} size={22} color={color} /> : leading}
-      <Column flex={1}>
+      <AccessoryRow accessory={accessory}>
         <Text variant={leading ? 'bodyStrong' : 'body'} color={color}>
           {title}
         </Text>
@@ -38,7 +40,7 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-      </Column>
+      </AccessoryRow>
       {hasChevron ? <Icon name="chevron-right" size={22} color="onSurfaceVariant" /> : trailing}
     </Container>
   );

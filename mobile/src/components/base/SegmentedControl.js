@@ -1,26 +1,33 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import { MAX_CHROME_FONT_SCALE, useIsLargeText } from './fontScale';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MIN_REGULAR_OPTION_WIDTH = 96;
 
 /**
- * `options` are `{ value, label, count?, needsAttention? }`; the last adds a dot. Scrolls sideways
- * when the labels do not fit.
+ * `options` are `{ value, label, count?, needsAttention? }`; the last adds a dot. Labels that do not
+ * fit scroll sideways, or wrap with large text, where whole options would be out of sight.
  */
 export function SegmentedControl({ options, value, onChange, label, style }) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().width / options.length < MIN_REGULAR_OPTION_WIDTH;
+  const isLargeText = useIsLargeText();
+  const { width } = useWindowDimensions();
+  const isCompact = !isLargeText && width / options.length < MIN_REGULAR_OPTION_WIDTH;
   return (
     <View style={[styles.track, style]}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={isLargeText ? styles.wrappedContent : styles.content}
       >
-        <View role="tablist" aria-label={label} style={styles.list}>
+        <View
+          role="tablist"
+          aria-label={label}
+          style={[styles.list, isLargeText && styles.wrappedList]}
+        >
           {options.map((option) => {
             const isSelected = option.value === value;
             const color = isSelected ? 'background' : 'onSurfaceVariant';
@@ -41,11 +48,19 @@ export function SegmentedControl({ options, value, onChange, label, style }) {
                     isSelected && styles.selected,
                   ]}
                 >
-                  <Text variant={isCompact ? 'micro' : 'label'} color={color}>
+                  <Text
+                    variant={isCompact ? 'micro' : 'label'}
+                    color={color}
+                    maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                  >
                     {option.label}
                   </Text>
                   {option.count > 0 && (
-                    <Text variant="caption" color={color}>
+                    <Text
+                      variant="caption"
+                      color={color}
+                      maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+                    >
                       {option.count}
                     </Text>
                   )}
@@ -68,6 +83,8 @@ const useStyles = createStyles((colors) => ({
   },
   content: { flexGrow: 1 },
   list: { flexGrow: 1, flexDirection: 'row', paddingHorizontal: 3 },
+  wrappedContent: { width: '100%' },
+  wrappedList: { flexShrink: 1, flexWrap: 'wrap' },
   target: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 3 },
   segment: {
     flexGrow: 1,

@@ -1,6 +1,8 @@
+import { use } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { typography, useTheme } from '../../theme';
+import { MAX_HEADING_FONT_SCALE, MaxFontScaleContext } from './fontScale';
 
 const HEADING_VARIANTS = new Set(['display', 'title', 'headline', 'section']);
 
@@ -12,12 +14,15 @@ const HEADING_VARIANTS = new Set(['display', 'title', 'headline', 'section']);
  */
 export function Text({ variant = 'body', color, muted = false, align, style, ...props }) {
   const { colors } = useTheme();
+  const maxFontScale = use(MaxFontScaleContext);
   const colorName = color ?? (muted ? 'onSurfaceVariant' : 'onSurface');
   const isHeading = HEADING_VARIANTS.has(variant);
   return (
     <NativeText
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeading ? 1.5 : 2}
+      maxFontSizeMultiplier={
+        isHeading ? Math.min(maxFontScale, MAX_HEADING_FONT_SCALE) : maxFontScale
+      }
       style={[typography[variant], { color: colors[colorName], textAlign: align }, style]}
       {...props}
     />

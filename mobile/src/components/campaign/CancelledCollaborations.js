@@ -15,7 +15,7 @@ export function CancelledCollaborations({ collaborations, totalCount }) {
             key={id}
             title={title}
             subtitle={otherPartyName}
-            trailing={<CollaborationStateChip state={state} />}
+            accessory={<CollaborationStateChip state={state} />}
           />
         ))}
         {unlistedCount > 0 && <ListRow title={`And ${unlistedCount} more`} />}

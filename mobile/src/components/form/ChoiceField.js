@@ -1,6 +1,7 @@
 import { createStyles, radius, spacing } from '../../theme';
 import { Chip } from '../base/Chip';
 import { Row } from '../base/Flex';
+import { useIsLargeText } from '../base/fontScale';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
@@ -40,7 +41,7 @@ function ChoiceTile({ label, icon, selected, basis, ...props }) {
  * `options` are `{ value, label, icon? }`. With `multiple`, `value` is an array.
  *
  * @param {object} props
- * @param {'chips' | 'tiles'} [props.variant]
+ * @param {'chips' | 'tiles'} [props.variant] Large text gets chips, which grow with a label.
  */
 export function ChoiceGroup({
   label,
@@ -51,6 +52,8 @@ export function ChoiceGroup({
   variant = 'chips',
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const hasTiles = variant === 'tiles' && !isLargeText;
   const selectedValues = multiple ? (value ?? []) : [value];
 
   function handlePress(pressedValue) {
@@ -66,7 +69,7 @@ export function ChoiceGroup({
       align="stretch"
       role={multiple ? 'group' : 'radiogroup'}
       aria-label={label}
-      style={variant === 'chips' && styles.chips}
+      style={!hasTiles && styles.chips}
     >
       {options.map((option) => {
         const choiceProps = {
@@ -76,7 +79,7 @@ export function ChoiceGroup({
           selected: selectedValues.includes(option.value),
           onPress: () => handlePress(option.value),
         };
-        return variant === 'tiles' ? (
+        return hasTiles ? (
           <ChoiceTile
             key={option.value}
             basis={options.length === 3 ? '30%' : '45%'}

@@ -2,6 +2,7 @@ import { use, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { createStyles, fontFamily, radius, spacing, useTheme } from '../../theme';
+import { MAX_FONT_SCALE } from '../base/fontScale';
 import { Icon } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
 import { Text } from '../base/Text';
@@ -65,7 +66,7 @@ export function Input({
         placeholderTextColor={colors.onSurfaceVariant}
         selectionColor={colors.accent}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         multiline={wrap}
         submitBehavior={wrap ? 'blurAndSubmit' : undefined}
         onFocus={handleFocus}
@@ -163,6 +164,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: 14,
+    paddingVertical: spacing.md,
   },
   pickerText: { flex: 1 },
 }));

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { useIsOnline } from '../../api';
 import { createStyles, getTint, spacing } from '../../theme';
+import { MAX_CHROME_FONT_SCALE } from '../base/fontScale';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 
@@ -13,7 +14,12 @@ export function OfflineBanner({ message = 'Offline. Showing what was last loaded
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, style]}>
       <Icon name="wifi-off" size={16} color="warning" />
-      <Text variant="captionStrong" color="warning" style={styles.message}>
+      <Text
+        variant="captionStrong"
+        color="warning"
+        maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
     </View>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../../theme';
 import { Row } from '../base/Flex';
+import { MAX_CHROME_FONT_SCALE, MaxFontScaleContext } from '../base/fontScale';
 import { IconButton } from '../base/IconButton';
 import { Text } from '../base/Text';
 import { FieldScrollContext, useFieldScrolling } from './fieldScrolling';
@@ -17,27 +18,29 @@ import { useRefreshProps } from './useRefreshProps';
 export function StackHeader({ title, actions, onBack = navigateBack }) {
   const styles = useStyles();
   return (
-    <Row gap="xs" style={[styles.header, !onBack && styles.headerWithoutBack]}>
-      {onBack && (
-        <IconButton
-          icon="chevron-left"
-          label="Back"
-          variant="plain"
-          size={30}
-          onPress={() => onBack()}
-        />
-      )}
-      <View style={styles.fill}>
-        {typeof title === 'string' && title ? (
-          <Text variant="cardTitle" role="heading" numberOfLines={1}>
-            {title}
-          </Text>
-        ) : (
-          title || null
+    <MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>
+      <Row gap="xs" style={[styles.header, !onBack && styles.headerWithoutBack]}>
+        {onBack && (
+          <IconButton
+            icon="chevron-left"
+            label="Back"
+            variant="plain"
+            size={30}
+            onPress={() => onBack()}
+          />
         )}
-      </View>
-      {actions}
-    </Row>
+        <View style={styles.fill}>
+          {typeof title === 'string' && title ? (
+            <Text variant="cardTitle" role="heading" numberOfLines={1}>
+              {title}
+            </Text>
+          ) : (
+            title || null
+          )}
+        </View>
+        {actions}
+      </Row>
+    </MaxFontScaleContext>
   );
 }
 

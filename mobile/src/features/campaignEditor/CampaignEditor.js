@@ -51,9 +51,19 @@ export function CampaignEditor({ title, campaign, brand, isBlank = false }) {
   const footer = step ? (
     <Button label={isSequential ? 'Next' : 'Done'} onPress={handleContinue} />
   ) : (
-    <Row align="flex-start">
-      <Button variant="secondary" label="Preview" onPress={() => setIsPreviewing(true)} />
-      <Button requiresConnection loading={form.isSubmitting} style={styles.fill} {...mainAction} />
+    <Row wrap align="flex-start">
+      <Button
+        variant="secondary"
+        label="Preview"
+        onPress={() => setIsPreviewing(true)}
+        style={styles.preview}
+      />
+      <Button
+        requiresConnection
+        loading={form.isSubmitting}
+        style={styles.mainAction}
+        {...mainAction}
+      />
     </Row>
   );
 
@@ -101,4 +111,8 @@ export function CampaignEditor({ title, campaign, brand, isBlank = false }) {
   );
 }
 
-const styles = StyleSheet.create({ save: { marginRight: spacing.sm }, fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  save: { marginRight: spacing.sm },
+  preview: { flexGrow: 1 },
+  mainAction: { flexGrow: 8 },
+});

@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Card, Column, Row, Section, Text } from '../../components';
+import { Avatar, Card, Column, Row, Section, Text, useIsLargeText } from '../../components';
 import { formatCountry, formatFollowerCount, formatNumber, parseDate } from '../../lib';
 import { spacing } from '../../theme';
 import { SocialProfileList } from './SocialProfileList';
@@ -9,8 +9,9 @@ import { SocialProfileList } from './SocialProfileList';
 export const AVATAR_SIZE = 104;
 
 function Statistic({ value, label }) {
+  const isLargeText = useIsLargeText();
   return (
-    <Column accessible flex={1} align="center">
+    <Column accessible align="center" style={isLargeText ? styles.wideStatistic : styles.statistic}>
       <Text variant="cardTitle" align="center">
         {value}
       </Text>
@@ -40,7 +41,7 @@ export function CreatorProfile({ creator }) {
         </Text>
       </Column>
       <Card>
-        <Row align="flex-start">
+        <Row wrap align="flex-start">
           <Statistic value={formatFollowerCount(followerCount)} label="Followers" />
           <Statistic value={formatNumber(creator.completedCollaborationCount)} label="Completed" />
           <Statistic value={format(parseDate(creator.memberSince), 'MMM yyyy')} label="Joined" />
@@ -61,4 +62,8 @@ export function CreatorProfile({ creator }) {
   );
 }
 
-const styles = StyleSheet.create({ avatar: { marginBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  avatar: { marginBottom: spacing.sm },
+  statistic: { flex: 1 },
+  wideStatistic: { flexGrow: 1, minWidth: '45%' },
+});

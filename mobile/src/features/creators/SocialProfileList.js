@@ -18,7 +18,8 @@ export function SocialProfileList({ socialProfiles }) {
           }
           title={`${formatFollowerCount(followers)} followers`}
           subtitle={`@${handle}`}
-          trailing={<StatusChip {...(verifiedAt ? VERIFIED_CHIP : UNVERIFIED_CHIP)} />}
+          accessory={<StatusChip {...(verifiedAt ? VERIFIED_CHIP : UNVERIFIED_CHIP)} />}
+          trailing={null}
           onPress={() => openLink(url)}
         />
       ))}

@@ -30,7 +30,7 @@ function renderDecision({ item: { account, type, note, reviewerEmail, createdAt 
         avatar={<AccountAvatar account={account} size={40} />}
         name={account.name}
         details={formatDateTime(createdAt)}
-        action={<StatusChip {...DECISION_TYPES[type]} />}
+        status={<StatusChip {...DECISION_TYPES[type]} />}
       />
       {note && <Text variant="bodySmall">{note}</Text>}
       <Text variant="caption" muted>

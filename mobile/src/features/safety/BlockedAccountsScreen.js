@@ -1,9 +1,9 @@
 import { useIsOnline, usePaginatedQuery } from '../../api';
 import {
+  AccessoryRow,
   AccountAvatar,
   Button,
   Card,
-  Column,
   EmptyState,
   navigateBack,
   PaginatedList,
@@ -36,27 +36,30 @@ function BlockedAccountRow({ block: { account, createdAt } }) {
     });
   }
 
+  const unblockButton = (
+    <Button
+      compact
+      disabled={!isOnline}
+      variant="secondary"
+      label="Unblock"
+      aria-label={`Unblock ${account.name}`}
+      loading={unblock.isPending}
+      onPress={handleUnblock}
+    />
+  );
+
   return (
     <Card>
       <Row gap="md">
         <AccountAvatar account={account} size={44} />
-        <Column flex={1}>
+        <AccessoryRow accessory={unblockButton}>
           <Text variant="bodyStrong" numberOfLines={2}>
             {account.name}
           </Text>
           <Text variant="caption" muted>
             Blocked {formatDate(createdAt)}
           </Text>
-        </Column>
-        <Button
-          compact
-          disabled={!isOnline}
-          variant="secondary"
-          label="Unblock"
-          aria-label={`Unblock ${account.name}`}
-          loading={unblock.isPending}
-          onPress={handleUnblock}
-        />
+        </AccessoryRow>
       </Row>
     </Card>
   );

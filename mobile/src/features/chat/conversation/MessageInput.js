@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { getLimit } from '../../../api';
-import { Column, IconButton, Row, Text } from '../../../components';
+import { Column, IconButton, MAX_FONT_SCALE, Row, Text } from '../../../components';
 import { countCodePoints, formatCount } from '../../../lib';
 import { createStyles, fontFamily, MIN_TOUCH_SIZE, spacing, useTheme } from '../../../theme';
 
@@ -54,7 +54,7 @@ export function MessageInput({
           placeholderTextColor={colors.onSurfaceVariant}
           selectionColor={colors.accent}
           keyboardAppearance={dark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           value={value}
           onChangeText={onChangeText}
           onFocus={() => setIsFocused(true)}

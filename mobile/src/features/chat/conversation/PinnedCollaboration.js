@@ -1,7 +1,14 @@
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
-import { CampaignCover, CollaborationStateChip, Text, Touchable } from '../../../components';
+import {
+  CampaignCover,
+  CollaborationStateChip,
+  MAX_CHROME_FONT_SCALE,
+  MaxFontScaleContext,
+  Text,
+  Touchable,
+} from '../../../components';
 import { spacing } from '../../../theme';
 
 export function PinnedCollaboration({ collaboration: { id, title, state, cover } }) {
@@ -12,10 +19,12 @@ export function PinnedCollaboration({ collaboration: { id, title, state, cover }
       style={styles.bar}
     >
       <CampaignCover cover={cover} size={40} />
-      <Text variant="label" numberOfLines={2} style={styles.title}>
-        {title}
-      </Text>
-      <CollaborationStateChip state={state} />
+      <MaxFontScaleContext value={MAX_CHROME_FONT_SCALE}>
+        <Text variant="label" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        <CollaborationStateChip state={state} />
+      </MaxFontScaleContext>
     </Touchable>
   );
 }

@@ -3,7 +3,15 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useAccount } from '../../../auth';
-import { Badge, Column, Icon, Row, Text, Touchable } from '../../../components';
+import {
+  Badge,
+  Column,
+  Icon,
+  MAX_CHROME_FONT_SCALE,
+  Row,
+  Text,
+  Touchable,
+} from '../../../components';
 import { formatListTime } from '../../../lib';
 import { spacing } from '../../../theme';
 import { useChatState } from '../ChatContext';
@@ -44,6 +52,7 @@ export const InboxRow = memo(function InboxRow({ conversation }) {
           <Text
             variant={hasUnread ? 'captionStrong' : 'caption'}
             color={hasUnread ? 'accentText' : 'onSurfaceVariant'}
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           >
             {time}
           </Text>

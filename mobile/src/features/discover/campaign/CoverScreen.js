@@ -9,6 +9,7 @@ import {
   CampaignCover,
   Footer,
   IconButton,
+  MAX_CHROME_FONT_SCALE,
   navigateBack,
   OfflineBanner,
   Row,
@@ -54,7 +55,13 @@ export function CoverScreen({ campaign, renderActions, footer, onRefresh, childr
           variant={buttonVariant}
           onPress={navigateBack}
         />
-        <Text aria-hidden variant="cardTitle" numberOfLines={1} style={styles.barTitle}>
+        <Text
+          aria-hidden
+          variant="cardTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+          style={styles.barTitle}
+        >
           {isBarSolid ? campaign.title : ''}
         </Text>
         {renderActions(buttonVariant)}

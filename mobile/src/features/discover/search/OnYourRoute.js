@@ -38,7 +38,7 @@ export function OnYourRoute() {
   );
   return (
     <View style={styles.section}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between" style={styles.heading}>
         <Text variant="section">On your route</Text>
         <Touchable
           aria-label={`Show campaigns for ${nextTripText}`}
@@ -77,6 +77,7 @@ export function OnYourRoute() {
 
 const styles = StyleSheet.create({
   section: { marginBottom: spacing.sm },
+  heading: { rowGap: 0 },
   trip: { flexShrink: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center' },
   tripText: { flexShrink: 1 },
   row: { marginHorizontal: -spacing.lg },

@@ -1,16 +1,16 @@
-import { Column, Row, Text } from '../../../components';
+import { AccessoryRow, Row, Text } from '../../../components';
 
-/** `avatar` and `action` are elements on either side of the name and its `details`. */
-export function CardHeader({ avatar, name, details, action }) {
+/** `avatar`, `status` and `action` are elements around the name and its `details`. */
+export function CardHeader({ avatar, name, details, status, action }) {
   return (
     <Row gap="md">
       {avatar}
-      <Column flex={1}>
+      <AccessoryRow accessory={status}>
         <Text variant="cardTitle">{name}</Text>
         <Text variant="caption" muted>
           {details}
         </Text>
-      </Column>
+      </AccessoryRow>
       {action}
     </Row>
   );
