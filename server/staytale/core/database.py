@@ -10,6 +10,7 @@ from typing import Annotated
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
+from psycopg import RawCursor
 from pydantic_core import from_json
 from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
@@ -78,7 +79,10 @@ def init_database(app: Flask, database_url: str) -> None:
         "pool_pre_ping": True,
         "hide_parameters": True,
         "json_deserializer": from_json,
+        # With PostgreSQL's own $1 placeholders, psycopg does not parse each statement in Python.
+        "paramstyle": "numeric_dollar",
         "connect_args": {
+            "cursor_factory": RawCursor,
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "tcp_user_timeout": STATEMENT_TIMEOUT_MS,
             "options": " ".join(f"-c {name}={value}" for name, value in SESSION_SETTINGS.items()),
