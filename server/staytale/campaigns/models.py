@@ -90,7 +90,7 @@ class Campaign(Base):
         create_search_index("newest", "published_at", "id", "end_date"),
         create_search_index("start", "start_date", "id", "end_date"),
         create_search_index("end", "end_date", "id"),
-        create_search_index("city", "destination_key", "end_date", "start_date"),
+        create_search_index("city", "destination_key", "end_date", "start_date", "id"),
         create_search_index(
             "city_and_masks", "destination_key", "service_mask", "platform_mask", "end_date"
         ),

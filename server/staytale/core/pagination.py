@@ -45,8 +45,20 @@ class Page(ViewModel, Generic[ItemT]):
     next_cursor: str | None
 
 
+def convert_to_dicts(rows: Sequence[AnyRow]) -> list[dict[str, Any]]:
+    """Read the column names once; Row._asdict rebuilds them for every row."""
+    names = rows[0]._fields if rows else ()
+    return [dict(zip(names, row, strict=True)) for row in rows]
+
+
 def encode_cursor(values: Sequence[object]) -> str:
     return base64.urlsafe_b64encode(to_json(list(values))).decode()
+
+
+def build_cursor_error() -> InvalidInputError:
+    return InvalidInputError(
+        field_errors={"cursor": "This list has changed. Refresh it to continue."}
+    )
 
 
 def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
@@ -57,9 +69,7 @@ def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:
             for value_type, value in zip(value_types, values, strict=True)
         )
     except (ValueError, TypeError):
-        raise InvalidInputError(
-            field_errors={"cursor": "This list has changed. Refresh it to continue."}
-        ) from None
+        raise build_cursor_error() from None
 
 
 def build_cursor_condition(sort_columns: Sequence[Any], *, descending: bool) -> ColumnElement[bool]:
@@ -89,31 +99,34 @@ class PagedStatement:
     def __init__(
         self, statement: AnySelect, sort_columns: Sequence[Any], *, descending: bool = False
     ) -> None:
+        self.statement = statement
         self.sort_columns = sort_columns
         self.descending = descending
-        self.first_page = (
-            statement.add_columns(*(column.label(None) for column in sort_columns))
-            .order_by(*(column.desc() if descending else column for column in sort_columns))
-            .limit(ROW_LIMIT)
+
+    def add_sort_order(self, statement: AnySelect, columns: Sequence[Any]) -> AnySelect:
+        return statement.add_columns(*(column.label(None) for column in columns)).order_by(
+            *(column.desc() if self.descending else column for column in columns)
         )
+
+    def select_page(self, statement: AnySelect) -> AnySelect:
+        return self.add_sort_order(statement, self.sort_columns).limit(ROW_LIMIT)
+
+    @cached_property
+    def first_page(self) -> AnySelect:
+        return self.select_page(self.statement)
 
     @cached_property
     def next_page(self) -> AnySelect:
         condition = build_cursor_condition(self.sort_columns, descending=self.descending)
-        return self.first_page.where(condition)
-
-    def fetch_rows(self, query: PageQuery, **parameters: Any) -> Sequence[AnyRow]:
-        """Return up to query.limit + 1 rows; the extra one shows that there is a next page."""
-        statement = self.next_page if query.cursor else self.first_page
-        if query.cursor:
-            parameters |= build_cursor_parameters(query.cursor, self.sort_columns)
-        return db.session.execute(statement, parameters | {"row_limit": query.limit + 1}).all()
-
-    def build_page(self, rows: Sequence[AnyRow], query: PageQuery) -> RowPage:
-        if len(rows) <= query.limit:
-            return rows, None
-        return rows[: query.limit], encode_cursor(rows[query.limit - 1][-len(self.sort_columns) :])
+        return self.select_page(self.statement.where(condition))
 
     def fetch_page(self, query: PageQuery, **parameters: Any) -> RowPage:
         """Return one page of rows and the next cursor."""
-        return self.build_page(self.fetch_rows(query, **parameters), query)
+        statement = self.next_page if query.cursor else self.first_page
+        if query.cursor:
+            parameters |= build_cursor_parameters(query.cursor, self.sort_columns)
+        # The extra row shows that there is a next page.
+        rows = db.session.execute(statement, parameters | {"row_limit": query.limit + 1}).all()
+        if len(rows) <= query.limit:
+            return rows, None
+        return rows[: query.limit], encode_cursor(rows[query.limit - 1][-len(self.sort_columns) :])

@@ -17,7 +17,7 @@ from staytale.collaborations.eligibility import (
 from staytale.collaborations.models import Collaboration
 from staytale.core.clock import get_today
 from staytale.core.database import db
-from staytale.core.pagination import AnyRow
+from staytale.core.pagination import AnyRow, convert_to_dicts
 from staytale.discovery.models import SavedCampaign
 from staytale.discovery.schemas import CampaignCard, CurrentCollaboration
 from staytale.profiles.models import Brand
@@ -27,8 +27,10 @@ from staytale.uploads.schemas import build_image
 
 # Both subqueries look up one row per card. For EXISTS or a plain join, PostgreSQL would instead
 # read everything that the creator has saved or applied to.
-SAVED_AT = select(SavedCampaign.created_at).where(
-    SavedCampaign.campaign_id == Campaign.id, SavedCampaign.user_id == USER_ID
+SAVED_AT = (
+    select(SavedCampaign.created_at)
+    .where(SavedCampaign.campaign_id == Campaign.id, SavedCampaign.user_id == USER_ID)
+    .correlate(Campaign)
 )
 CURRENT_COLLABORATION = (
     select(Collaboration.id, Collaboration.state, Collaboration.origin)
@@ -64,7 +66,10 @@ SELECT_CARDS = SELECT_CREATOR_STATUS.add_columns(
     Campaign.state,
     Campaign.cover_key,
     BRAND_COLUMNS,
-).where(Campaign.id == any_(bindparam("campaign_ids", type_=ARRAY(Uuid))))
+)
+SELECT_CARDS_BY_ID = SELECT_CARDS.where(
+    Campaign.id == any_(bindparam("campaign_ids", type_=ARRAY(Uuid)))
+)
 
 
 def build_creator_status(campaign: Any, row: AnyRow, today: date) -> dict[str, Any]:
@@ -85,19 +90,24 @@ def build_creator_status(campaign: Any, row: AnyRow, today: date) -> dict[str, A
     }
 
 
-def build_card(row: AnyRow, today: date) -> CampaignCard:
-    return CampaignCard.model_validate(
-        row._asdict()
-        | build_creator_status(row, row, today)
-        | {"cover": build_image(row.cover_key), "brand": build_brand_summary(row.brand)}
-    )
+def build_cards(rows: Sequence[AnyRow]) -> list[CampaignCard]:
+    """`rows` have the columns of SELECT_CARDS."""
+    today = get_today()
+    return [
+        CampaignCard.model_validate(
+            values
+            | build_creator_status(row, row, today)
+            | {"cover": build_image(row.cover_key), "brand": build_brand_summary(row.brand)}
+        )
+        for row, values in zip(rows, convert_to_dicts(rows), strict=True)
+    ]
 
 
 def load_cards(user: User, campaign_ids: Sequence[UUID]) -> list[CampaignCard]:
     """Return the cards of published campaigns that `user` may see, in the given order."""
     if not campaign_ids:
         return []
-    rows = db.session.execute(SELECT_CARDS, {"user_id": user.id, "campaign_ids": campaign_ids})
-    today = get_today()
-    card_by_id = {row.id: build_card(row, today) for row in rows.all()}
+    parameters = {"user_id": user.id, "campaign_ids": campaign_ids}
+    rows = db.session.execute(SELECT_CARDS_BY_ID, parameters).all()
+    card_by_id = {card.id: card for card in build_cards(rows)}
     return [card_by_id[campaign_id] for campaign_id in campaign_ids]

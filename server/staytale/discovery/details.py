@@ -12,7 +12,12 @@ from staytale.core.clock import get_today
 from staytale.core.database import db
 from staytale.core.errors import NotFoundError
 from staytale.core.pagination import AnyRow, PagedStatement, PageQuery
-from staytale.discovery.cards import SELECT_CREATOR_STATUS, build_creator_status, load_cards
+from staytale.discovery.cards import (
+    SELECT_CARDS,
+    SELECT_CREATOR_STATUS,
+    build_cards,
+    build_creator_status,
+)
 from staytale.discovery.listing import IS_OPEN, get_viewer_parameters
 from staytale.discovery.models import SavedBrand
 from staytale.discovery.schemas import BrandDetail, CampaignCardPage, CampaignDetail
@@ -50,10 +55,7 @@ SELECT_CAMPAIGN_BY_ROLE = {
 }
 OPEN_CAMPAIGNS_BY_ROLE = {
     role: PagedStatement(
-        select()
-        .select_from(Campaign)
-        .join(Brand)
-        .where(IS_OPEN, Brand.id == bindparam("brand_id"), is_visible),
+        SELECT_CARDS.where(IS_OPEN, Brand.id == bindparam("brand_id"), is_visible),
         (Campaign.created_at, Campaign.id),
         descending=True,
     )
@@ -106,7 +108,7 @@ def list_brand_campaigns(user: User, brand_id: UUID, query: PageQuery) -> Campai
     if not rows:
         # Raises NotFoundError if the list is empty because the brand is hidden.
         get_brand(user, brand_id)
-    cards = load_cards(user, [campaign_id for _, campaign_id in rows])
+    cards = build_cards(rows)
     if user.role is not Role.CREATOR:
         for card in cards:
             card.ineligibility_reasons = []

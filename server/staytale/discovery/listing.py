@@ -35,10 +35,11 @@ HIDDEN_USER_IDS = union_all(
     select(Block.blocked_id).where(Block.blocker_id == USER_ID),
     select(Block.blocker_id).where(Block.blocked_id == USER_ID),
 )
-HIDDEN_BRAND_IDS = (
+# A CTE, so that a statement with several uses of IS_LISTED computes it once.
+HIDDEN_BRAND_IDS = select(
     select(Brand.id)
     .where(Brand.owner_user_id == func.any(func.array(HIDDEN_USER_IDS.scalar_subquery())))
-    .correlate(None)
+    .cte("hidden_brands")
 )
 IS_OPEN = and_(Campaign.state == literal_column("'open'"), Campaign.end_date >= TODAY)
 IS_LISTED = and_(IS_OPEN, Campaign.brand_id.not_in(HIDDEN_BRAND_IDS))

@@ -2,14 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from staytale.auth.models import User
 from staytale.campaigns.models import Campaign
 from staytale.core.database import db
 from staytale.core.pagination import PagedStatement, PageQuery
-from staytale.discovery.cards import load_cards
+from staytale.discovery.cards import SELECT_CARDS, build_cards
 from staytale.discovery.details import (
     IS_AVAILABLE_BRAND,
     SELECT_BRANDS,
@@ -23,11 +23,9 @@ from staytale.profiles.models import Brand
 from staytale.profiles.queries import USER_ID
 
 SAVED_CAMPAIGNS = PagedStatement(
-    select()
-    .select_from(SavedCampaign)
-    .join(Campaign)
-    .join(Brand)
-    .where(SavedCampaign.user_id == USER_ID, IS_AVAILABLE_BRAND),
+    SELECT_CARDS.join_from(Campaign, SavedCampaign).where(
+        SavedCampaign.user_id == USER_ID, IS_AVAILABLE_BRAND
+    ),
     (SavedCampaign.created_at, SavedCampaign.campaign_id),
     descending=True,
 )
@@ -42,8 +40,7 @@ SAVED_BRANDS = PagedStatement(
 
 def list_saved_campaigns(user: User, query: PageQuery) -> CampaignCardPage:
     rows, next_cursor = SAVED_CAMPAIGNS.fetch_page(query, user_id=user.id)
-    cards = load_cards(user, [campaign_id for _, campaign_id in rows])
-    return CampaignCardPage(items=cards, next_cursor=next_cursor)
+    return CampaignCardPage(items=build_cards(rows), next_cursor=next_cursor)
 
 
 def list_saved_brands(user: User, query: PageQuery) -> BrandPage:

@@ -10,9 +10,9 @@ from staytale.campaigns.masks import list_overlapping_masks
 from staytale.campaigns.models import Campaign
 from staytale.collaborations.eligibility import IS_QUALIFIED
 from staytale.core.database import db
-from staytale.core.pagination import PagedStatement, PageQuery
+from staytale.core.pagination import AnySelect, PagedStatement, PageQuery
 from staytale.core.schemas import check_date_order
-from staytale.discovery.cards import load_cards
+from staytale.discovery.cards import SELECT_CARDS, build_cards
 from staytale.discovery.destination_filter import resolve_destination
 from staytale.discovery.listing import (
     IS_LISTED,
@@ -53,10 +53,20 @@ SORT_COLUMNS = {
 }
 
 
+class SearchStatement(PagedStatement):
+    """Finds a page's sort keys by an index-only scan, then joins the cards of those alone."""
+
+    def select_page(self, statement: AnySelect) -> AnySelect:
+        keys = super().select_page(statement).subquery()
+        _, campaign_id = keys.c
+        cards = SELECT_CARDS.join_from(Campaign, keys, Campaign.id == campaign_id)
+        return self.add_sort_order(cards, list(keys.c))
+
+
 @cache
 def build_search_statement(filter_names: tuple[str, ...], sort: CampaignSort) -> PagedStatement:
     conditions = [CONDITION_BY_FILTER[name] for name in filter_names]
-    return PagedStatement(
+    return SearchStatement(
         select().select_from(Campaign).where(IS_LISTED, *conditions),
         SORT_COLUMNS[sort],
         descending=sort is CampaignSort.NEWEST,
@@ -100,7 +110,7 @@ def fetch_cards(
         return [], None
     statement = build_search_statement(tuple(filters), sort)
     rows, next_cursor = statement.fetch_page(query, **filters, **get_viewer_parameters(user))
-    return load_cards(user, [campaign_id for _, campaign_id in rows]), next_cursor
+    return build_cards(rows), next_cursor
 
 
 def is_destination_empty(user: User, filters: dict[str, Any]) -> bool:

@@ -2,23 +2,24 @@
 
 from typing import Any
 
-from sqlalchemy import ColumnElement, and_, func, select
-from sqlalchemy.orm import aliased, selectinload
+from sqlalchemy import ColumnElement, and_, func, literal_column, select
+from sqlalchemy.orm import aliased
 
-from staytale.auth.models import AccountStatus, Role, User
+from staytale.auth.models import Role, User
 from staytale.core.database import db
-from staytale.core.pagination import PagedStatement, PageQuery
+from staytale.core.pagination import PagedStatement, PageQuery, convert_to_dicts
 from staytale.moderation import review_schemas as schemas
 from staytale.moderation.accounts import load_account_summaries
 from staytale.moderation.models import Decision, DecisionType, Report
 from staytale.profiles.models import Brand, CreatorProfile, SocialProfile
-from staytale.profiles.queries import IS_ACTIVE_USER
+from staytale.profiles.queries import IS_ACTIVE_USER, select_social_profiles
 from staytale.profiles.schemas import build_brand_profile_view, build_creator_profile_view
 from staytale.profiles.summaries import SocialProfileView
 from staytale.uploads.models import Upload
 from staytale.uploads.schemas import build_upload_view
 
-IS_PENDING = and_(User.status == AccountStatus.PENDING, User.deleted_at.is_(None))
+# The status is a literal so that a prepared plan can use the partial index.
+IS_PENDING = and_(User.status == literal_column("'pending'"), User.deleted_at.is_(None))
 IS_PENDING_CREATOR = and_(IS_PENDING, User.role == Role.CREATOR)
 IS_PENDING_BRAND = and_(IS_PENDING, User.role == Role.BRAND)
 IS_CHANGED_SOCIAL_PROFILE = and_(
@@ -33,7 +34,7 @@ LAST_REJECTION_NOTE = (
     select(Decision.note)
     .where(Decision.user_id == User.id, Decision.type == DecisionType.REJECTED)
     .order_by(Decision.created_at.desc())
-    .limit(1)
+    .limit(literal_column("1"))
     .scalar_subquery()
     .label("last_rejection_note")
 )
@@ -64,10 +65,19 @@ SELECT_COUNTS = select(
     select_count(IS_OPEN_REPORT).label("reports"),
 )
 PENDING_CREATORS = PagedStatement(
-    select(CreatorProfile, *PENDING_ACCOUNT_COLUMNS)
-    .join(CreatorProfile.user)
-    .where(IS_PENDING_CREATOR)
-    .options(selectinload(CreatorProfile.social_profiles)),
+    select(
+        *PENDING_ACCOUNT_COLUMNS,
+        CreatorProfile.display_name,
+        CreatorProfile.bio,
+        CreatorProfile.home_country,
+        CreatorProfile.avatar_key,
+        select_social_profiles(User.id),
+        select(func.max(SocialProfile.changed_at))
+        .where(SocialProfile.user_id == User.id)
+        .label("changed_at"),
+    )
+    .join_from(User, CreatorProfile)
+    .where(IS_PENDING_CREATOR),
     [User.submitted_at, User.id],
 )
 PENDING_BRANDS = PagedStatement(
@@ -93,12 +103,8 @@ def count_queue_items() -> schemas.ReviewCounts:
 def list_pending_creators(query: PageQuery) -> schemas.PendingCreatorPage:
     rows, next_cursor = PENDING_CREATORS.fetch_page(query)
     items = [
-        schemas.PendingCreator(
-            **vars(schemas.PendingAccount.model_validate(row)),
-            profile=build_creator_profile_view(row.CreatorProfile),
-            changed_at=max(item.changed_at for item in row.CreatorProfile.social_profiles),
-        )
-        for row in rows
+        schemas.PendingCreator(**values, profile=build_creator_profile_view(row))
+        for row, values in zip(rows, convert_to_dicts(rows), strict=True)
     ]
     return schemas.PendingCreatorPage(items=items, next_cursor=next_cursor)
 

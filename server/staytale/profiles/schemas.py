@@ -1,4 +1,4 @@
-from typing import Annotated, Self
+from typing import Annotated, Any, Self
 from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator, model_validator
@@ -15,7 +15,7 @@ from staytale.core.schemas import (
     ViewModel,
     check_coordinate_pair,
 )
-from staytale.profiles.models import PLATFORM_NAMES, Brand, BrandType, CreatorProfile, Platform
+from staytale.profiles.models import PLATFORM_NAMES, Brand, BrandType, Platform
 from staytale.profiles.social_links import parse_handle, parse_profile_url
 from staytale.profiles.summaries import SocialProfileView
 from staytale.uploads.schemas import Image, StorageKey, build_image
@@ -102,14 +102,15 @@ class BrandProfileView(ViewModel):
     logo: Image | None = None
 
 
-def build_creator_profile_view(profile: CreatorProfile) -> CreatorProfileView:
+def build_creator_profile_view(profile: Any) -> CreatorProfileView:
+    """`profile` is a CreatorProfile, or a row with its columns and social_profiles."""
     return CreatorProfileView(
         id=profile.user_id,
         display_name=profile.display_name,
         bio=profile.bio,
         home_country=profile.home_country,
         avatar=build_image(profile.avatar_key),
-        social_profiles=[SocialProfileView.model_validate(row) for row in profile.social_profiles],
+        social_profiles=profile.social_profiles,
     )
 
 

@@ -2,7 +2,7 @@ import enum
 import uuid
 from datetime import date
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, event, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, event, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from staytale.auth.models import User
@@ -43,11 +43,14 @@ class Trip(Base):
             postgresql_include=["creator_id", "city_key", "lat", "lng"],
         ),
         Index(
-            None,
+            "ix_trips_latitude_band",
+            text("floor(lat)"),
+            "end_date",
+            "id",
+            "start_date",
             "lat",
             "lng",
-            "end_date",
-            postgresql_include=["id", "creator_id", "start_date", "destination_key"],
+            postgresql_include=["creator_id", "destination_key"],
             postgresql_where=text("lat IS NOT NULL"),
         ),
     )
@@ -72,6 +75,10 @@ class Trip(Base):
     @property
     def state(self) -> TripState:
         return TripState.PAST if self.end_date < get_today() else TripState.PLANNED
+
+
+# The whole degree of latitude, by which ix_trips_latitude_band groups trips.
+LATITUDE_BAND = func.floor(Trip.lat)
 
 
 @event.listens_for(Trip, "before_insert")

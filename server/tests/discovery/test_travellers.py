@@ -1,6 +1,10 @@
+from datetime import date
+from uuid import UUID
+
 import pytest
 
 from staytale.auth.models import AccountStatus
+from staytale.core.pagination import encode_cursor
 from tests.support.collaborations import CollaborationDriver
 from tests.support.discovery import build_window, format_window, get_ids, list_ids, list_items
 from tests.support.factories import (
@@ -149,3 +153,28 @@ def test_pages_split_trips_that_end_on_the_same_day(brand_client):
     ids = list_ids(brand_client, PATH, limit=2)
 
     assert ids == [trip_id for trips in trips_by_tier for trip_id in sorted(get_ids(*trips))]
+
+
+@pytest.mark.parametrize("limit", [1, 20])
+def test_nearby_trips_on_both_sides_of_a_whole_latitude_are_merged_by_date(create_client, limit):
+    brand = BrandFactory(lat=39.0, lng=-9.14)
+    trips = [
+        TripFactory(city="Mafra", lat=lat, lng=-9.14, **build_window(day, day + 1))
+        for day, lat in enumerate([39.2, 38.8, 39.0, 38.9])
+    ]
+
+    assert list_ids(create_client(brand.owner), PATH, limit=limit) == get_ids(*trips)
+
+
+def test_nearby_trip_is_listed_once_when_the_radius_spans_no_whole_latitude(create_client):
+    brand = BrandFactory(lat=38.5, lng=-9.14)
+    trip = TripFactory(city="Sesimbra", lat=38.44, lng=-9.1)
+
+    assert list_ids(create_client(brand.owner), PATH) == get_ids(trip)
+
+
+@pytest.mark.parametrize("tier", [-1, 3])
+def test_cursor_with_an_unknown_tier_returns_422(brand_client, tier):
+    cursor = encode_cursor([tier, date(2030, 1, 1), UUID(int=1)])
+
+    assert brand_client.get(PATH, query_string={"cursor": cursor}).status_code == 422
