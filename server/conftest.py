@@ -15,6 +15,7 @@ from staytale.auth.tokens import issue_token
 from staytale.core.database import Base, build_engine_url, commit_transaction, db
 from staytale.core.rate_limits import init_rate_limits
 from staytale.core.realtime import socketio
+from staytale.notifications.outbox import send_due_emails
 from tests.support.factories import BrandFactory, create_creator, factory_session
 from tests.support.live_clients import LiveConversation
 from tests.support.partnership import Partnership
@@ -184,6 +185,17 @@ def start_live_conversation(create_token):
 def create_partnership(create_client, connect_socket):
     """Return a creator and a brand with a conversation and a collaboration in `stage`."""
     return lambda stage="applied": Partnership(create_client, connect_socket, stage)
+
+
+@pytest.fixture
+def flush_outbox(app):
+    """Do what a server's background task does once; the in-process application has none."""
+
+    def flush_outbox():
+        with app.app_context():
+            send_due_emails()
+
+    return flush_outbox
 
 
 @pytest.fixture

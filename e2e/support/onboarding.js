@@ -4,8 +4,8 @@ import { listMail } from './api';
 import { clickButton } from './locators';
 
 async function findSignInCode(email) {
-  const [newestMail] = await listMail(email);
-  return newestMail?.subject.match(/\d{6}/)?.[0];
+  const mails = await listMail(email);
+  return mails.map((mail) => mail.subject.match(/\d{6}/)?.[0]).find(Boolean);
 }
 
 /** Clicks `buttonName` on Welcome and completes the sign-in pages with the emailed code. */

@@ -9,7 +9,7 @@ import psycopg
 from flask import Flask
 from flask_cors import CORS
 from flask_migrate import upgrade
-from sqlalchemy import inspect, text
+from sqlalchemy import delete, inspect, text
 
 from dev import routes
 from dev.database import create_database_if_missing, get_database_name
@@ -21,6 +21,8 @@ from staytale.app import create_app
 from staytale.core.config import get_settings
 from staytale.core.database import db
 from staytale.core.realtime import socketio
+from staytale.notifications.models import PendingEmail
+from staytale.notifications.outbox import poll_outbox
 
 DEFAULT_DATABASE_URL = "postgresql:///staytale_dev"
 TEST_LOGINS = [
@@ -52,7 +54,8 @@ def prepare_data() -> None:
     upgrade()
     if db.session.scalar(text("SELECT count(*) FROM users")) == 0:
         seed_demo_data()
-        # Unlike commit_transaction, this discards the mail and events that seeding deferred.
+        db.session.execute(delete(PendingEmail))
+        # Unlike commit_transaction, this discards the events that seeding deferred.
         db.session.commit()
 
 
@@ -100,4 +103,5 @@ def main() -> None:
         prepare_data()
     print(f"API listening on http://localhost:{port}")
     print(f"Test logins: {', '.join(TEST_LOGINS)}", flush=True)
+    socketio.start_background_task(poll_outbox, app)
     socketio.run(app, host="0.0.0.0", port=port)

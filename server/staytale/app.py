@@ -20,11 +20,12 @@ from staytale.core.error_responses import init_error_responses
 from staytale.core.logs import init_logging
 from staytale.core.mail import init_mail
 from staytale.core.rate_limits import init_rate_limits
-from staytale.core.realtime import init_realtime
+from staytale.core.realtime import init_realtime, socketio
 from staytale.discovery import routes as discovery_routes
 from staytale.moderation import review_routes
 from staytale.moderation import routes as moderation_routes
 from staytale.notifications import routes as notification_routes
+from staytale.notifications.outbox import poll_outbox
 from staytale.trips import routes as trip_routes
 from staytale.uploads import routes as upload_routes
 
@@ -70,4 +71,11 @@ def create_app(settings: Settings | None = None) -> Flask:
     init_mail(app)
     init_rate_limits(app, settings.redis_url)
     init_realtime(app, settings)
+    return app
+
+
+def create_server_app() -> Flask:
+    """Like create_app, with the background task that a server runs and a CLI command does not."""
+    app = create_app()
+    socketio.start_background_task(poll_outbox, app)
     return app

@@ -9,7 +9,7 @@ from staytale.core.config import load_settings
 
 SHUTDOWN_POLL_SECONDS = 0.5
 
-wsgi_app = "staytale.app:create_app()"
+wsgi_app = "staytale.app:create_server_app()"
 bind = f"127.0.0.1:{os.environ.get('PORT', '8000')}"
 worker_class = "gevent"
 worker_connections = 10_000

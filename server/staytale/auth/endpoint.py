@@ -23,7 +23,9 @@ def authorize_request(access: Access) -> None:
     if request.method == "GET":
         use_autocommit()
     token = request.authorization.token if request.authorization else None
-    g.identity = authenticate_token(token or "")
+    # A DELETE stores nothing, and two that revoke one token would deadlock on each other's lock.
+    lock_session = request.method not in ("GET", "DELETE")
+    g.identity = authenticate_token(token or "", lock_session=lock_session)
     check_access(g.identity.user, access)
     if request.method != "GET":
         consume_rate_limit(f"{get_settings().writes_per_minute}/minute", f"{g.identity.user.id}")

@@ -53,7 +53,9 @@ def parse_payload(model: type[BaseModel], payload: object) -> BaseModel:
         raise convert_validation_error(error) from None
 
 
-def socket_event(name: str, access: Access) -> Callable[[EventHandler], EventHandler]:
+def socket_event(
+    name: str, access: Access, *, is_read_only: bool = False
+) -> Callable[[EventHandler], EventHandler]:
     """Register `handler(user, payload)` for an event; it runs in one transaction.
 
     After the commit, the Socket.IO acknowledgement carries the returned model, `{}` for None,
@@ -68,7 +70,7 @@ def socket_event(name: str, access: Access) -> Callable[[EventHandler], EventHan
         def handle_event(payload: object = None, *_extra_arguments: object) -> dict[str, Any]:
             try:
                 # Authenticating each event applies a suspension or expiry to open sockets.
-                user = authenticate_token(session["token"]).user
+                user = authenticate_token(session["token"], lock_session=not is_read_only).user
                 check_access(user, access)
                 reply = handler(user, parse_payload(hints["payload"], payload))
                 commit_transaction()

@@ -22,8 +22,13 @@ TOKEN_ALGORITHM = "HS256"
 SELECT_SESSION_USER = (
     select(User)
     .join(AuthSession)
-    .where(AuthSession.id == bindparam("session_id"), User.auth_subject == bindparam("subject"))
+    .where(
+        AuthSession.id == bindparam("session_id"),
+        User.auth_subject == bindparam("subject"),
+        User.deleted_at.is_(None),
+    )
 )
+LOCK_SESSION_USER = SELECT_SESSION_USER.with_for_update(of=AuthSession, read=True, key_share=True)
 
 
 @dataclass(frozen=True)
@@ -49,14 +54,18 @@ def issue_token(user: User) -> str:
     return jwt.encode(claims, get_signing_key(), TOKEN_ALGORITHM)
 
 
-def authenticate_token(token: str) -> Identity:
+def authenticate_token(token: str, *, lock_session: bool = False) -> Identity:
+    """With lock_session, revoking the token waits until this transaction ends.
+
+    Account deletion revokes first, so it sees and erases whatever the transaction stores.
+    """
     try:
         claims = jwt.decode(token, get_signing_key(), [TOKEN_ALGORITHM])
     except (jwt.InvalidTokenError, UnicodeEncodeError):
         raise UnauthorizedError() from None
     session_id = UUID(claims["jti"])
     parameters = {"session_id": session_id, "subject": claims["sub"]}
-    user = db.session.scalar(SELECT_SESSION_USER, parameters)
+    user = db.session.scalar(LOCK_SESSION_USER if lock_session else SELECT_SESSION_USER, parameters)
     if user is None:
         raise UnauthorizedError()
     return Identity(user, session_id)

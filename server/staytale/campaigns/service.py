@@ -2,10 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import select
 
 from staytale.auth.models import User
-from staytale.auth.users import lock_user
 from staytale.campaigns.models import Campaign, CampaignState
 from staytale.campaigns.schemas import CampaignInput
 from staytale.campaigns.validation import check_complete
@@ -61,7 +60,6 @@ def open_draft(campaign: Campaign) -> None:
 
 
 def create_campaign(user: User, values: CampaignInput) -> Campaign:
-    lock_user(user.id)
     campaign = Campaign(brand_id=get_own_brand(user).id, slots_used=0)
     apply_input(user, campaign, values)
     if values.publish:
@@ -99,8 +97,6 @@ def close_campaign(user: User, campaign_id: UUID) -> Campaign:
 
 
 def reopen_campaign(user: User, campaign_id: UUID) -> Campaign:
-    # Without this lock, a campaign that a concurrent account deletion closes would reopen.
-    lock_user(user.id)
     campaign = lock_own_campaign(user, campaign_id)
     check_state(campaign, CampaignState.CLOSED)
     if campaign.slots_used == campaign.slots:
@@ -121,10 +117,3 @@ def delete_draft(user: User, campaign_id: UUID) -> None:
             code="campaign_state_changed",
         )
     db.session.delete(campaign)
-
-
-def unpublish_campaigns(brand_id: UUID) -> None:
-    """Delete a brand's drafts and close its other campaigns, which collaborations reference."""
-    is_own = Campaign.brand_id == brand_id
-    db.session.execute(delete(Campaign).where(is_own, Campaign.state == CampaignState.DRAFT))
-    db.session.execute(update(Campaign).where(is_own).values(state=CampaignState.CLOSED))

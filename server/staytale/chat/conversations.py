@@ -15,7 +15,15 @@ from staytale.core.clock import get_now
 from staytale.core.database import db
 from staytale.core.errors import InvalidInputError, NotFoundError
 from staytale.profiles.models import Brand
-from staytale.profiles.queries import get_own_brand
+from staytale.profiles.queries import USER_ID, get_own_brand
+
+# For account deletion: the conversations of `user_id` that are empty or have no reader left.
+DELETE_ABANDONED_CONVERSATIONS = delete(Conversation).where(
+    ConversationMember.conversation_id == Conversation.id,
+    ConversationMember.user_id == USER_ID,
+    ConversationMember.peer_user_id == User.id,
+    or_(Conversation.last_sequence_number == 0, User.deleted_at.is_not(None)),
+)
 
 
 def get_participants(user: User, data: ConversationInput) -> tuple[User, Brand]:
@@ -89,20 +97,3 @@ def start_conversation(user: User, data: ConversationInput) -> ConversationView:
     if is_new:
         check_can_send(conversation.send_restriction)
     return conversation
-
-
-def delete_abandoned_conversations(user: User) -> None:
-    """For account deletion: delete the user's conversations that are empty or have no reader left.
-
-    The others stay for the peer. Erasing the user's uploads removes their attachments.
-    """
-    abandoned_ids = (
-        select(Conversation.id)
-        .join(ConversationMember)
-        .join(User, User.id == ConversationMember.peer_user_id)
-        .where(
-            ConversationMember.user_id == user.id,
-            or_(Conversation.last_sequence_number == 0, User.deleted_at.is_not(None)),
-        )
-    )
-    db.session.execute(delete(Conversation).where(Conversation.id.in_(abandoned_ids)))

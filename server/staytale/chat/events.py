@@ -19,7 +19,7 @@ from staytale.core.database import run_after_commit
 from staytale.core.rate_limits import consume_rate_limit
 
 
-@socket_event("join", Access.MEMBER)
+@socket_event("join", Access.MEMBER, is_read_only=True)
 def join_conversation(user: User, payload: ConversationEventInput) -> None:
     get_membership(user, payload.conversation_id)
     join_room(get_conversation_room(payload.conversation_id))
@@ -38,7 +38,7 @@ def mark_read(user: User, payload: ReadInput) -> None:
     messages.mark_read(user, payload)
 
 
-@socket_event("typing", Access.MEMBER)
+@socket_event("typing", Access.MEMBER, is_read_only=True)
 def relay_typing(user: User, payload: ConversationEventInput) -> None:
     check_can_send(get_membership(user, payload.conversation_id).send_restriction)
     event = TypingEvent(conversation_id=payload.conversation_id, typing_user_id=user.id)

@@ -1,6 +1,7 @@
 """Ends collaborations when an account is deleted or blocked.
 
-Call a cancel function before the transaction's other writes, because it takes the row locks.
+The caller of a cancel function holds the user's row lock, which makes a concurrent application or
+request wait for its transaction.
 """
 
 from collections.abc import Sequence
@@ -16,11 +17,9 @@ from sqlalchemy import (
     literal_column,
     or_,
     select,
-    update,
 )
 
 from staytale.auth.models import User
-from staytale.auth.users import lock_user
 from staytale.campaigns.models import Campaign
 from staytale.collaborations.models import (
     FINAL_STATES,
@@ -100,14 +99,6 @@ LOCK_FOR_DELETION = select_locked(IS_ENDED_BY_DELETION)
 LOCK_FOR_BLOCK = select_locked(IS_ENDED_BY_BLOCK)
 
 
-def lock_collaborations(
-    user: User, statement: Select[Collaboration], **parameters: UUID
-) -> Sequence[Collaboration]:
-    # The lock on the user makes a concurrent application or request wait for this transaction.
-    lock_user(user.id)
-    return db.session.scalars(statement, {"user_id": user.id, **parameters}).all()
-
-
 def list_collaborations_for_deletion(user: User) -> PreviewRows:
     return db.session.execute(PREVIEW_DELETION, {"user_id": user.id}).all()
 
@@ -118,8 +109,8 @@ def list_collaborations_for_block(user: User, other_user_id: UUID) -> PreviewRow
 
 
 def cancel_collaborations_for_deletion(user: User) -> None:
-    """Cancel every non-final collaboration, content_posted included, and erase all post URLs."""
-    for collaboration in lock_collaborations(user, LOCK_FOR_DELETION):
+    """Cancel every non-final collaboration, content_posted included."""
+    for collaboration in db.session.scalars(LOCK_FOR_DELETION, {"user_id": user.id}).all():
         transition = record_transition(
             collaboration,
             user,
@@ -128,12 +119,9 @@ def cancel_collaborations_for_deletion(user: User) -> None:
             DELETION_REASON,
         )
         notify_other_side(collaboration, transition, is_deletion=True)
-    db.session.execute(
-        update(Collaboration).where(IS_MEMBER).values(post_urls=[]),
-        {"user_id": user.id},
-    )
 
 
 def cancel_collaborations_for_block(user: User, other_user_id: UUID) -> None:
-    for collaboration in lock_collaborations(user, LOCK_FOR_BLOCK, other_user_id=other_user_id):
+    parameters = {"user_id": user.id, "other_user_id": other_user_id}
+    for collaboration in db.session.scalars(LOCK_FOR_BLOCK, parameters).all():
         perform_action(collaboration, user, CollaborationAction.CANCEL, BLOCK_REASON)

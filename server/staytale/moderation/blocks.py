@@ -6,6 +6,7 @@ from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from staytale.auth.models import AccountStatus, Role, User
+from staytale.auth.users import lock_user
 from staytale.collaborations.cancellation import (
     cancel_collaborations_for_block,
     list_collaborations_for_block,
@@ -57,6 +58,7 @@ def get_block_preview(user: User, other_user_id: UUID) -> BlockPreview:
 
 def block_account(user: User, other_user_id: UUID) -> None:
     get_counterpart(user, other_user_id)
+    lock_user(user.id)
     cancel_collaborations_for_block(user, other_user_id)
     db.session.execute(
         insert(Block).values(blocker_id=user.id, blocked_id=other_user_id).on_conflict_do_nothing()

@@ -1,16 +1,15 @@
 """Records reviewers' decisions and tells the user about them."""
 
-from functools import partial
 from uuid import UUID
 
 from staytale.auth.models import User
 from staytale.core.clock import get_now
 from staytale.core.config import get_settings
-from staytale.core.database import db, run_after_commit
+from staytale.core.database import db
 from staytale.core.errors import ConflictError
-from staytale.core.mail import send_mail
 from staytale.moderation.models import Decision, DecisionType
 from staytale.notifications.models import NotificationTarget, NotificationType
+from staytale.notifications.outbox import enqueue_email
 from staytale.notifications.service import create_notification
 
 
@@ -58,4 +57,4 @@ def announce_decision(user: User, title: str, summary: str, note: str | None = N
         f"Questions? Write to {get_settings().support_email}.",
         "The Staytale team",
     ]
-    run_after_commit(partial(send_mail, user.email, title, "\n\n".join(filter(None, paragraphs))))
+    enqueue_email(user.id, title, "\n\n".join(filter(None, paragraphs)))

@@ -1,9 +1,11 @@
 import enum
 import uuid
+from datetime import datetime
 
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from staytale.core.clock import get_now
 from staytale.core.database import Base, CreationTime, UuidPrimaryKey
 
 UNREAD_MESSAGE_CONDITION = text("type = 'message' AND NOT read")
@@ -49,3 +51,16 @@ class Notification(Base):
     body: Mapped[str]
     read: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[CreationTime]
+
+
+class PendingEmail(Base):
+    """An email that the SMTP server has not accepted yet."""
+
+    __tablename__ = "pending_emails"
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    user_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    subject: Mapped[str]
+    body: Mapped[str]
+    created_at: Mapped[CreationTime]
+    next_attempt_at: Mapped[datetime] = mapped_column(default=get_now)

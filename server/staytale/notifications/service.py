@@ -1,6 +1,6 @@
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, bindparam, delete, func, or_, select, update
+from sqlalchemy import ColumnElement, bindparam, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from staytale.auth.models import User
@@ -86,13 +86,4 @@ def mark_notifications_read(user: User, *conditions: ColumnElement[bool]) -> Non
         update(Notification)
         .where(Notification.user_id == user.id, ~Notification.read, *conditions)
         .values(read=True)
-    )
-
-
-def delete_notifications(user: User) -> None:
-    """Delete the notifications that were sent to the user or that name them."""
-    db.session.execute(
-        delete(Notification).where(
-            or_(Notification.user_id == user.id, Notification.actor_id == user.id)
-        )
     )

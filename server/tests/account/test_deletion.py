@@ -79,6 +79,17 @@ def test_unread_message_from_a_deleted_sender_opens_and_clears_the_badge(create_
     assert recipient.get_unread_count() == 0
 
 
+def test_creator_keeps_the_title_and_terms_of_a_deleted_brands_campaign(create_partnership):
+    partnership = create_partnership("completed")
+    expected = partnership.collaboration.get_detail("creator")
+
+    partnership.clients["brand"].delete("/me")
+
+    detail = partnership.collaboration.get_detail("creator")
+    assert detail["campaign"]["title"] == expected["campaign"]["title"]
+    assert detail["terms"] == expected["terms"]
+
+
 def test_deleted_brand_leaves_discover(create_partnership):
     partnership = create_partnership()
 

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import inspect, text
 
 from tests.support.accounts import build_brand_body, build_creator_body, build_social_body
+from tests.support.campaigns import build_campaign_body
 from tests.support.collaborations import POST_URL, format_date
 from tests.support.factories import create_reviewer
 from tests.support.files import create_image, create_pdf, post_upload
@@ -56,7 +57,14 @@ def fill_brand_account(client, image_key):
     )
     assert client.put("/me/brand", json=body).status_code == 200
     draft = {"title": f"{MARKER} draft", "coverKey": image_key}
-    assert client.post("/campaigns", json=draft).status_code == 201
+    published = build_campaign_body(
+        publish=True,
+        coverKey=image_key,
+        **dict.fromkeys(["title", "offer", "excludedCosts"], f"{MARKER} name"),
+        **dict.fromkeys(["dos", "donts", "hashtags"], (MARKER,)),
+    )
+    for campaign in (draft, published):
+        assert client.post("/campaigns", json=campaign).status_code == 201
 
 
 def add_moderation_records(partnership, role, reviewer_client):
@@ -99,6 +107,16 @@ def test_deletion_leaves_no_personal_data(
 
     assert search_database(session, values) == set()
     assert list_files(settings) == []
+
+
+def test_campaign_of_a_deleted_brand_keeps_no_destination(create_partnership, session):
+    partnership = create_partnership()
+    campaign = partnership.collaboration.campaign
+
+    partnership.clients["brand"].delete("/me")
+
+    session.refresh(campaign)
+    assert {campaign.destination_city, campaign.destination_key, campaign.country} == {None}
 
 
 def test_only_shared_history_references_a_deleted_creator(create_partnership, session):

@@ -3,7 +3,6 @@ import pytest
 from staytale.auth.models import User
 from staytale.collaborations import cancellation
 from staytale.core.database import commit_transaction, db
-from staytale.notifications.service import delete_notifications
 from tests.support.factories import CampaignFactory, create_creator
 
 
@@ -41,19 +40,18 @@ def test_deletion_frees_every_slot(create_collaboration, call_service, session):
     assert campaign.slots_used == 0
 
 
-def test_deletion_erases_post_urls_of_creator(create_collaboration, call_service):
+def test_deletion_erases_post_urls_of_creator(create_collaboration):
     collaboration = create_collaboration("completed")
 
-    call_service(cancellation.cancel_collaborations_for_deletion, collaboration.users["creator"])
+    collaboration.clients["creator"].delete("/me")
 
     assert collaboration.get_detail("brand")["postUrls"] == []
 
 
-def test_deletion_notification_outlives_account(create_collaboration, call_service):
+def test_deletion_notification_outlives_account(create_collaboration):
     collaboration = create_collaboration("briefed")
 
-    call_service(cancellation.cancel_collaborations_for_deletion, collaboration.users["creator"])
-    call_service(delete_notifications, collaboration.users["creator"])
+    collaboration.clients["creator"].delete("/me")
 
     [notification] = collaboration.list_notifications("brand")
     assert notification["title"] == "Collaboration cancelled: the account was deleted"

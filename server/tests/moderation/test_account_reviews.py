@@ -40,8 +40,9 @@ def test_rejection_shows_the_note_and_resubmission_date(reviewer_client, create_
     assert account["resubmitOn"] == get_date(30).isoformat()
 
 
-def test_rejection_emails_the_note_as_text(reviewer_client, applicant, mailbox):
+def test_rejection_emails_the_note_as_text(reviewer_client, applicant, mailbox, flush_outbox):
     reviewer_client.post(f"/reviews/accounts/{applicant.id}/reject", json={"note": "<b>x</b>"})
+    flush_outbox()
 
     [message] = mailbox.list_messages(applicant.email)
     assert "<b>x</b>" in message.body

@@ -38,10 +38,11 @@ def test_suspended_user_receives_no_messages(partnership, suspend_account):
     assert partnership.chats["creator"].send()["error"]["code"] == "cannot_message"
 
 
-def test_suspended_user_reads_the_note(partnership, suspend_account, mailbox):
+def test_suspended_user_reads_the_note(partnership, suspend_account, mailbox, flush_outbox):
     suspend_account(partnership.users["brand"])
 
     assert partnership.clients["brand"].get("/me").json["reviewerNote"] == "Asked for fees."
+    flush_outbox()
     assert "Asked for fees." in mailbox.messages[-1].body
 
 
