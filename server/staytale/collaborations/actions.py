@@ -8,7 +8,12 @@ from staytale.campaigns.fields import remove_duplicates
 from staytale.campaigns.schemas import CampaignTerms
 from staytale.collaborations.models import Collaboration, CollaborationAction
 from staytale.collaborations.post_urls import parse_post_url
-from staytale.collaborations.queries import lock_campaign, lock_collaboration
+from staytale.collaborations.queries import (
+    LOCK_COLLABORATION_WITH_USERS,
+    get_collaboration,
+    lock_campaign,
+    lock_collaboration,
+)
 from staytale.collaborations.transitions import (
     get_accept_restriction,
     perform_action,
@@ -19,7 +24,7 @@ from staytale.profiles.models import Platform, format_platforms
 
 
 def accept_collaboration(user: User, collaboration_id: UUID, today: date) -> Collaboration:
-    collaboration = lock_collaboration(user, collaboration_id)
+    collaboration = get_collaboration(user, collaboration_id, LOCK_COLLABORATION_WITH_USERS)
     require_next_state(collaboration, user, CollaborationAction.ACCEPT)
     lock_campaign(collaboration.campaign_id)
     if restriction := get_accept_restriction(collaboration, today):

@@ -12,38 +12,37 @@ from staytale.campaigns.schemas import CampaignTerms
 from staytale.collaborations.eligibility import check_eligibility
 from staytale.collaborations.models import Collaboration, CollaborationOrigin, CollaborationState
 from staytale.collaborations.notifications import notify_other_side
-from staytale.collaborations.queries import lock_campaign
+from staytale.collaborations.queries import LOCK_CAMPAIGN
 from staytale.collaborations.schemas import ApplicationInput, CollaborationRequestInput
 from staytale.collaborations.transitions import record_transition
 from staytale.core.database import db
 from staytale.core.errors import InvalidInputError, NotFoundError
 from staytale.core.schemas import check_date_order
+from staytale.profiles.models import Brand
 
-SELECT_CAMPAIGN = (
-    select(Campaign)
+OWNER_USER_ID = (
+    select(Brand.owner_user_id)
+    .join(Campaign)
     .where(Campaign.id == bindparam("campaign_id"))
-    .options(joinedload(Campaign.brand, innerjoin=True))
+    .scalar_subquery()
 )
 LOCK_USERS = (
     select(User)
-    .where(User.id.in_([bindparam("creator_id"), bindparam("owner_user_id")]))
+    .where(User.id.in_([bindparam("creator_id"), OWNER_USER_ID]))
     .with_for_update(read=True)
     .execution_options(populate_existing=True)
 )
+LOCK_CAMPAIGN_WITH_BRAND = LOCK_CAMPAIGN.options(joinedload(Campaign.brand, innerjoin=True))
 
 
-def get_campaign(campaign_id: UUID) -> Campaign:
-    campaign = db.session.scalar(SELECT_CAMPAIGN, {"campaign_id": campaign_id})
-    if campaign is None:
+def lock_creator_and_campaign(creator_id: UUID, campaign_id: UUID) -> tuple[User, Campaign]:
+    """Load both under locks that hold back a deletion, a block or a second proposal."""
+    users = db.session.scalars(LOCK_USERS, {"creator_id": creator_id, "campaign_id": campaign_id})
+    creator = {user.id: user for user in users}.get(creator_id)
+    campaign = db.session.scalar(LOCK_CAMPAIGN_WITH_BRAND, {"id": campaign_id})
+    if campaign is None or creator is None or creator.role is not Role.CREATOR:
         raise NotFoundError()
-    return campaign
-
-
-def lock_eligibility(creator: User, campaign: Campaign, origin: CollaborationOrigin) -> None:
-    """Check eligibility under locks that hold back a deletion, a block or a second proposal."""
-    user_ids = {"creator_id": creator.id, "owner_user_id": campaign.brand.owner_user_id}
-    db.session.scalars(LOCK_USERS, user_ids).all()
-    check_eligibility(creator, lock_campaign(campaign.id), origin)
+    return creator, campaign
 
 
 def check_proposed_dates(application: ApplicationInput, campaign: Campaign, today: date) -> None:
@@ -78,6 +77,7 @@ def create_collaboration(
         proposed_start=proposed_start,
         proposed_end=proposed_end,
         terms=CampaignTerms.model_validate(campaign).model_dump(mode="json"),
+        brief_versions=[],
     )
     actor = creator if is_application else campaign.brand.owner
     transition = record_transition(collaboration, actor, None, collaboration.state)
@@ -90,10 +90,10 @@ def create_collaboration(
 def apply_to_campaign(
     user: User, campaign_id: UUID, application: ApplicationInput, today: date
 ) -> Collaboration:
-    campaign = get_campaign(campaign_id)
+    _, campaign = lock_creator_and_campaign(user.id, campaign_id)
     if campaign.state is CampaignState.DRAFT:
         raise NotFoundError()
-    lock_eligibility(user, campaign, CollaborationOrigin.APPLICATION)
+    check_eligibility(user, campaign, CollaborationOrigin.APPLICATION)
     check_proposed_dates(application, campaign, today)
     return create_collaboration(
         campaign,
@@ -108,9 +108,8 @@ def apply_to_campaign(
 def send_request(
     user: User, campaign_id: UUID, request: CollaborationRequestInput
 ) -> Collaboration:
-    campaign = get_campaign(campaign_id)
-    creator = db.session.get(User, request.creator_id)
-    if campaign.brand.owner_user_id != user.id or not creator or creator.role is not Role.CREATOR:
+    creator, campaign = lock_creator_and_campaign(request.creator_id, campaign_id)
+    if campaign.brand.owner_user_id != user.id:
         raise NotFoundError()
-    lock_eligibility(creator, campaign, CollaborationOrigin.REQUEST)
+    check_eligibility(creator, campaign, CollaborationOrigin.REQUEST)
     return create_collaboration(campaign, creator, CollaborationOrigin.REQUEST, request.message)

@@ -14,6 +14,7 @@ from staytale.campaigns.models import Campaign
 from staytale.collaborations.models import Collaboration, CollaborationSegment, CollaborationState
 from staytale.core.database import db
 from staytale.core.errors import NotFoundError
+from staytale.profiles.models import Brand
 from staytale.profiles.queries import OWN_BRAND_ID, USER_ID
 
 # These take the bound parameter `user_id`.
@@ -33,10 +34,14 @@ SELECT_OWN_COLLABORATIONS = (
 )
 SELECT_COLLABORATION = SELECT_OWN_COLLABORATIONS.where(Collaboration.id == bindparam("id"))
 LOCK_COLLABORATION = SELECT_COLLABORATION.with_for_update(of=Collaboration, key_share=True)
+LOCK_COLLABORATION_WITH_USERS = LOCK_COLLABORATION.options(
+    joinedload(Collaboration.creator, innerjoin=True),
+    joinedload(Collaboration.brand, innerjoin=True).joinedload(Brand.owner, innerjoin=True),
+)
 LOCK_CAMPAIGN = (
     select(Campaign)
     .where(Campaign.id == bindparam("id"))
-    .with_for_update(key_share=True)
+    .with_for_update(of=Campaign, key_share=True)
     .execution_options(populate_existing=True)
 )
 

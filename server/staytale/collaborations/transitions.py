@@ -37,7 +37,8 @@ def update_slots(collaboration: Collaboration, next_state: State) -> None:
     change = (next_state in SLOT_HOLDING_STATES) - (collaboration.state in SLOT_HOLDING_STATES)
     if change == 0:
         return
-    campaign = lock_campaign(collaboration.campaign_id)
+    # Only accepting takes a slot, and it has locked the campaign to check that one is free.
+    campaign = collaboration.campaign if change > 0 else lock_campaign(collaboration.campaign_id)
     campaign.slots_used += change
     if campaign.slots_used == campaign.slots:
         campaign.state = CampaignState.CLOSED
