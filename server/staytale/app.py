@@ -34,6 +34,7 @@ BLUEPRINTS = [
     maintenance.blueprint,
     auth_routes.blueprint,
     sign_in_pages.blueprint,
+    sign_in_pages.font_blueprint,
     reviewer_commands.blueprint,
     upload_routes.blueprint,
     notification_routes.blueprint,

@@ -1,10 +1,20 @@
 """The sign-in pages. They set no cookie: every URL carries the authorization request."""
 
 import secrets
+from pathlib import Path
 from urllib.parse import urlencode, urlsplit
 from uuid import UUID
 
-from flask import Blueprint, Response, g, redirect, render_template, request, url_for
+from flask import (
+    Blueprint,
+    Response,
+    g,
+    redirect,
+    render_template,
+    request,
+    send_from_directory,
+    url_for,
+)
 from werkzeug.wrappers import Response as BaseResponse
 
 from staytale.auth.access import Access
@@ -23,7 +33,12 @@ from staytale.core.database import commit_transaction
 from staytale.core.error_responses import convert_exception
 from staytale.core.errors import ApiError, InvalidInputError
 
+FONT_DIRECTORY = Path(__file__).parent / "fonts"
+FONT_MAX_AGE_SECONDS = 30 * 24 * 3600
+
 blueprint = Blueprint("sign_in", __name__, url_prefix="/auth", template_folder="templates")
+# Separate, because a font's URL carries no authorization request and its response may be cached.
+font_blueprint = Blueprint("sign_in_fonts", __name__, url_prefix="/auth/fonts")
 
 
 def declare_public(view: View) -> View:
@@ -65,6 +80,7 @@ def add_security_headers(response: Response) -> Response:
     redirect_source = f" {urlsplit(g.redirect_uri).scheme}:" if "redirect_uri" in g else ""
     response.headers["Content-Security-Policy"] = (
         f"default-src 'none'; style-src 'nonce-{g.nonce}'; script-src 'nonce-{g.nonce}'; "
+        "font-src 'self'; "
         f"form-action 'self'{redirect_source}; base-uri 'none'; frame-ancestors 'none'"
     )
     response.headers["Referrer-Policy"] = "no-referrer"
@@ -130,3 +146,9 @@ def resend_code(email_code_id: UUID) -> BaseResponse:
         return render_page("code", error, email_code=email_code)
     commit_transaction()
     return redirect(build_page_url("show_code_form", email_code.id, resent="1"), 303)
+
+
+@font_blueprint.get("/<name>")
+@declare_public
+def get_font(name: str) -> Response:
+    return send_from_directory(FONT_DIRECTORY, name, max_age=FONT_MAX_AGE_SECONDS)

@@ -81,6 +81,12 @@ def test_page_shows_typed_markup_as_text(sign_in):
     assert 'value="&#34;&gt;&lt;b&gt;x&lt;/b&gt;"' in response.text
 
 
+def test_page_allows_its_own_fonts(client):
+    policy = client.get(build_authorize_url()).headers["Content-Security-Policy"]
+
+    assert "font-src 'self'" in policy.split("; ")
+
+
 def test_page_forbids_external_resources_and_framing(client):
     policy = client.get(build_authorize_url()).headers["Content-Security-Policy"]
 

@@ -1,5 +1,6 @@
 """The server as an operator installs it: from its wheel, outside the checkout."""
 
+import re
 import subprocess
 import sys
 
@@ -11,7 +12,7 @@ from dev.process import SERVER_DIRECTORY, ServerProcess, build_environment
 from tests.support.accounts import build_brand_body, build_creator_body
 from tests.support.campaigns import build_campaign_body
 from tests.support.live_clients import HttpClient
-from tests.support.sign_in import sign_in_over_http
+from tests.support.sign_in import build_authorize_url, sign_in_over_http
 
 
 @pytest.fixture(scope="module")
@@ -47,6 +48,14 @@ def test_installed_server_has_no_test_login(server):
     response = HttpClient(server.url).post("/dev/session", json={"email": "brand@staytale.test"})
 
     assert response.status_code == 404
+
+
+def test_installed_server_serves_the_fonts_of_the_sign_in_page(server):
+    client = HttpClient(server.url)
+
+    font_paths = re.findall(r"url\('(.+)'\)", client.get(build_authorize_url()).text)
+
+    assert [client.get(path).content[:4] for path in font_paths] == [b"wOF2"] * 3
 
 
 def test_installed_server_runs_the_journey_from_sign_up_to_acceptance(server, mailbox):

@@ -41,6 +41,7 @@ RULES = {
     "GET /auth/codes/{email_code_id}": Rule(ANYONE),
     "POST /auth/codes/{email_code_id}": Rule(ANYONE),
     "POST /auth/codes/{email_code_id}/resend": Rule(ANYONE),
+    "GET /auth/fonts/{name}": Rule(ANYONE),
     "POST /auth/session": Rule(ANYONE),
     "DELETE /auth/session": Rule(SIGNED_IN),
     # The caller's own account

@@ -1,3 +1,12 @@
+{% for weight in (400, 600, 700) %}
+@font-face {
+  font-family: Inter;
+  font-weight: {{ weight }};
+  font-display: swap;
+  src: url('{{ url_for("sign_in_fonts.get_font", name="inter-%d.woff2" % weight) }}');
+}
+{% endfor %}
+
 /* The colors and sizes mirror mobile/src/theme. */
 :root {
   --background: #faf8f5;
