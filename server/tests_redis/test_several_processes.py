@@ -30,10 +30,11 @@ def test_sign_out_disconnects_a_socket_on_another_process(conversation, servers)
     assert not conversation.creator_socket.is_disconnected()
 
 
-def test_rate_limit_is_shared_between_processes(servers, create_token):
+def test_rate_limit_is_shared_between_processes(redis_url, start_server, create_token):
     token = create_token(create_creator())
+    servers = [start_server(redis_url=redis_url, writes_per_minute=1) for _ in range(2)]
     first, second = (HttpClient(server.url, token) for server in servers)
-    for _ in range(servers[0].settings.writes_per_minute):
-        first.post("/notifications/read")
+
+    first.post("/notifications/read")
 
     assert second.post("/notifications/read").status_code == 429
