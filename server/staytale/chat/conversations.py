@@ -74,7 +74,7 @@ def check_collaboration(collaboration_id: UUID, creator: User, brand: Brand) -> 
 
 def insert_members(conversation_id: UUID, user_id: UUID, peer_user_id: UUID) -> None:
     """The conversation is listed only for user_id until it has a message."""
-    members = [
+    members: list[dict[str, object]] = [
         {"user_id": user_id, "peer_user_id": peer_user_id, "listed_at": get_now()},
         {"user_id": peer_user_id, "peer_user_id": user_id, "listed_at": None},
     ]
@@ -99,8 +99,8 @@ def start_conversation(user: User, data: ConversationInput) -> ConversationView:
     if is_new:
         insert_members(new_id, user.id, brand.owner_user_id if user is creator else creator.id)
     else:
-        parameters = {"opened_id": conversation_id, "opener_id": user.id, "listed_at": get_now()}
-        connection.execute(LIST_CONVERSATION, parameters)
+        values = {"opened_id": conversation_id, "opener_id": user.id, "listed_at": get_now()}
+        connection.execute(LIST_CONVERSATION, values)
     conversation = get_conversation(user, conversation_id)
     if is_new:
         check_can_send(conversation.send_restriction)

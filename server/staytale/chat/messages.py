@@ -17,12 +17,12 @@ from staytale.chat.schemas import (
     ReadInput,
 )
 from staytale.core.clock import get_now
-from staytale.core.database import db
+from staytale.core.database import db, run_after_commit
 from staytale.core.errors import ApiError, ConflictError
 from staytale.core.pagination import AnyRow
-from staytale.core.realtime import emit_to_users
-from staytale.notifications.models import Notification, NotificationTarget, NotificationType
-from staytale.notifications.service import create_notification, mark_notifications_read
+from staytale.core.realtime import emit_to_users, socketio
+from staytale.notifications.models import NotificationTarget, NotificationType
+from staytale.notifications.service import create_notification, mark_target_read
 from staytale.uploads.models import UploadKind
 from staytale.uploads.service import get_own_upload
 
@@ -124,6 +124,8 @@ def create_message(user: User, data: MessageInput, membership: AnyRow) -> Messag
     )
     store_message(message)
     emit_to_users([membership.peer_user_id, user.id], "message:new", message)
+    # An emit only queues its packet. Yielding sends it before the notification and the ack.
+    run_after_commit(socketio.sleep)
     create_notification(
         user_id=membership.peer_user_id,
         actor_id=user.id,
@@ -158,7 +160,7 @@ def mark_read(user: User, data: ReadInput) -> None:
     }
     member = db.session.connection().execute(MOVE_READ_MARKER, parameters).one()
     if member.unread_count == 0:
-        mark_notifications_read(user, Notification.ref_id == data.conversation_id)
+        mark_target_read(user, data.conversation_id)
     event = ReadEvent(
         conversation_id=data.conversation_id,
         reader_user_id=user.id,

@@ -20,6 +20,7 @@ from staytale.collaborations.transitions import (
     require_next_state,
 )
 from staytale.core.errors import ConflictError, InvalidInputError
+from staytale.notifications.service import mark_target_read
 from staytale.profiles.models import Platform, format_platforms
 
 
@@ -30,6 +31,7 @@ def accept_collaboration(user: User, collaboration_id: UUID, today: date) -> Col
     if restriction := get_accept_restriction(collaboration, today):
         raise ConflictError(restriction, code="accept_restricted")
     perform_action(collaboration, user, CollaborationAction.ACCEPT)
+    mark_target_read(user, collaboration_id)
     return collaboration
 
 
@@ -39,6 +41,7 @@ def end_collaboration(
     """Decline, withdraw, complete or cancel."""
     collaboration = lock_collaboration(user, collaboration_id)
     perform_action(collaboration, user, action, reason)
+    mark_target_read(user, collaboration_id)
     return collaboration
 
 

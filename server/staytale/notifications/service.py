@@ -35,6 +35,12 @@ UPSERT_NOTIFICATION = INSERT_NOTIFICATION.on_conflict_do_update(
     index_where=UNREAD_MESSAGE_CONDITION,
     set_={name: INSERT_NOTIFICATION.excluded[name] for name in ("title", "body", "created_at")},
 ).returning(Notification.id)
+MARK_TARGET_READ = (
+    update(Notification)
+    .filter_by(user_id=bindparam("reader_id"), ref_id=bindparam("target_id"))
+    .where(~Notification.read)
+    .values(read=True)
+)
 
 
 def create_notification(
@@ -87,3 +93,8 @@ def mark_notifications_read(user: User, *conditions: ColumnElement[bool]) -> Non
         .where(Notification.user_id == user.id, ~Notification.read, *conditions)
         .values(read=True)
     )
+
+
+def mark_target_read(user: User, ref_id: UUID) -> None:
+    """Mark the user's notifications about one conversation or collaboration as read."""
+    db.session.connection().execute(MARK_TARGET_READ, {"reader_id": user.id, "target_id": ref_id})

@@ -129,3 +129,12 @@ def test_request_for_campaign_of_another_brand_returns_404(create_client):
     client = create_client(BrandFactory().owner)
 
     assert post_request(client, CampaignFactory(), create_creator()).status_code == 404
+
+
+@pytest.mark.parametrize("action", ["accept", "decline"])
+def test_deciding_an_application_marks_its_notification_read(create_collaboration, action):
+    collaboration = create_collaboration("applied")
+
+    collaboration.perform_action("brand", action)
+
+    assert [item["read"] for item in collaboration.list_notifications("brand")] == [True]
