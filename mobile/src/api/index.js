@@ -7,6 +7,7 @@ export { useNotificationListener, usePushGateway, useSocket, useSocketEvent } fr
 export { MATCH_RADIUS_KM, RESUBMISSION_DELAY_DAYS } from './productRules';
 export {
   createPathFilter,
+  invalidateReads,
   useApiMutation,
   useApiQuery,
   useCompleteList,

@@ -68,11 +68,27 @@ export function createPathFilter(...pathPrefixes) {
   };
 }
 
+/**
+ * Refetches the reads that match `filter`. TanStack Query keeps a request in flight when it is a
+ * first load or `cancelRefetch` is false. Its response may predate the change, so it is repeated.
+ */
+export async function invalidateReads(queryClient, filter = {}, { cancelRefetch = true } = {}) {
+  const keptQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filter, fetchStatus: 'fetching' })
+    .filter(({ state }) => !cancelRefetch || state.data === undefined);
+  await queryClient.invalidateQueries(filter, { cancelRefetch });
+  await queryClient.invalidateQueries(
+    { predicate: (query) => keptQueries.includes(query) },
+    { cancelRefetch: false },
+  );
+}
+
 /** Returns `invalidatePaths(...pathPrefixes)`, which refetches the matching reads. */
 export function useInvalidatePaths() {
   const queryClient = useQueryClient();
   return useCallback(
-    (...pathPrefixes) => queryClient.invalidateQueries(createPathFilter(...pathPrefixes)),
+    (...pathPrefixes) => invalidateReads(queryClient, createPathFilter(...pathPrefixes)),
     [queryClient],
   );
 }

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
-import { useApiQuery, useSocketEvent } from '../api';
+import { useApiQuery } from '../api';
 import { useSession } from './SessionContext';
 
 const ACCOUNT_QUERY_KEY = ['get', '/me', { params: {} }];
@@ -11,20 +11,14 @@ export function useAccountQuery() {
   return useApiQuery('/me', {}, { meta: { persist: false } });
 }
 
-/** Keeps the session's account equal to the server's, so route guards follow its status. */
+/** Keeps the session's account equal to the latest GET /me, so route guards follow its status. */
 export function AccountSync() {
   const setAccount = useSession((session) => session.setAccount);
-  const { data: account, refetch } = useAccountQuery();
+  const { data: account } = useAccountQuery();
 
   useEffect(() => {
     if (account) setAccount(account);
   }, [account, setAccount]);
-
-  useSocketEvent('notification:new', ({ targetType }) => {
-    if (targetType === 'account') refetch();
-  });
-  // A decision made while the socket was disconnected is not delivered later.
-  useSocketEvent('connect', () => refetch({ cancelRefetch: false }));
 
   return null;
 }

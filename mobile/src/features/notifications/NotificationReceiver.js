@@ -3,6 +3,7 @@ import { usePathname } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 
 import {
+  invalidateReads,
   useInvalidatePaths,
   useNotificationListener,
   usePushGateway,
@@ -17,12 +18,12 @@ function useScreenRefresh() {
   const invalidatePaths = useInvalidatePaths();
 
   useNotificationListener(({ targetType }) => {
-    // A collaboration shows on most screens. Chat and the account refresh their own data.
-    if (targetType === 'collaboration') queryClient.invalidateQueries();
-    else invalidatePaths('/notifications');
+    // Chat refreshes its own data. A collaboration or the account shows on most screens.
+    if (targetType === 'conversation') invalidatePaths('/notifications');
+    else invalidateReads(queryClient);
   });
   // The server keeps no events for a disconnected socket.
-  useSocketEvent('connect', () => queryClient.invalidateQueries({}, { cancelRefetch: false }));
+  useSocketEvent('connect', () => invalidateReads(queryClient, {}, { cancelRefetch: false }));
 }
 
 /** The inbox and a message's own conversation already show it. */

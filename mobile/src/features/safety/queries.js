@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 
-import { createPathFilter, useApiMutation } from '../../api';
+import { createPathFilter, invalidateReads, useApiMutation } from '../../api';
 
 // A failed refetch keeps cached content on screen, so pages that a block hides must be dropped.
 const HIDDEN_PAGES = createPathFilter('/brands', '/creators', '/campaigns/{campaign_id}');
@@ -11,7 +11,7 @@ export function useBlockMutation(method) {
   return useApiMutation(method, '/blocks/{user_id}', {
     onSuccess() {
       queryClient.removeQueries(HIDDEN_PAGES);
-      queryClient.invalidateQueries();
+      invalidateReads(queryClient);
     },
   });
 }

@@ -163,6 +163,27 @@ describe('refreshing', () => {
     expect(await screen.findByText('Active: 2')).toBeOnTheScreen();
   });
 
+  it('refetches a screen whose first load was in flight when a collaboration changed', async () => {
+    let resolveFirstLoad;
+    const firstLoad = new Promise((resolve) => {
+      resolveFirstLoad = resolve;
+    });
+    const { api, socket } = await renderScreen(
+      <>
+        <NotificationReceiver />
+        <ActiveCount />
+      </>,
+      { api: { 'GET /collaborations/counts': () => firstLoad } },
+    );
+    await waitFor(() => expect(api.getRequests('GET /collaborations/counts')).toHaveLength(1));
+    api.setHandlers({ 'GET /collaborations/counts': { active: 2 } });
+
+    await deliver(socket, BRIEF);
+    resolveFirstLoad({ active: 1 });
+
+    expect(await screen.findByText('Active: 2')).toBeOnTheScreen();
+  });
+
   it('refetches the open screen when the socket reconnects', async () => {
     const socket = await renderOutdatedScreen();
     act(() => void socket.disconnect().connect());
