@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useApiMutation, useApiQuery, usePaginatedQuery } from '../../api';
 
 const DETAIL_PATH = '/collaborations/{collaboration_id}';
-// A transition also changes slots, applicants, eligibility and a conversation's pinned state.
+// A transition also changes slots, eligibility, unread counts and a conversation's pinned state.
 const AFFECTED_PATHS = [
   '/collaborations',
   '/applicants',
@@ -14,6 +14,7 @@ const AFFECTED_PATHS = [
   '/saved',
   '/conversations',
   '/travellers',
+  '/notifications',
 ];
 
 function getDetailParams(id) {
