@@ -4,6 +4,7 @@ import * as Clipboard from 'expo-clipboard';
 import {
   createBrandAccount,
   createErrorResponse,
+  getDateFromToday,
   getLocation,
   pressButton,
   setOnline,
@@ -99,6 +100,18 @@ it('names the reply that the brand saw when approving', async () => {
 
   await screen.findByText('Plan approved');
   expect(api.getRequests(route)[0].body).toEqual({ latestEntryId: 'entry-2' });
+});
+
+it('warns before approving a trip that ends after the deadline', async () => {
+  const briefVersions = [createBrief({ deadline: getDateFromToday(15) }), createReply()];
+  await renderDetail(
+    { turn: 'brand', briefVersions, allowedActions: ['approve'] },
+    { account: createBrandAccount() },
+  );
+
+  await pressButton('Approve plan');
+
+  expect(await screen.findByText(/before this trip ends/)).toBeOnTheScreen();
 });
 
 it('sends the reason for a cancellation', async () => {

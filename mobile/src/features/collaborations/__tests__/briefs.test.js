@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import {
   createBrandAccount,
   createErrorResponse,
+  getDateFromToday,
   getLocation,
   pressButton,
   typeText,
@@ -79,6 +80,27 @@ describe('brief editor', () => {
 });
 
 describe('reply', () => {
+  function renderReply({ deadline, proposedEnd }) {
+    const briefVersions = [createBrief({ deadline })];
+    return renderCollaborationScreen(
+      <ReplyScreen />,
+      createCollaboration({ briefVersions, proposedEnd }),
+    );
+  }
+
+  it('warns when the trip ends after the deadline', async () => {
+    await renderReply({ deadline: getDateFromToday(15), proposedEnd: getDateFromToday(16) });
+
+    expect(await screen.findByText(/before this trip ends/)).toBeOnTheScreen();
+  });
+
+  it('gives no warning when the trip ends on the deadline', async () => {
+    await renderReply({ deadline: getDateFromToday(16), proposedEnd: getDateFromToday(16) });
+
+    await screen.findByLabelText('Content plan');
+    expect(screen.queryByText(/before this trip ends/)).toBeNull();
+  });
+
   it('keeps the draft after a failed request', async () => {
     const api = { [REPLY_ROUTE]: createErrorResponse(500, { message: 'Please try again.' }) };
     await renderCollaborationScreen(<ReplyScreen />, createCollaboration(), { api });

@@ -1,7 +1,10 @@
+import { useWatch } from 'react-hook-form';
+
 import { getLimit, getSchema } from '../../../api';
-import { DateRangeField, TextField } from '../../../components';
+import { DateRangeField, Notice, TextField } from '../../../components';
 import { formatDeliverable, getToday, PLATFORMS } from '../../../lib';
 import { CollaborationLoader } from '../CollaborationLoader';
+import { getTravelWarning } from '../deadline';
 import { BriefSection } from './BriefSection';
 import { EntryCard } from './EntryCard';
 import { EntryFormScreen } from './EntryFormScreen';
@@ -33,6 +36,8 @@ function ReplyForm({ collaboration }) {
       contentPlan: previousReply?.contentPlan ?? '',
     },
   });
+  const travelEnd = useWatch({ control: form.control, name: 'travelEnd' });
+  const travelWarning = getTravelWarning(collaboration.briefVersions, travelEnd);
 
   return (
     <EntryFormScreen
@@ -51,6 +56,12 @@ function ReplyForm({ collaboration }) {
         label="Travel dates"
         minDate={getToday()}
       />
+      {travelWarning && (
+        <Notice
+          tone="warning"
+          message={`${travelWarning} Choose earlier dates, or ask for a later deadline.`}
+        />
+      )}
       <TextField
         control={form.control}
         name="contentPlan"

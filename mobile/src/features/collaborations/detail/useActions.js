@@ -2,7 +2,10 @@ import { router } from 'expo-router';
 
 import { useRunAction } from '../../../components';
 import { getLatestEntry, getLatestEntryId } from '../briefs/history';
+import { getTravelWarning } from '../deadline';
 import { useCollaborationAction } from '../queries';
+
+const APPROVAL_NOTE = 'The brief, travel dates and content plan can’t be changed afterwards.';
 
 /** Returns `onPress` and `loading` for an action that needs no form. */
 function useDirectAction(collaborationId, actionPath, { body, confirmation, successMessage }) {
@@ -45,12 +48,13 @@ export function useActions(collaboration, otherName) {
       destructive: true,
     },
   });
+  const travelWarning = getTravelWarning(briefVersions, briefVersions.at(-1)?.travelEnd);
   const approve = useDirectAction(id, 'approve', {
     body: { latestEntryId: getLatestEntryId(briefVersions) },
     successMessage: 'Plan approved',
     confirmation: {
       title: 'Approve this plan?',
-      message: 'The brief, travel dates and content plan can’t be changed afterwards.',
+      message: [travelWarning, APPROVAL_NOTE].filter(Boolean).join(' '),
       confirmLabel: 'Approve',
     },
   });
