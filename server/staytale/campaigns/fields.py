@@ -2,6 +2,7 @@
 
 import re
 import string
+import unicodedata
 from typing import Annotated, TypeVar
 
 from pydantic import (
@@ -20,7 +21,6 @@ from staytale.profiles.models import PLATFORM_NAMES, Platform
 ItemT = TypeVar("ItemT")
 
 HASHTAG_SEPARATORS = re.compile(r"[\s#＃,，、;]+")
-FORBIDDEN_HASHTAG_CHARACTERS = frozenset(string.punctuation) - {"_"}
 
 
 def remove_duplicates(values: list[ItemT]) -> list[ItemT]:
@@ -41,9 +41,13 @@ def split_hashtags(value: object) -> object:
     return list(hashtags.values())
 
 
+def is_punctuation(character: str) -> bool:
+    return character in string.punctuation or unicodedata.category(character).startswith("P")
+
+
 def check_hashtag_characters(hashtags: list[str]) -> list[str]:
     for hashtag in hashtags:
-        if FORBIDDEN_HASHTAG_CHARACTERS.intersection(hashtag):
+        if any(map(is_punctuation, hashtag.replace("_", ""))):
             raise ValueError(f"Remove the punctuation from #{hashtag}.")
     return hashtags
 

@@ -1,8 +1,8 @@
 from datetime import date, datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import ConfigDict, Field
+from pydantic import ConfigDict, Field, model_validator
 
 from staytale.campaigns.fields import (
     Deliverables,
@@ -14,6 +14,7 @@ from staytale.campaigns.fields import (
 )
 from staytale.campaigns.models import CampaignState, Service, UsageRights
 from staytale.core.countries import CountryCode
+from staytale.core.place_names import remove_country_suffix
 from staytale.core.schemas import CalendarDate, CityName, InputModel, RequiredText, Text, ViewModel
 from staytale.profiles.models import Platform
 from staytale.profiles.schemas import FollowerCount
@@ -56,6 +57,12 @@ class CampaignInput(InputModel):
     publish: bool = False
 
     model_config = ConfigDict(json_schema_extra={"x-required-to-publish": {**REQUIRED_TO_PUBLISH}})
+
+    @model_validator(mode="after")
+    def normalize_city(self) -> Self:
+        if self.destination_city and self.country:
+            self.destination_city = remove_country_suffix(self.destination_city, self.country)
+        return self
 
 
 class CampaignTerms(ViewModel):

@@ -47,5 +47,11 @@ def find_country(name: str) -> str | None:
     return COUNTRY_BY_NAME_KEY.get(build_name_key(name))
 
 
+def remove_country_suffix(city: str, country: str) -> str:
+    """Return `Lisbon` for `Lisbon, Portugal` if `country` is PT; otherwise `city` unchanged."""
+    name, _, suffix = city.rpartition(",")
+    return name.strip() if name.strip() and find_country(suffix) == country else city
+
+
 def format_destination(city: str, country: str) -> str:
     return f"{city}, {COUNTRY_NAMES[country]}"

@@ -5,6 +5,7 @@ from pydantic import Field, ValidationInfo, field_validator, model_validator
 
 from staytale.core.countries import CountryCode
 from staytale.core.errors import InvalidInputError
+from staytale.core.place_names import remove_country_suffix
 from staytale.core.schemas import (
     CityName,
     InputModel,
@@ -71,6 +72,11 @@ class BrandInput(InputModel):
     lng: Longitude | None = None
     description: Annotated[RequiredText, Field(max_length=1000)]
     logo_key: StorageKey | None = None
+
+    @model_validator(mode="after")
+    def normalize_city(self) -> Self:
+        self.city = remove_country_suffix(self.city, self.country)
+        return self
 
     @model_validator(mode="after")
     def require_both_coordinates(self) -> Self:

@@ -1,10 +1,11 @@
 from datetime import date
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from staytale.core.countries import CountryCode
+from staytale.core.place_names import remove_country_suffix
 from staytale.core.schemas import (
     CalendarDate,
     CityName,
@@ -27,6 +28,11 @@ class TripInput(InputModel):
     start_date: CalendarDate
     end_date: Annotated[CalendarDate, Field(json_schema_extra={"x-max-days-ahead": MAX_DAYS_AHEAD})]
     notes: Annotated[Text, Field(max_length=500)] | None = None
+
+    @model_validator(mode="after")
+    def normalize_city(self) -> Self:
+        self.city = remove_country_suffix(self.city, self.country)
+        return self
 
 
 class TripView(ViewModel):

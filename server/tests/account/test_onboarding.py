@@ -52,6 +52,12 @@ def test_brand_onboarding_submits_the_account_for_review(new_client):
     assert (account["brand"]["name"], account["brand"]["lat"]) == ("Casa Azulejo", 38.7)
 
 
+def test_brand_city_is_stored_without_its_country(new_client):
+    body = build_brand_body(city="Lisbon, Portugal", country="PT")
+
+    assert new_client.put("/me/brand", json=body).json["brand"]["city"] == "Lisbon"
+
+
 def test_role_cannot_change(new_client):
     new_client.put("/me/creator-profile", json=build_creator_body())
 

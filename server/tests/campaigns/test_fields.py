@@ -38,10 +38,17 @@ def test_hashtags_are_split_and_deduplicated(post_campaign, hashtags, expected_h
     assert post_campaign(hashtags=hashtags).json["hashtags"] == expected_hashtags
 
 
-def test_hashtag_with_punctuation_is_named_in_the_error(post_campaign):
-    response = post_campaign(hashtags=["#slow-travel"])
+@pytest.mark.parametrize("hashtag", ["#slow-travel", "#d’azur", "#sunset…"])
+def test_hashtag_with_punctuation_is_named_in_the_error(post_campaign, hashtag):
+    response = post_campaign(hashtags=[hashtag])
 
-    assert response.json["fieldErrors"] == {"hashtags": "Remove the punctuation from #slow-travel."}
+    assert response.json["fieldErrors"] == {"hashtags": f"Remove the punctuation from {hashtag}."}
+
+
+def test_city_is_stored_without_its_country(post_campaign):
+    response = post_campaign(destinationCity="Lisbon, Portugal", country="PT")
+
+    assert response.json["destinationCity"] == "Lisbon"
 
 
 def test_blank_guidelines_are_dropped(post_campaign):

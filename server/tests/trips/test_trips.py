@@ -24,6 +24,21 @@ def build_body(**overrides):
     return {"city": "Lisbon", "country": "PT"} | format_window(20, 27) | overrides
 
 
+@pytest.mark.parametrize(
+    ("city", "country", "expected_city"),
+    [
+        ("Lisbon , portugal", "PT", "Lisbon"),
+        ("Austin, Texas, USA", "US", "Austin, Texas"),
+        ("Atlanta, Georgia", "US", "Atlanta, Georgia"),
+        ("Singapore", "SG", "Singapore"),
+    ],
+)
+def test_city_is_stored_without_its_own_country(creator_client, city, country, expected_city):
+    response = creator_client.post("/trips", json=build_body(city=city, country=country))
+
+    assert response.json["city"] == expected_city
+
+
 def test_trip_is_stored(creator_client):
     body = build_body(notes="Near the river", **COORDINATES)
 
