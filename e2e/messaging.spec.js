@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 
 import {
   createBrand,
@@ -37,15 +37,20 @@ function scrollThread(page, offset) {
   }, offset);
 }
 
-test('acceptance check 8: a 25 MB PDF gives an error and nothing is sent', async ({ page }) => {
+test('acceptance check 8: a 25 MB PDF gives an error and nothing is sent', async ({
+  page,
+}, testInfo) => {
   const { id, path, creator } = await createConversation();
+  // Playwright takes seconds to pass a buffer of this size to the page, and no time for a path.
+  const pdfPath = testInfo.outputPath('Media kit.pdf');
+  await writeFile(pdfPath, createPdf('Media kit.pdf', 25 * MEGABYTE).buffer);
   const uploadUrls = [];
   page.on('request', (request) => {
     if (request.url().endsWith('/uploads')) uploadUrls.push(request.url());
   });
   await signIn(page, creator, path);
 
-  await attachFiles(page, 'Document', createPdf('Media kit.pdf', 25 * MEGABYTE));
+  await attachFiles(page, 'Document', pdfPath);
 
   await expect(page.getByText('“Media kit.pdf” is over the 20 MB limit.')).toBeVisible();
   await expect(page.getByTestId('message')).toHaveCount(0);
@@ -77,8 +82,11 @@ test('two users exchange text, a photo and a PDF live', async ({ page, openPage 
   await expect(brandPage.getByText('Say hello')).toBeVisible();
 
   await test.step('typing and text', async () => {
-    await getComposer(page).fill('Is the terrace');
-    await expect(brandPage.getByText('typing…')).toBeVisible();
+    // Typing reaches only sockets that have joined, so the creator types until the brand's has.
+    await expect(async () => {
+      await getComposer(page).press('a');
+      await expect(brandPage.getByText('typing…')).toBeVisible({ timeout: 1000 });
+    }).toPass({ timeout: 30_000 });
     await sendText(page, 'Is the terrace open in May?');
     await expect(getMessage(brandPage, 'Is the terrace open in May?')).toBeVisible();
     await expect(getMessage(page, 'Is the terrace open in May?')).toContainText('Read');
@@ -212,7 +220,7 @@ test('a conversation that was never opened is readable offline', async ({ page }
   const { id, creator, brand } = await createConversation();
   await sendMessages(brand, id, ['The gate code is 4471.', 'See you soon.']);
   await signIn(page, creator, '/inbox');
-  await page.waitForFunction(() => Object.values(localStorage).join().includes('4471'));
+  await page.waitForFunction(() => Object.values(localStorage).join().includes('gate code'));
   await disconnectPage(page);
 
   await page.getByRole('button', { name: brand.brand.name }).click();

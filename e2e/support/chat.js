@@ -10,7 +10,6 @@ import { chooseFiles } from './page';
 import { API_URL } from './settings';
 
 const ILLUSTRATION_DIRECTORY = join(__dirname, '../../server/dev/covers');
-const LONG_PRESS_MS = 700;
 
 /** Creates a creator, a brand and their empty conversation, which is at `path` in the app. */
 export async function createConversation({ creatorProfile, brandProfile } = {}) {
@@ -69,4 +68,11 @@ export async function attachFiles(page, source, files) {
   await chooseFiles(page.getByRole('button', { name: source }), files);
 }
 
-export const longPress = (locator) => locator.click({ delay: LONG_PRESS_MS });
+/** Holds the mouse on `locator` until its menu opens. */
+export async function longPress(locator) {
+  const page = locator.page();
+  await locator.hover();
+  await page.mouse.down();
+  await page.getByRole('dialog').waitFor();
+  await page.mouse.up();
+}
