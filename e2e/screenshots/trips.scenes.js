@@ -41,6 +41,11 @@ export default [
   },
   { ...travellersScene, name: 'travellers-without-location', login: createBrand },
   { ...createClickScene(travellersScene, 'no-campaign', 'Send request'), login: createBrand },
+  {
+    ...createClickScene(travellersScene, 'no-available-campaign', 'New request'),
+    prepare: ({ page }) =>
+      stubRequests(page, /^\/creators\//, { liveCampaignIds: [], socialProfiles: [] }),
+  },
   ...createStateScenes(creatorScene, /^\/creators\//, { emptyBody: null }),
   createClickScene(creatorScene, 'menu', 'More options'),
 ];

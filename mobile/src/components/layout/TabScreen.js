@@ -7,6 +7,9 @@ import { Row } from '../base/Flex';
 import { Text } from '../base/Text';
 import { OfflineBanner } from './OfflineBanner';
 
+/** The longest title still fits beside two buttons at 320 pt. */
+const MAX_TITLE_FONT_SCALE = 1.15;
+
 /** An element that every tab header shows after its own actions. */
 export const HeaderAccessoryContext = createContext(null);
 
@@ -21,7 +24,12 @@ export function TabScreen({ title, actions, offlineMessage, scroll = false, chil
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <Row style={styles.header}>
-        <Text variant="title" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="title"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
         {actions}

@@ -55,7 +55,7 @@ export function ApplicantCard({ applicant, campaign }) {
       />
       <SocialStats profiles={applicant.socialProfiles} />
       {message ? <Text>{message}</Text> : null}
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         <Button
           variant="secondary"
           label="Decline"
@@ -78,4 +78,4 @@ export function ApplicantCard({ applicant, campaign }) {
   );
 }
 
-const styles = StyleSheet.create({ action: { flex: 1 } });
+const styles = StyleSheet.create({ action: { flexGrow: 1, minWidth: '45%' } });

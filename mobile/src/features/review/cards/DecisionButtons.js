@@ -13,7 +13,7 @@ export function DecisionButtons({ name, refusal, acceptance }) {
   const isOnline = useIsOnline();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
-    <Row align="flex-start">
+    <Row wrap align="flex-start">
       <Button
         variant={refusal.variant ?? 'secondary'}
         label={refusal.label}
@@ -41,4 +41,4 @@ export function DecisionButtons({ name, refusal, acceptance }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });
