@@ -1,5 +1,6 @@
 """Discover: filtering, sorting and counting listed campaigns."""
 
+from collections.abc import Iterable
 from functools import cache
 from typing import Any
 
@@ -12,7 +13,7 @@ from staytale.collaborations.eligibility import IS_QUALIFIED
 from staytale.core.database import db
 from staytale.core.pagination import AnySelect, PagedStatement, PageQuery
 from staytale.core.schemas import check_date_order
-from staytale.discovery.cards import SELECT_CARDS, build_cards
+from staytale.discovery.cards import SELECT_CARDS, build_cards, load_cards
 from staytale.discovery.destination_filter import resolve_destination
 from staytale.discovery.listing import (
     IS_LISTED,
@@ -46,6 +47,7 @@ CONDITION_BY_FILTER: dict[str, ColumnElement[bool]] = {
     "platform_masks": Campaign.platform_mask.in_(bind_literal("platform_masks")),
     "only_qualified": IS_QUALIFIED,
 }
+VARYING_FILTERS = {"destination_keys", "start_date", "end_date"}
 SORT_COLUMNS = {
     CampaignSort.NEWEST: (Campaign.published_at, Campaign.id),
     CampaignSort.STARTING_SOONEST: (Campaign.start_date, Campaign.id),
@@ -53,7 +55,13 @@ SORT_COLUMNS = {
 }
 
 
-class SearchStatement(PagedStatement):
+def has_varying_filter(filter_names: Iterable[str]) -> bool:
+    """Return whether the statement is usually planned anew. Its cards are then loaded by a second,
+    prepared statement, because planning their joins costs more than a round trip."""
+    return not VARYING_FILTERS.isdisjoint(filter_names)
+
+
+class CardPageStatement(PagedStatement):
     """Finds a page's sort keys by an index-only scan, then joins the cards of those alone."""
 
     def select_page(self, statement: AnySelect) -> AnySelect:
@@ -66,7 +74,8 @@ class SearchStatement(PagedStatement):
 @cache
 def build_search_statement(filter_names: tuple[str, ...], sort: CampaignSort) -> PagedStatement:
     conditions = [CONDITION_BY_FILTER[name] for name in filter_names]
-    return SearchStatement(
+    statement_class = PagedStatement if has_varying_filter(filter_names) else CardPageStatement
+    return statement_class(
         select().select_from(Campaign).where(IS_LISTED, *conditions),
         SORT_COLUMNS[sort],
         descending=sort is CampaignSort.NEWEST,
@@ -110,6 +119,8 @@ def fetch_cards(
         return [], None
     statement = build_search_statement(tuple(filters), sort)
     rows, next_cursor = statement.fetch_page(query, **filters, **get_viewer_parameters(user))
+    if has_varying_filter(filters):
+        return load_cards(user, [campaign_id for _, campaign_id in rows]), next_cursor
     return build_cards(rows), next_cursor
 
 
