@@ -118,6 +118,7 @@ def submit_email() -> BaseResponse:
 @declare_public
 def show_code_form(email_code_id: UUID) -> Response:
     email_code = get_email_code(email_code_id)
+    commit_transaction()
     return render_page("code", email_code=email_code, is_resent="resent" in request.args)
 
 

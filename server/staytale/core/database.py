@@ -10,9 +10,9 @@ from typing import Annotated
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from psycopg import RawCursor
+from psycopg import Connection, RawCursor
 from pydantic_core import from_json
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, event, make_url
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -21,6 +21,9 @@ from staytale.core.logs import log_exception
 
 CONNECT_TIMEOUT_SECONDS = 5
 STATEMENT_TIMEOUT_MS = 10_000
+# Per connection. The API has more distinct statements than psycopg's default of 100, which would
+# evict each one before its next use and make PostgreSQL plan it again.
+MAX_PREPARED_STATEMENTS = 300
 SESSION_SETTINGS = {
     "statement_timeout": STATEMENT_TIMEOUT_MS,
     "timezone": "UTC",
@@ -70,6 +73,10 @@ def build_engine_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def raise_prepared_statement_limit(connection: Connection, _record: object) -> None:
+    connection.prepared_max = MAX_PREPARED_STATEMENTS
+
+
 def init_database(app: Flask, database_url: str) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = build_engine_url(database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
@@ -77,6 +84,8 @@ def init_database(app: Flask, database_url: str) -> None:
         "max_overflow": 10,
         "pool_timeout": CONNECT_TIMEOUT_SECONDS,
         "pool_pre_ping": True,
+        # The most recently used connection has the most statements prepared.
+        "pool_use_lifo": True,
         "hide_parameters": True,
         "json_deserializer": from_json,
         # With PostgreSQL's own $1 placeholders, psycopg does not parse each statement in Python.
@@ -89,6 +98,8 @@ def init_database(app: Flask, database_url: str) -> None:
         },
     }
     db.init_app(app)
+    with app.app_context():
+        event.listen(db.engine, "connect", raise_prepared_statement_limit)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
 
 
@@ -104,7 +115,11 @@ def run_after_commit(callback: Callable[[], object]) -> None:
 
 
 def commit_transaction() -> None:
-    """Commit, then run the deferred callbacks. A callback's failure cannot undo the commit."""
+    """Commit, then run the deferred callbacks. A callback's failure cannot undo the commit.
+
+    A transaction that only reads is committed too, because after a ROLLBACK psycopg discards every
+    statement that the connection has prepared.
+    """
     callbacks = db.session.info.pop("after_commit", [])
     db.session.commit()
     for callback in callbacks:

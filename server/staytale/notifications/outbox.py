@@ -49,6 +49,7 @@ def claim_due_email() -> tuple[PendingEmail, str] | None:
     now = get_now()
     row = db.session.execute(LOCK_DUE_EMAIL, {"now": now}).first()
     if row is None:
+        commit_transaction()
         return None
     email, recipient = row
     # Waiting as long as the email has existed doubles the delay with each attempt.
