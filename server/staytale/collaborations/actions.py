@@ -9,7 +9,7 @@ from staytale.campaigns.schemas import CampaignTerms
 from staytale.collaborations.models import Collaboration, CollaborationAction
 from staytale.collaborations.post_urls import parse_post_url
 from staytale.collaborations.queries import (
-    LOCK_COLLABORATION_WITH_USERS,
+    LOCK_PROPOSAL,
     get_collaboration,
     lock_campaign,
     lock_collaboration,
@@ -25,7 +25,7 @@ from staytale.profiles.models import Platform, format_platforms
 
 
 def accept_collaboration(user: User, collaboration_id: UUID, today: date) -> Collaboration:
-    collaboration = get_collaboration(user, collaboration_id, LOCK_COLLABORATION_WITH_USERS)
+    collaboration = get_collaboration(user, collaboration_id, LOCK_PROPOSAL)
     require_next_state(collaboration, user, CollaborationAction.ACCEPT)
     lock_campaign(collaboration.campaign_id)
     if restriction := get_accept_restriction(collaboration, today):

@@ -34,7 +34,11 @@ SELECT_OWN_COLLABORATIONS = (
 )
 SELECT_COLLABORATION = SELECT_OWN_COLLABORATIONS.where(Collaboration.id == bindparam("id"))
 LOCK_COLLABORATION = SELECT_COLLABORATION.with_for_update(of=Collaboration, key_share=True)
-LOCK_COLLABORATION_WITH_USERS = LOCK_COLLABORATION.options(
+# Joined rows predate a wait for the lock. That is safe only for a proposal, whose history cannot
+# grow without a change of state.
+LOCK_PROPOSAL = LOCK_COLLABORATION.options(
+    joinedload(Collaboration.transitions),
+    joinedload(Collaboration.brief_versions),
     joinedload(Collaboration.creator, innerjoin=True),
     joinedload(Collaboration.brand, innerjoin=True).joinedload(Brand.owner, innerjoin=True),
 )
@@ -87,7 +91,8 @@ def select_live_collaboration_id(creator_id: Any, brand_id: Any) -> ScalarSelect
 def get_collaboration(
     user: User, collaboration_id: UUID, statement: Select[Collaboration] = SELECT_COLLABORATION
 ) -> Collaboration:
-    collaboration = db.session.scalar(statement, {"user_id": user.id, "id": collaboration_id})
+    parameters = {"user_id": user.id, "id": collaboration_id}
+    collaboration = db.session.scalars(statement, parameters).unique().one_or_none()
     if collaboration is None:
         raise NotFoundError()
     return collaboration
