@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { RefreshControl } from 'react-native';
 
 import {
@@ -40,6 +41,18 @@ it('shows the empty element without items', async () => {
 it('says that it is offline without a cache', async () => {
   await renderList(FIRST_PAGE, { isOnline: false });
   expect(await screen.findByText('No connection')).toBeVisible();
+});
+
+it('loads no further page while another screen covers it', async () => {
+  let resolvePage;
+  const pendingPage = new Promise((resolve) => (resolvePage = resolve));
+  const { api } = await renderList(() => pendingPage);
+  act(() => router.push('/other'));
+
+  resolvePage(createPage([{ id: 'a', title: 'Lisbon' }], 'page-2'));
+  await screen.findByText('Lisbon', { includeHiddenElements: true });
+
+  expect(api.getRequests('GET /trips')).toHaveLength(1);
 });
 
 it('loads again on Retry', async () => {

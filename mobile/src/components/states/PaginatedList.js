@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useScrollToTop } from 'expo-router';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import { useCallback, useMemo, useRef } from 'react';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -58,6 +58,7 @@ export function PaginatedList({
 }) {
   const queryItems = useMemo(() => getListItems(query.data), [query.data]);
   const rows = items ?? queryItems;
+  const isFocused = useIsFocused();
   const listRef = useRef(null);
   useScrollToTop(listRef);
   // A tab stays mounted, so returning to it would otherwise show the rows of its first visit.
@@ -108,7 +109,8 @@ export function PaginatedList({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
-      onEndReached={handleEndReached}
+      // A covered list may have no height, so it would reach its end after every page.
+      onEndReached={isFocused ? handleEndReached : undefined}
       onEndReachedThreshold={1}
       {...listProps}
     />
